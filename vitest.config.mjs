@@ -1,0 +1,33 @@
+import { defineConfig } from 'vitest/config';
+
+// Jest runs the React Native tests (src/**/*.test.js). Vitest runs those that need the emulators.
+export default defineConfig({
+  test: {
+    globalSetup: 'dev/stack/globalSetup.mjs',
+    testTimeout: 90_000,
+    hookTimeout: 180_000,
+    maxWorkers: 2,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'node',
+          globalSetup: [],
+          include: [
+            '{functions,dev/functions}/**/*.test.js',
+            '{e2e/server,tools,keyboard/tools}/**/*.test.mjs',
+          ],
+          exclude: ['**/node_modules/**'],
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'browser',
+          globalSetup: [],
+          include: ['e2e/browser/**/*.test.mjs'],
+        },
+      },
+    ],
+  },
+});
