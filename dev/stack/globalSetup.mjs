@@ -1,5 +1,1 @@
-import { EMULATOR_ENVIRONMENT } from './addresses.mjs';
-
-export default function setUpStack() {
-  Object.assign(process.env, EMULATOR_ENVIRONMENT);
-}
+export { ensureEmulators as default } from './ensureStack.mjs';
