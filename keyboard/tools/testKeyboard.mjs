@@ -1,0 +1,68 @@
+// Usage: npm run test:keyboard -- [kotlin|swift] [filter]
+// Runs the native cores' tests. `filter` is a substring of the test class names to run.
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+import { getUrl, PROJECT_ID } from '../../dev/stack/addresses.mjs';
+import { ensureEmulators } from '../../dev/stack/ensureStack.mjs';
+import { buildKotlin, listSourceFiles } from './buildKotlin.mjs';
+import { runCommand } from './runCommand.mjs';
+
+const commandOptions = {
+  cwd: fileURLToPath(new URL('../..', import.meta.url)),
+  env: {
+    ...process.env,
+    TOLKA_AUTH_URL: getUrl('auth'),
+    TOLKA_FUNCTIONS_URL: `${getUrl('functions')}/${PROJECT_ID}/us-central1`,
+  },
+};
+
+async function testKotlin(filter = '') {
+  const classNames = listSourceFiles('test')
+    .filter(file => file.endsWith('Test.kt'))
+    .map(file => file.replace(/\.kt$/, '').replaceAll(path.sep, '.'))
+    .filter(className => className.includes(filter));
+  if (classNames.length === 0) {
+    throw new Error(`no Kotlin test class name contains "${filter}"`);
+  }
+  const classpath = await buildKotlin('test');
+  await runCommand(
+    'java',
+    [
+      ...['-Dfile.encoding=UTF-8', '-cp', classpath],
+      ...['org.junit.runner.JUnitCore', ...classNames],
+    ],
+    commandOptions,
+  );
+}
+
+async function testSwift(filter) {
+  await runCommand(
+    'swift',
+    [
+      ...['test', '--package-path', 'keyboard/swift'],
+      ...(filter ? ['--filter', filter] : []),
+    ],
+    commandOptions,
+  );
+}
+
+const TEST_RUNNERS = { kotlin: testKotlin, swift: testSwift };
+
+const [platform, filter] = process.argv.slice(2);
+if (platform && !Object.hasOwn(TEST_RUNNERS, platform)) {
+  console.error(`platform must be "kotlin" or "swift", not "${platform}"`);
+  process.exit(2);
+}
+
+const stopEmulators = await ensureEmulators();
+try {
+  for (const name of platform ? [platform] : Object.keys(TEST_RUNNERS)) {
+    await TEST_RUNNERS[name](filter);
+  }
+} catch (error) {
+  console.error(error.message);
+  process.exitCode = 1;
+} finally {
+  await stopEmulators();
+}
