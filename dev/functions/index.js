@@ -21,6 +21,7 @@ export const {
   requestCode,
   verifyCode,
   mergeGuestAccount,
+  preparePurchase,
   verifyPurchase,
   appStoreNotifications,
   playNotifications,

@@ -1,4 +1,5 @@
 export * from './account.js';
+export * from './billing.js';
 export * from './errorReasons.js';
 export * from './glossary.js';
 export * from './languages.js';
