@@ -1,3 +1,5 @@
+import { createFakeTranslator } from './createFakeTranslator.js';
+
 export function createDevEngines() {
-  return {};
+  return { translator: createFakeTranslator() };
 }

@@ -1,0 +1,123 @@
+import { findMatchingEntries } from '@tolka/common';
+
+import { ServiceError } from '../../callable/ServiceError.js';
+import { InvalidOutputError } from '../../engines/engineErrors.js';
+import { cleanOutput } from './cleanOutput.js';
+import {
+  maskProtectedSpans,
+  removePlaceholders,
+  restoreProtectedSpans,
+} from './protectedSpans.js';
+import { splitLayout } from './splitLayout.js';
+import { getPenalty, verifyTranslation } from './verifyTranslation.js';
+
+/** Returns the distinct lines that have words, each masked and with the terms that occur in it. */
+function collectLines(layouts, terms) {
+  const contents = new Set(layouts.flat().map(({ content }) => content));
+  return [...contents]
+    .map(content => ({ content, ...maskProtectedSpans(content) }))
+    .filter(({ text }) => /\p{L}/u.test(text))
+    .map(line => ({
+      ...line,
+      terms: findMatchingEntries(removePlaceholders(line.text), terms),
+    }));
+}
+
+/** Returns a verification for each line. If the whole response is invalid, each one is corrupt. */
+async function attemptTranslation(translator, lines, options, signal) {
+  let outputs = [];
+  try {
+    outputs = await translator.translate(
+      {
+        ...options,
+        texts: lines.map(({ text }) => text),
+        terms: [...new Set(lines.flatMap(({ terms }) => terms))],
+      },
+      signal,
+    );
+  } catch (error) {
+    if (!(error instanceof InvalidOutputError)) {
+      throw error;
+    }
+  }
+  return lines.map((line, index) => {
+    const output = cleanOutput(outputs[index] ?? '', line.text);
+    return { line, ...verifyTranslation(line, output, options) };
+  });
+}
+
+function isUsable(verifications) {
+  return (
+    !verifications.some(({ isCorrupt }) => isCorrupt) &&
+    !verifications.every(({ isUntranslated }) => isUntranslated)
+  );
+}
+
+/** Translates `lines`, retries those with a defect once, and keeps the better output of each. */
+async function translateLines(translator, lines, languages, signal) {
+  const attempt = (attemptedLines, isRetry) =>
+    attemptTranslation(
+      translator,
+      attemptedLines,
+      { ...languages, isRetry },
+      signal,
+    );
+  const firstResults = await attempt(lines, false);
+  const defectiveLines = firstResults
+    .filter(result => getPenalty(result) > 0)
+    .map(({ line }) => line);
+  if (defectiveLines.length === 0) {
+    return firstResults;
+  }
+  const retries = await attempt(defectiveLines, true).catch(error => {
+    if (error instanceof ServiceError && isUsable(firstResults)) {
+      return [];
+    }
+    throw error;
+  });
+  const results = firstResults.map(result => {
+    const retry = retries.find(({ line }) => line === result.line);
+    return retry && getPenalty(retry) < getPenalty(result) ? retry : result;
+  });
+  if (!isUsable(results)) {
+    throw new InvalidOutputError(
+      'the translation was incomplete or untranslated in both attempts',
+    );
+  }
+  return results;
+}
+
+/**
+ * The pipeline around every engine. Returns `{resultTexts, missingTerms}`: one result for each of
+ * `texts`, with its layout and protected spans intact, and the `terms` that the engine did not use.
+ *
+ * `translator.translate({texts, sourceLang, targetLang, terms, isRetry}, signal)` takes single lines
+ * with {{N}} placeholders, and resolves to one string for each.
+ */
+export async function translateTexts(translator, request, signal) {
+  const { texts, sourceLang, targetLang, terms } = request;
+  const languages = { sourceLang, targetLang };
+  const layouts = texts.map(splitLayout);
+  const lines = collectLines(layouts, terms);
+  const results =
+    lines.length > 0
+      ? await translateLines(translator, lines, languages, signal)
+      : [];
+  const translations = new Map(
+    results.map(({ line, output }) => [
+      line.content,
+      restoreProtectedSpans(output, line.spans),
+    ]),
+  );
+  return {
+    resultTexts: layouts.map(parts =>
+      parts
+        .map(
+          ({ prefix, content, suffix }) =>
+            prefix + (translations.get(content) ?? content) + suffix,
+        )
+        .join(''),
+    ),
+    missingTerms: [...new Set(results.flatMap(result => result.missingTerms))],
+  };
+}
