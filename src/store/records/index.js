@@ -15,7 +15,7 @@ export * from './translations';
 
 export const recordReducers = { records: recordsSlice.reducer };
 
-/** Starts loading the stored records. The first screen does not need to await the result. */
+/** Starts loading the stored records in the background. */
 export function startRecords({ store }) {
-  return store.dispatch(loadRecords());
+  store.dispatch(loadRecords());
 }

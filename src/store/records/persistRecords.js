@@ -6,6 +6,7 @@ import { selectRecordsById, selectTranslations } from './selectors';
 import { recordActions } from './slice';
 import { splitIntoChunks } from './splitIntoChunks';
 import {
+  CHECKPOINT_KEY,
   encodeRecord,
   getStorageKey,
   MAX_KEYS_PER_CALL,
@@ -72,7 +73,10 @@ async function writeDirtyRecords(dispatch, getState, { storage }) {
     dispatch(recordActions.writeFailed());
     if (!hasWriteFailed) {
       dispatch(
-        showToast({ messageKey: 'storage.writeFailed', tone: 'danger' }),
+        showToast({
+          messageKey: 'account:storage.writeFailed',
+          tone: 'danger',
+        }),
       );
     }
     return false;
@@ -94,7 +98,8 @@ export function flushRecords() {
 export function discardUnreadableRecords() {
   return (dispatch, getState, { storage }) =>
     enqueueStorageTask(storage, async () => {
-      await removeKeys(storage, Object.keys(getState().records.protectedKeys));
+      const keys = Object.keys(getState().records.protectedKeys);
+      await removeKeys(storage, [CHECKPOINT_KEY, ...keys]);
       dispatch(recordActions.protectedKeysDiscarded());
     });
 }

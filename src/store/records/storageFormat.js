@@ -11,6 +11,9 @@ export const RECORD_KEY_PREFIX = 'records/';
 /** A derived list of storage keys that lets start-up read the newest translations first. */
 export const RECENT_KEYS_KEY = `${RECORD_KEY_PREFIX}recentKeys`;
 
+/** How far sync has read. Removing it makes the next sync read everything again. */
+export const CHECKPOINT_KEY = `${RECORD_KEY_PREFIX}syncCheckpoint`;
+
 // Android's SQLite binds at most 999 variables in one statement.
 export const MAX_KEYS_PER_CALL = 500;
 

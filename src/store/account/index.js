@@ -1,0 +1,3 @@
+export { personalDataCleared } from './personalDataCleared';
+export * from './signIn';
+export { signOutAccount } from './signOut';

@@ -1,0 +1,24 @@
+import { eraseRecords } from '../records';
+import { runWithSyncSuspended } from '../sync/syncRecords';
+import { GUEST_MERGE_KEY } from './guestMerge';
+import { personalDataCleared } from './personalDataCleared';
+
+/** Removes this person's data from the phone and the keyboard. Nothing is deleted on the server. */
+function clearPersonalData() {
+  return async (dispatch, getState, { storage }) => {
+    dispatch(personalDataCleared());
+    await dispatch(eraseRecords());
+    await storage.removeItem(GUEST_MERGE_KEY);
+  };
+}
+
+/** Clears first, so that an interruption never leaves one person's data to the next. */
+export function signOutAccount() {
+  return (dispatch, getState, { api }) =>
+    dispatch(
+      runWithSyncSuspended(async () => {
+        await dispatch(clearPersonalData());
+        await api.account.signOut();
+      }),
+    );
+}
