@@ -22,6 +22,7 @@ class HttpTolkaApi(
     override fun commitPreview(previewId: String, callback: (ApiResult<Quota>) -> Unit) = start(callback) {
         when (val result = client.call("commitPreview", mapOf("previewId" to previewId), CommitResponse::class.java)) {
             is ApiResult.Failure -> result
+
             is ApiResult.Success ->
                 result.value.quota?.let { ApiResult.Success(it) } ?: ApiResult.Failure(ApiError.UNAVAILABLE)
         }
