@@ -74,7 +74,7 @@ async function writeDirtyRecords(dispatch, getState, { storage }) {
     if (!hasWriteFailed) {
       dispatch(
         showToast({
-          messageKey: 'account:storage.writeFailed',
+          messageKey: 'common:storage.writeFailed',
           tone: 'danger',
         }),
       );
