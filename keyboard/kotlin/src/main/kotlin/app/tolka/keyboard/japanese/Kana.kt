@@ -1,0 +1,19 @@
+package app.tolka.keyboard.japanese
+
+import app.tolka.keyboard.storage.DataFiles
+
+internal fun isHiragana(character: Char): Boolean = character in 'ぁ'..'ゖ'
+
+internal fun convertToKatakana(text: String): String =
+    text.map { if (isHiragana(it)) it + ('ァ' - 'ぁ') else it }.joinToString("")
+
+/** The forms through which the voicing and small-kana key steps. */
+internal class KanaCycles(dataFiles: DataFiles) {
+    private val cycles = dataFiles.readJapaneseTable("kanaCycles.json").asJsonArray.map { it.asString }
+
+    /** Returns the form after [kana], or [kana] itself when it has no other. */
+    fun getNextForm(kana: Char): Char {
+        val cycle = cycles.firstOrNull { kana in it } ?: return kana
+        return cycle[(cycle.indexOf(kana) + 1) % cycle.length]
+    }
+}
