@@ -96,7 +96,10 @@ export async function buildKotlin(sourceSetName) {
     hash = hashSources(name, hash);
     const outputPath = path.join(BUILD_DIRECTORY, `${name}.jar`);
     const hashPath = path.join(BUILD_DIRECTORY, `${name}.sha256`);
-    if (!fs.existsSync(hashPath) || fs.readFileSync(hashPath, 'utf8') !== hash) {
+    if (
+      !fs.existsSync(hashPath) ||
+      fs.readFileSync(hashPath, 'utf8') !== hash
+    ) {
       fs.rmSync(hashPath, { force: true });
       await compileSourceSet(name, { classpath, friendPaths, outputPath });
       fs.writeFileSync(hashPath, hash);
