@@ -5,6 +5,7 @@ import kotlin.system.exitProcess
 private val commands: Map<String, (List<String>) -> Unit> =
     mapOf(
         "evaluate" to ::runEvaluateCommand,
+        "viewer" to ::runViewerCommand,
     )
 
 fun main(arguments: Array<String>) {

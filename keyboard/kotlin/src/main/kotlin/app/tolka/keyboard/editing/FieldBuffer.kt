@@ -1,0 +1,86 @@
+package app.tolka.keyboard.editing
+
+import app.tolka.keyboard.input.TextEdit
+
+// Twice MAX_PREVIEW_LENGTH code points and more, so that a text that fills the buffer is known to be too long to translate.
+private const val BUFFER_LENGTH = 2048
+private const val GRAPHEME_SEARCH_LENGTH = 128
+private val GRAPHEME_PATTERN = Regex("\\X")
+
+/** A bounded copy of the text before the cursor, so that a key press never reads the field. */
+internal class FieldBuffer(private val textField: TextField) {
+    var text = ""
+        private set
+    var hasSelection = false
+        private set
+
+    /** The length of what was typed after the last inserted translation, or null when there is none. */
+    var draftLength: Int? = null
+
+    /** Increases with every change to the text or the cursor. */
+    var revision = 0
+        private set
+
+    fun clear() {
+        revision++
+        text = ""
+        hasSelection = false
+        draftLength = null
+    }
+
+    /** Reads the field again. Returns false when its text or cursor changed other than through this buffer. */
+    fun synchronize(): Boolean {
+        val fieldText = textField.readTextBeforeCursor(BUFFER_LENGTH)
+        val isUnchanged = matches(fieldText) && hasSelection == textField.hasSelection
+        text = fieldText
+        hasSelection = textField.hasSelection
+        if (!isUnchanged) {
+            draftLength = null
+            revision++
+        }
+        return isUnchanged
+    }
+
+    /** Whether the field, as far as it can be read, still ends with [suffix] at the cursor. */
+    fun verifySuffix(suffix: String): Boolean = text.endsWith(suffix) && !textField.hasSelection && matches(textField.readTextBeforeCursor(BUFFER_LENGTH))
+
+    fun apply(edit: TextEdit) {
+        if (edit.deletedText == edit.insertedText) return
+        revision++
+        val keptLength = edit.deletedText.commonPrefixWith(edit.insertedText).length
+        textField.applyEdit(TextEdit(edit.deletedText.drop(keptLength), edit.insertedText.drop(keptLength)))
+        text = (text.dropLast(edit.deletedText.length) + edit.insertedText).takeLast(BUFFER_LENGTH)
+        hasSelection = false
+        draftLength = draftLength?.takeIf { text.isNotEmpty() }?.let { maxOf(0, it - edit.deletedText.length) + edit.insertedText.length }
+    }
+
+    fun deleteSelection() {
+        textField.deleteBackward()
+        hasSelection = false
+    }
+
+    fun deleteGrapheme() {
+        if (text.isNotEmpty()) return apply(TextEdit(deletedText = getLastGrapheme()))
+        textField.deleteBackward()
+        synchronize()
+    }
+
+    /** Moves by one grapheme in the direction of [offset]. */
+    fun moveCursor(offset: Int) {
+        val grapheme = if (offset < 0) getLastGrapheme() else GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
+        textField.moveCursor(offset * maxOf(1, grapheme.length))
+        draftLength = null
+        revision++
+        if (grapheme.isEmpty() || hasSelection) {
+            synchronize()
+        } else {
+            text = if (offset < 0) text.dropLast(grapheme.length) else (text + grapheme).takeLast(BUFFER_LENGTH)
+        }
+    }
+
+    fun getLastGrapheme(): String = GRAPHEME_PATTERN.findAll(text.takeLast(GRAPHEME_SEARCH_LENGTH)).lastOrNull()?.value.orEmpty()
+
+    /** Either side may see less of the field than the other. */
+    private fun matches(fieldText: String): Boolean =
+        if (fieldText.isEmpty() || text.isEmpty()) fieldText == text else text.endsWith(fieldText) || fieldText.endsWith(text)
+}
