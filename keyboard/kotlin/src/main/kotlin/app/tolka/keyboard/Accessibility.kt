@@ -35,18 +35,24 @@ internal fun activateControl(control: Control, actionIndex: Int?, session: Sessi
 /** Stands in for the gestures that a screen reader takes over: long presses, flicks, drags and scrolling. */
 private fun getCustomActions(control: Control, session: Session): List<CustomAction> {
     val actions = mutableListOf<CustomAction>()
-    fun addAction(stringKey: String, perform: () -> Unit) = actions.add(CustomAction(session.settings.getString(stringKey), perform))
+    fun addAction(stringKey: String, perform: () -> Unit) =
+        actions.add(CustomAction(session.settings.getString(stringKey), perform))
 
     control.key?.let { key ->
-        (key.alternates + key.flicks).mapTo(actions) { CustomAction(session.editor.applyShift(it)) { session.typeChoice(key, it) } }
+        (key.alternates + key.flicks).mapTo(actions) {
+            CustomAction(session.editor.applyShift(it)) { session.typeChoice(key, it) }
+        }
     }
     when (control.key?.function) {
         KeyFunction.GLOBE -> addAction("layouts") { session.showPanel(Panel.LAYOUTS) }
+
         KeyFunction.SHIFT -> addAction("capsLock") { session.editor.shift.toggleLock() }
+
         KeyFunction.SPACE -> {
             addAction("cursorLeft") { session.editor.send(InputEvent.MoveCursor(-1)) }
             addAction("cursorRight") { session.editor.send(InputEvent.MoveCursor(1)) }
         }
+
         else -> Unit
     }
     control.scrollArea?.takeIf { it.maxOffset > 0 }?.let { area ->

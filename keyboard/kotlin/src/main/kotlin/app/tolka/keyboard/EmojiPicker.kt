@@ -8,7 +8,11 @@ private const val RECENTS_NAME = "recent-emoji-v1"
 private const val MAX_RECENT_COUNT = 32
 internal const val RECENTS_CATEGORY = "recents"
 
-internal class EmojiPicker(private val data: KeyboardData, private val storage: PrivateStorage, private val host: KeyboardHost) {
+internal class EmojiPicker(
+    private val data: KeyboardData,
+    private val storage: PrivateStorage,
+    private val host: KeyboardHost,
+) {
     var categoryId = RECENTS_CATEGORY
         private set
 
@@ -23,10 +27,14 @@ internal class EmojiPicker(private val data: KeyboardData, private val storage: 
     fun selectCategory(id: String) {
         categoryId = id
         val emoji = data.emoji.categories.find { it.id == id }?.let { splitItems(it.emoji) } ?: readRecents()
-        keys = emoji.filter(host::canDrawEmoji).map { Key(it, alternates = splitItems(data.emoji.skinTones[it]), isEmoji = true) }
+        keys =
+            emoji.filter(host::canDrawEmoji).map {
+                Key(it, alternates = splitItems(data.emoji.skinTones[it]), isEmoji = true)
+            }
     }
 
-    fun addRecent(emoji: String) = storage.write(RECENTS_NAME, (listOf(emoji) + (readRecents() - emoji)).take(MAX_RECENT_COUNT).joinToString(" "))
+    fun addRecent(emoji: String) =
+        storage.write(RECENTS_NAME, (listOf(emoji) + (readRecents() - emoji)).take(MAX_RECENT_COUNT).joinToString(" "))
 
     private fun readRecents(): List<String> = splitItems(storage.read(RECENTS_NAME))
 }

@@ -18,14 +18,20 @@ import app.tolka.shared.TolkaApi
  * @property learnedDocuments private to the keyboard and excluded from backups.
  * @property api must run its callbacks on the main thread.
  */
-class KeyboardServices(val dataFiles: DataFiles, val sharedStore: SharedStore, val learnedDocuments: DocumentStore, val api: TolkaApi)
+class KeyboardServices(
+    val dataFiles: DataFiles,
+    val sharedStore: SharedStore,
+    val learnedDocuments: DocumentStore,
+    val api: TolkaApi,
+)
 
 /** The whole keyboard. A shell forwards events to it, and paints [renderModel] when [KeyboardHost.requestRender] is called. */
 class Keyboard(private val host: KeyboardHost, services: KeyboardServices, display: Display) {
     internal val session = Session(host, services, EventLoop(host, ::finishEvent))
     private val touchTracker = TouchTracker(this)
     private var cachedScene: Scene? = null
-    internal val scene: Scene get() = cachedScene ?: buildScene(session, display, touchTracker.presses).also { cachedScene = it }
+    internal val scene: Scene get() = cachedScene
+        ?: buildScene(session, display, touchTracker.presses).also { cachedScene = it }
 
     var display = display
         set(value) {
@@ -81,7 +87,11 @@ class Keyboard(private val host: KeyboardHost, services: KeyboardServices, displ
     }
 
     private fun finishEvent() {
-        if (session.panel == Panel.CANDIDATES && !session.editor.composition.needsConfirmation) session.showPanel(Panel.KEYS)
+        if (session.panel == Panel.CANDIDATES &&
+            !session.editor.composition.needsConfirmation
+        ) {
+            session.showPanel(Panel.KEYS)
+        }
         session.preview.update()
         cachedScene = null
         host.requestRender()

@@ -34,5 +34,6 @@ internal class KeyboardData(val files: DataFiles) {
         return decode(if (files.map(path) != null) path else "strings/en.json")
     }
 
-    private inline fun <reified Value> decode(path: String): Value = Gson().fromJson(files.readText(path), object : TypeToken<Value>() {}.type)
+    private inline fun <reified Value> decode(path: String): Value =
+        Gson().fromJson(files.readText(path), object : TypeToken<Value>() {}.type)
 }

@@ -21,7 +21,12 @@ import app.tolka.shared.TonePlacement
 import app.tolka.shared.VietnameseMethod
 
 /** The active layout, its visible page and its input method. */
-internal class LayoutController(private val data: KeyboardData, private val settings: Settings, private val storage: PrivateStorage, private val editor: Editor) {
+internal class LayoutController(
+    private val data: KeyboardData,
+    private val settings: Settings,
+    private val storage: PrivateStorage,
+    private val editor: Editor,
+) {
     private var inputMethod: InputMethod? = null
     var enabledLayouts = listOf(data.defaultLayout)
         private set
@@ -35,7 +40,8 @@ internal class LayoutController(private val data: KeyboardData, private val sett
     var usesLatin = false
         private set
 
-    val usesVni: Boolean get() = layout.inputMethod == "vietnamese" && settings.prefs.vietnameseMethod == VietnameseMethod.VNI
+    val usesVni: Boolean get() = layout.inputMethod == "vietnamese" &&
+        settings.prefs.vietnameseMethod == VietnameseMethod.VNI
 
     /** The space bar's label. */
     val title: String
@@ -56,7 +62,8 @@ internal class LayoutController(private val data: KeyboardData, private val sett
 
     /** Applies the current prefs and field. */
     fun start() {
-        enabledLayouts = settings.prefs.enabledLayouts.mapNotNull(data::findLayout).ifEmpty { listOf(data.defaultLayout) }
+        enabledLayouts =
+            settings.prefs.enabledLayouts.mapNotNull(data::findLayout).ifEmpty { listOf(data.defaultLayout) }
         activate(enabledLayouts.find { it.id == settings.prefs.activeLayout } ?: enabledLayouts.first())
     }
 

@@ -26,7 +26,9 @@ internal class Settings(val store: SharedStore, private val data: KeyboardData, 
     val targetLang: String get() = prefs.targetLang ?: state?.frequentLang.orEmpty()
     val nativeLang: String get() = state?.nativeLang.orEmpty()
     val canStoreText: Boolean get() = state?.isHistoryEnabled == true
-    val glossaryTerms: List<String> get() = state?.glossary.orEmpty().flatMap { listOf(it.sourceTerm, it.targetTerm) }.distinct()
+    val glossaryTerms: List<String> get() = state?.glossary.orEmpty().flatMap {
+        listOf(it.sourceTerm, it.targetTerm)
+    }.distinct()
 
     fun reload() {
         // Without Full access the store is read-only, and the keyboard's own changes last until the app makes one.
@@ -55,5 +57,11 @@ internal class Settings(val store: SharedStore, private val data: KeyboardData, 
     fun getString(key: String, vararg arguments: String): String =
         arguments.foldIndexed(strings.getValue(key)) { index, text, argument -> text.replace("{$index}", argument) }
 
-    fun getLanguageName(code: String): String = if (code == AUTO_LANGUAGE) getString("detectLanguage") else state?.getLanguage(code)?.name ?: code
+    fun getLanguageName(code: String): String = if (code ==
+        AUTO_LANGUAGE
+    ) {
+        getString("detectLanguage")
+    } else {
+        state?.getLanguage(code)?.name ?: code
+    }
 }

@@ -14,7 +14,8 @@ import java.util.concurrent.TimeUnit
 class AcceptanceTest {
     private val callbacks = LinkedBlockingQueue<Runnable>()
     private val store = createEmulatorStore().apply { updatePrefs { it.copy(translateOn = true, targetLang = "es") } }
-    private val driver = KeyboardDriver(Scenario(timeMs = System.currentTimeMillis()), store, HttpTolkaApi(store, callbacks::add))
+    private val driver =
+        KeyboardDriver(Scenario(timeMs = System.currentTimeMillis()), store, HttpTolkaApi(store, callbacks::add))
 
     @Test
     fun `acceptance check 7, tapping the strip replaces the text and counts one translation`() {

@@ -34,21 +34,30 @@ internal fun KeyboardDriver.observe(): JsonObject {
 }
 
 /** Returns a description of each entry of [expectation] that this observation does not meet. */
-internal fun JsonObject.findMismatches(expectation: JsonObject): List<String> = expectation.entrySet().mapNotNull { (key, expected) ->
-    val actual = this[key.replace(Regex("^(in|ex)cludes"), "").replaceFirstChar(Char::lowercase)]
-    val isMet = when {
-        key.startsWith("includes") -> expected.asJsonArray.all(actual.asJsonArray::contains)
-        key.startsWith("excludes") -> expected.asJsonArray.none(actual.asJsonArray::contains)
-        key == "candidates" -> actual.asJsonArray.take(maxOf(1, expected.asJsonArray.size())) == expected.asJsonArray.toList()
-        else -> isSubset(expected, actual)
+internal fun JsonObject.findMismatches(expectation: JsonObject): List<String> =
+    expectation.entrySet().mapNotNull { (key, expected) ->
+        val actual = this[key.replace(Regex("^(in|ex)cludes"), "").replaceFirstChar(Char::lowercase)]
+        val isMet = when {
+            key.startsWith("includes") -> expected.asJsonArray.all(actual.asJsonArray::contains)
+
+            key.startsWith("excludes") -> expected.asJsonArray.none(actual.asJsonArray::contains)
+
+            key == "candidates" -> actual.asJsonArray.take(maxOf(1, expected.asJsonArray.size())) ==
+                expected.asJsonArray.toList()
+
+            else -> isSubset(expected, actual)
+        }
+        "$key: expected $expected, but got $actual".takeIf { !isMet }
     }
-    "$key: expected $expected, but got $actual".takeIf { !isMet }
-}
 
 private fun isSubset(expected: JsonElement, actual: JsonElement?): Boolean = when {
     actual == null -> false
+
     expected.isJsonObject -> expected.asJsonObject.entrySet().all { isSubset(it.value, actual.asJsonObject[it.key]) }
+
     expected.isJsonArray ->
-        expected.asJsonArray.size() == actual.asJsonArray.size() && expected.asJsonArray.zip(actual.asJsonArray, ::isSubset).all { it }
+        expected.asJsonArray.size() == actual.asJsonArray.size() &&
+            expected.asJsonArray.zip(actual.asJsonArray, ::isSubset).all { it }
+
     else -> expected == actual
 }

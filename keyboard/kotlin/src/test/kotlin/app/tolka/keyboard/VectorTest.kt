@@ -21,7 +21,9 @@ class VectorTest(private val name: String, private val vector: JsonObject) {
     fun meetsItsExpectations() {
         val driver = KeyboardDriver(gson.fromJson(vector, Scenario::class.java))
 
-        val mismatches = vector["steps"].asJsonArray.flatMapIndexed { index, step -> driver.runOrCheck(step.asJsonObject).map { "step $index, $it" } }
+        val mismatches = vector["steps"].asJsonArray.flatMapIndexed { index, step ->
+            driver.runOrCheck(step.asJsonObject).map { "step $index, $it" }
+        }
 
         assertEquals(name, emptyList<String>(), mismatches)
     }
@@ -35,7 +37,10 @@ class VectorTest(private val name: String, private val vector: JsonObject) {
     companion object {
         @JvmStatic
         @Parameterized.Parameters(name = "{0}")
-        fun listVectors(): List<Array<Any>> = File(keyboardDirectory, "test-vectors").listFiles().orEmpty().filter { it.extension == "json" }.sorted().flatMap { file ->
+        fun listVectors(): List<Array<Any>> = File(keyboardDirectory, "test-vectors").listFiles().orEmpty().filter {
+            it.extension ==
+                "json"
+        }.sorted().flatMap { file ->
             JsonParser.parseString(file.readText()).asJsonObject["vectors"].asJsonArray.map {
                 arrayOf("${file.nameWithoutExtension}: ${it.asJsonObject["name"].asString}", it.asJsonObject)
             }

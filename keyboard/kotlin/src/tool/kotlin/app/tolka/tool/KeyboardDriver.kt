@@ -18,14 +18,28 @@ private const val MULTI_TAP_PAUSE_MS = 1000L
 private const val FLICK_LENGTH = 40.0
 
 /** The whole keyboard over a [SimulatedField], operated through touches as a user would. */
-class KeyboardDriver(private val scenario: Scenario, val store: SharedStore = scenario.createStore(), val api: TolkaApi = ScriptedApi()) {
+class KeyboardDriver(
+    private val scenario: Scenario,
+    val store: SharedStore = scenario.createStore(),
+    val api: TolkaApi = ScriptedApi(),
+) {
     constructor(layoutId: String, usesVni: Boolean = false) :
-        this(Scenario(layoutId, JsonObject().apply { addProperty("vietnameseMethod", if (usesVni) "vni" else "telex") }))
+        this(
+            Scenario(
+                layoutId,
+                JsonObject().apply {
+                    addProperty("vietnameseMethod", if (usesVni) "vni" else "telex")
+                },
+            ),
+        )
 
     private val pointsByTarget = mutableMapOf<String, Point>()
     val learnedDocuments = MemoryStorage()
     val textField = SimulatedField(scenario.field.showsLastLineOnly).apply { setText(scenario.field.text) }
-    val host = SimulatedHost(textField, scenario.hasFullAccess, scenario.timeMs).apply { clipboardText = scenario.clipboardText }
+    val host = SimulatedHost(textField, scenario.hasFullAccess, scenario.timeMs).apply {
+        clipboardText =
+            scenario.clipboardText
+    }
     var keyboard = openKeyboard()
         private set
 
@@ -47,9 +61,12 @@ class KeyboardDriver(private val scenario: Scenario, val store: SharedStore = sc
         touch(TouchPhase.DOWN, target, Point(frame.centerX, frame.centerY))
     }
 
-    fun touchMove(target: String, offset: Point) = pointsByTarget.getValue(target).let { touch(TouchPhase.MOVE, target, Point(it.x + offset.x, it.y + offset.y)) }
+    fun touchMove(target: String, offset: Point) = pointsByTarget.getValue(target).let {
+        touch(TouchPhase.MOVE, target, Point(it.x + offset.x, it.y + offset.y))
+    }
 
-    fun touchUp(target: String, phase: TouchPhase = TouchPhase.UP) = touch(phase, target, pointsByTarget.getValue(target))
+    fun touchUp(target: String, phase: TouchPhase = TouchPhase.UP) =
+        touch(phase, target, pointsByTarget.getValue(target))
 
     internal fun flick(target: String, direction: FlickDirection) {
         touchDown(target)
@@ -80,11 +97,17 @@ class KeyboardDriver(private val scenario: Scenario, val store: SharedStore = sc
 
     internal fun findControl(target: String): Control {
         val controls = keyboard.scene.controls
-        return requireNotNull(controls.findLast { it.key?.text == target } ?: controls.find { it.id == target }) { "\"$target\" is not among ${controls.map { it.id }}" }
+        return requireNotNull(
+            controls.findLast {
+                it.key?.text == target
+            } ?: controls.find { it.id == target },
+        ) { "\"$target\" is not among ${controls.map { it.id }}" }
     }
 
     private fun openKeyboard() =
-        Keyboard(host, KeyboardServices(repositoryDataFiles, store, learnedDocuments, api), scenario.display).apply { startInput(scenario.field.traits) }
+        Keyboard(host, KeyboardServices(repositoryDataFiles, store, learnedDocuments, api), scenario.display).apply {
+            startInput(scenario.field.traits)
+        }
 
     private fun touch(phase: TouchPhase, target: String, point: Point) {
         pointsByTarget[target] = point
@@ -98,13 +121,17 @@ class KeyboardDriver(private val scenario: Scenario, val store: SharedStore = sc
         val flickKey = keys.find { character in it.flicks }
         when {
             character == " " -> press(if (keys.any { it.function == KeyFunction.CONVERT }) "convert" else "space")
+
             character == "\n" -> press("enter")
+
             key != null -> {
                 if (key.multiTapCycle.isNotEmpty()) host.advanceTime(MULTI_TAP_PAUSE_MS)
                 if (keyboard.session.editor.applyShift(key.text) != character) press("shift")
                 press(key.text)
             }
+
             flickKey != null -> flick(flickKey.text, FlickDirection.entries[flickKey.flicks.indexOf(character)])
+
             else -> keyboard.runEvent { keyboard.session.editor.send(InputEvent.Text(character)) }
         }
     }

@@ -4,7 +4,9 @@ import app.tolka.keyboard.storage.PrivateStorage
 import app.tolka.shared.DocumentStore
 import java.util.concurrent.ConcurrentHashMap
 
-class MemoryStorage : PrivateStorage, DocumentStore {
+class MemoryStorage :
+    PrivateStorage,
+    DocumentStore {
     val files: MutableMap<String, String> = ConcurrentHashMap()
 
     override fun read(name: String): String? = files[name]

@@ -21,7 +21,13 @@ class FieldScenario(
     val showsLastLineOnly: Boolean = false,
 ) {
     val traits: FieldTraits
-        get() = FieldTraits(parseEnum(type), parseEnum(capitalization), parseEnum(action), allowsSuggestions, isIncognito)
+        get() = FieldTraits(
+            parseEnum(type),
+            parseEnum(capitalization),
+            parseEnum(action),
+            allowsSuggestions,
+            isIncognito,
+        )
 }
 
 /** The starting state of a test vector. [prefs] and [state] override fields of KeyboardPrefs and SharedState. */
@@ -42,8 +48,14 @@ class Scenario(
         val documents = MemoryStorage()
         val fixture = JsonParser.parseString(File(keyboardDirectory, "test-vectors/shared/state.json").readText())
         val glossary = glossaryTerms.map { GlossaryEntry("en", "es", it, it) }
-        if (!isSignedOut) documents.publish(SharedStore.STATE, fixture.asJsonObject["value"], mapOf("glossary" to glossary), state)
-        documents.publish(SharedStore.PREFS, KeyboardPrefs(enabledLayouts = listOf(layout), activeLayout = layout), prefs)
+        if (!isSignedOut) {
+            documents.publish(SharedStore.STATE, fixture.asJsonObject["value"], mapOf("glossary" to glossary), state)
+        }
+        documents.publish(
+            SharedStore.PREFS,
+            KeyboardPrefs(enabledLayouts = listOf(layout), activeLayout = layout),
+            prefs,
+        )
         return SharedStore(documents, secrets)
     }
 }
@@ -56,4 +68,5 @@ fun DocumentStore.publish(name: String, vararg values: Any) {
 }
 
 /** Parses the lower camel case [name] of an enum constant. */
-internal inline fun <reified Value : Enum<Value>> parseEnum(name: String): Value = enumValueOf(name.replace(Regex("[A-Z]"), "_$0").uppercase())
+internal inline fun <reified Value : Enum<Value>> parseEnum(name: String): Value =
+    enumValueOf(name.replace(Regex("[A-Z]"), "_$0").uppercase())

@@ -24,17 +24,32 @@ class ScriptedApi : TolkaApi {
         responders.set(index, null)?.invoke(response)
     }
 
-    override fun translate(request: TranslateRequest, callback: (ApiResult<TranslateResponse>) -> Unit) = record("translate", request, callback)
+    override fun translate(request: TranslateRequest, callback: (ApiResult<TranslateResponse>) -> Unit) =
+        record("translate", request, callback)
 
-    override fun commitPreview(previewId: String, callback: (ApiResult<Quota>) -> Unit) = record("commitPreview", mapOf("previewId" to previewId), callback)
+    override fun commitPreview(previewId: String, callback: (ApiResult<Quota>) -> Unit) =
+        record("commitPreview", mapOf("previewId" to previewId), callback)
 
-    override fun writeTool(request: WriteRequest, callback: (ApiResult<WriteResponse>) -> Unit) = record("writeTool", request, callback)
+    override fun writeTool(request: WriteRequest, callback: (ApiResult<WriteResponse>) -> Unit) =
+        record("writeTool", request, callback)
 
-    private inline fun <reified Value> record(function: String, request: Any, crossinline callback: (ApiResult<Value>) -> Unit): Cancellable {
+    private inline fun <reified Value> record(
+        function: String,
+        request: Any,
+        crossinline callback: (ApiResult<Value>) -> Unit,
+    ): Cancellable {
         requests += gson.toJsonTree(request).asJsonObject.apply { addProperty("function", function) }
         responders += { response ->
             val error = response["error"]?.let { ApiError.valueOf(it.asString) }
-            callback(if (error == null) ApiResult.Success(gson.fromJson(response, Value::class.java)) else ApiResult.Failure(error))
+            callback(
+                if (error ==
+                    null
+                ) {
+                    ApiResult.Success(gson.fromJson(response, Value::class.java))
+                } else {
+                    ApiResult.Failure(error)
+                },
+            )
         }
         val index = responders.lastIndex
         return Cancellable { responders[index] = null }

@@ -10,30 +10,54 @@ fun KeyboardDriver.runStep(step: JsonObject) {
     val (name, value) = step.entrySet().first { it.key !in listOf("direction", "x", "y", "index", "action") }
     when (name) {
         "type" -> type(value.asString)
+
         "press" -> press(value.asString)
+
         "flick" -> flick(value.asString, parseEnum(step["direction"].asString))
+
         "down" -> touchDown(value.asString)
+
         "move" -> touchMove(value.asString, gson.fromJson(step, Point::class.java))
+
         "up" -> touchUp(value.asString)
+
         "cancel" -> touchUp(value.asString, TouchPhase.CANCEL)
+
         "pick" -> pick(value.asString)
+
         "wait" -> host.advanceTime(value.asLong)
+
         "activate" -> activate(value.asString, step["action"]?.asString)
+
         "setTextSilently" -> textField.setText(value.asString)
+
         "setText" -> {
             textField.setText(value.asString)
             keyboard.handleFieldChange()
         }
+
         "select" -> {
             textField.select(value.asJsonArray[0].asInt, value.asJsonArray[1].asInt)
             keyboard.handleFieldChange()
         }
+
         "focus" -> keyboard.startInput(gson.fromJson(value, FieldScenario::class.java).traits)
+
         "setOnline" -> keyboard.setOnline(value.asBoolean)
+
         "setPrefs" -> store.documents.publish(SharedStore.PREFS, store.readPrefs(), value)
+
         "signOut" -> store.documents.remove(SharedStore.STATE)
-        "respond" -> (api as ScriptedApi).let { it.respond(value.asJsonObject, step["index"]?.asInt ?: it.requests.lastIndex) }
+
+        "respond" -> (api as ScriptedApi).let {
+            it.respond(
+                value.asJsonObject,
+                step["index"]?.asInt ?: it.requests.lastIndex,
+            )
+        }
+
         "reopen" -> reopen()
+
         else -> error("step $step is not known")
     }
 }

@@ -30,7 +30,9 @@ private class Viewer {
 
     fun run() {
         thread(isDaemon = true) {
-            System.`in`.bufferedReader().forEachLine { line -> mainQueue.add { handleMessage(JsonParser.parseString(line).asJsonObject) } }
+            System.`in`.bufferedReader().forEachLine { line ->
+                mainQueue.add { handleMessage(JsonParser.parseString(line).asJsonObject) }
+            }
             exitProcess(0)
         }
         var previousTimeMs = System.currentTimeMillis()
@@ -48,15 +50,36 @@ private class Viewer {
         messageId = message.remove("id")?.asString
         driver.host.needsRender = true
         when {
-            message.has("open") -> open(gson.fromJson(message["open"], Scenario::class.java), message["credentials"] as? JsonObject)
-            message.has("touch") -> gson.fromJson(message["touch"], TouchMessage::class.java).let { driver.keyboard.handleTouch(parseEnum(it.phase), it.pointerId, Point(it.x, it.y)) }
+            message.has(
+                "open",
+            ) -> open(gson.fromJson(message["open"], Scenario::class.java), message["credentials"] as? JsonObject)
+
+            message.has("touch") -> gson.fromJson(message["touch"], TouchMessage::class.java).let {
+                driver.keyboard.handleTouch(parseEnum(it.phase), it.pointerId, Point(it.x, it.y))
+            }
+
             else -> driver.runStep(message)
         }
     }
 
     private fun open(scenario: Scenario, credentials: JsonObject?) {
-        val store = scenario.createStore(MemoryStorage().apply { credentials?.let { publish(SharedStore.CREDENTIALS, it) } })
-        driver = KeyboardDriver(scenario, store, if (credentials == null) ScriptedApi() else HttpTolkaApi(store, mainQueue::add))
+        val store = scenario.createStore(
+            MemoryStorage().apply {
+                credentials?.let { publish(SharedStore.CREDENTIALS, it) }
+            },
+        )
+        driver =
+            KeyboardDriver(
+                scenario,
+                store,
+                if (credentials ==
+                    null
+                ) {
+                    ScriptedApi()
+                } else {
+                    HttpTolkaApi(store, mainQueue::add)
+                },
+            )
     }
 
     private fun writeFrame(error: String?) {
@@ -66,7 +89,12 @@ private class Viewer {
             "error" to error,
             "model" to driver.keyboard.renderModel,
             "nodes" to driver.keyboard.accessibilityNodes,
-            "field" to mapOf("text" to textField.text, "cursor" to textField.selectionStart, "composingLength" to textField.composingLength),
+            "field" to
+                mapOf(
+                    "text" to textField.text,
+                    "cursor" to textField.selectionStart,
+                    "composingLength" to textField.composingLength,
+                ),
         )
         driver.host.needsRender = false
         System.out.write("${gson.toJson(frame)}\n".toByteArray())

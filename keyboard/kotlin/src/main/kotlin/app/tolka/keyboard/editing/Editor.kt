@@ -59,7 +59,9 @@ internal class Editor(private val host: KeyboardHost) {
     fun applyShift(text: String): String = if (shift.isActive) layout.applyShift(text) else text
 
     fun send(event: InputEvent) {
-        if (buffer.hasSelection && (event is InputEvent.Text || event == InputEvent.Space || event == InputEvent.Backspace)) {
+        if (buffer.hasSelection &&
+            (event is InputEvent.Text || event == InputEvent.Space || event == InputEvent.Backspace)
+        ) {
             buffer.deleteSelection()
             if (event == InputEvent.Backspace) return reset()
         }
@@ -101,15 +103,28 @@ internal class Editor(private val host: KeyboardHost) {
     private fun applyDefault(event: InputEvent) {
         when (event) {
             is InputEvent.Text -> typeText(event.text)
+
             is InputEvent.MultiTap -> buffer.apply(TextEdit(buffer.getLastGrapheme(), event.text))
+
             is InputEvent.MoveCursor -> {
                 buffer.moveCursor(event.offset)
                 inputMethod.reset(context)
             }
+
             InputEvent.Backspace -> buffer.deleteGrapheme()
+
             InputEvent.Space -> typeSpace()
+
             InputEvent.Convert -> typeText(" ")
-            InputEvent.Enter -> if (traits.action == FieldAction.NEWLINE) typeText("\n") else host.textField.performAction()
+
+            InputEvent.Enter -> if (traits.action ==
+                FieldAction.NEWLINE
+            ) {
+                typeText("\n")
+            } else {
+                host.textField.performAction()
+            }
+
             is InputEvent.SelectCandidate, InputEvent.KanaModifier, InputEvent.Commit -> Unit
         }
     }
@@ -121,9 +136,19 @@ internal class Editor(private val host: KeyboardHost) {
     }
 
     private fun typeSpace() {
-        val isDoubleSpace = previousEvent == InputEvent.Space && host.getTimeMs() - previousEventTimeMs <= DOUBLE_SPACE_INTERVAL_MS
-        val followsWord = buffer.text.endsWith(' ') && buffer.text.getOrNull(buffer.text.length - 2)?.isLetterOrDigit() == true
+        val isDoubleSpace =
+            previousEvent == InputEvent.Space && host.getTimeMs() - previousEventTimeMs <= DOUBLE_SPACE_INTERVAL_MS
+        val followsWord =
+            buffer.text.endsWith(' ') && buffer.text.getOrNull(buffer.text.length - 2)?.isLetterOrDigit() == true
         val fullStop = layout.symbolReplacements["."] ?: ". "
-        buffer.apply(if (isDoubleSpace && followsWord && traits.type == FieldType.TEXT) TextEdit(" ", fullStop) else TextEdit(insertedText = " "))
+        buffer.apply(
+            if (isDoubleSpace && followsWord &&
+                traits.type == FieldType.TEXT
+            ) {
+                TextEdit(" ", fullStop)
+            } else {
+                TextEdit(insertedText = " ")
+            },
+        )
     }
 }

@@ -42,7 +42,8 @@ internal class FieldBuffer(private val textField: TextField) {
     }
 
     /** Whether the field, as far as it can be read, still ends with [suffix] at the cursor. */
-    fun verifySuffix(suffix: String): Boolean = text.endsWith(suffix) && !textField.hasSelection && matches(textField.readTextBeforeCursor(BUFFER_LENGTH))
+    fun verifySuffix(suffix: String): Boolean =
+        text.endsWith(suffix) && !textField.hasSelection && matches(textField.readTextBeforeCursor(BUFFER_LENGTH))
 
     fun apply(edit: TextEdit) {
         if (edit.deletedText == edit.insertedText) return
@@ -51,7 +52,11 @@ internal class FieldBuffer(private val textField: TextField) {
         textField.applyEdit(TextEdit(edit.deletedText.drop(keptLength), edit.insertedText.drop(keptLength)))
         text = (text.dropLast(edit.deletedText.length) + edit.insertedText).takeLast(BUFFER_LENGTH)
         hasSelection = false
-        draftLength = draftLength?.takeIf { text.isNotEmpty() }?.let { maxOf(0, it - edit.deletedText.length) + edit.insertedText.length }
+        draftLength =
+            draftLength?.takeIf { text.isNotEmpty() }?.let {
+                maxOf(0, it - edit.deletedText.length) +
+                    edit.insertedText.length
+            }
     }
 
     fun deleteSelection() {
@@ -67,7 +72,13 @@ internal class FieldBuffer(private val textField: TextField) {
 
     /** Moves by one grapheme in the direction of [offset]. */
     fun moveCursor(offset: Int) {
-        val grapheme = if (offset < 0) getLastGrapheme() else GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
+        val grapheme = if (offset <
+            0
+        ) {
+            getLastGrapheme()
+        } else {
+            GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
+        }
         textField.moveCursor(offset * maxOf(1, grapheme.length))
         draftLength = null
         revision++
@@ -78,9 +89,15 @@ internal class FieldBuffer(private val textField: TextField) {
         }
     }
 
-    fun getLastGrapheme(): String = GRAPHEME_PATTERN.findAll(text.takeLast(GRAPHEME_SEARCH_LENGTH)).lastOrNull()?.value.orEmpty()
+    fun getLastGrapheme(): String =
+        GRAPHEME_PATTERN.findAll(text.takeLast(GRAPHEME_SEARCH_LENGTH)).lastOrNull()?.value.orEmpty()
 
     /** Either side may see less of the field than the other. */
-    private fun matches(fieldText: String): Boolean =
-        if (fieldText.isEmpty() || text.isEmpty()) fieldText == text else text.endsWith(fieldText) || fieldText.endsWith(text)
+    private fun matches(fieldText: String): Boolean = if (fieldText.isEmpty() ||
+        text.isEmpty()
+    ) {
+        fieldText == text
+    } else {
+        text.endsWith(fieldText) || fieldText.endsWith(text)
+    }
 }

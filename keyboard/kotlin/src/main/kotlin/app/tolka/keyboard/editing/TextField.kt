@@ -27,7 +27,15 @@ interface TextField {
 }
 
 enum class FieldType {
-    TEXT, EMAIL, URL, NUMBER, PHONE, ONE_TIME_CODE, PASSWORD, NUMBER_PASSWORD;
+    TEXT,
+    EMAIL,
+    URL,
+    NUMBER,
+    PHONE,
+    ONE_TIME_CODE,
+    PASSWORD,
+    NUMBER_PASSWORD,
+    ;
 
     internal val usesInputMethod: Boolean get() = this == TEXT || this == EMAIL || this == URL
     internal val isSecret: Boolean get() = this == PASSWORD || this == NUMBER_PASSWORD
@@ -36,7 +44,14 @@ enum class FieldType {
 enum class Capitalization { NONE, SENTENCES, WORDS, CHARACTERS }
 
 /** [id] is the key of the action's label. */
-enum class FieldAction(internal val id: String) { NEWLINE("enter"), GO("go"), SEARCH("search"), SEND("send"), NEXT("next"), DONE("done") }
+enum class FieldAction(internal val id: String) {
+    NEWLINE("enter"),
+    GO("go"),
+    SEARCH("search"),
+    SEND("send"),
+    NEXT("next"),
+    DONE("done"),
+}
 
 /** [allowsSuggestions] is false when the app turns off autocorrection; [isIncognito] when it forbids learning. */
 data class FieldTraits(

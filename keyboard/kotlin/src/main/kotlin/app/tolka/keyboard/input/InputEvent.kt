@@ -1,32 +1,20 @@
 package app.tolka.keyboard.input
 
 /** A position on the letter page, in key widths (x) and row heights (y). */
-data class KeyPoint(
-    val x: Double,
-    val y: Double,
-)
+data class KeyPoint(val x: Double, val y: Double)
 
 sealed interface InputEvent {
     /** A character key, already cased. [touch] is null for alternates, flicks and screen readers. Default: inserts [text]. */
-    data class Text(
-        val text: String,
-        val touch: KeyPoint? = null,
-    ) : InputEvent
+    data class Text(val text: String, val touch: KeyPoint? = null) : InputEvent
 
     /** A repeated tap on a 12-key key. Default: replaces the last typed character with [text]. */
-    data class MultiTap(
-        val text: String,
-    ) : InputEvent
+    data class MultiTap(val text: String) : InputEvent
 
     /** Default: moves the cursor by one grapheme in the direction of [offset] (-1 or 1), then resets the input method. */
-    data class MoveCursor(
-        val offset: Int,
-    ) : InputEvent
+    data class MoveCursor(val offset: Int) : InputEvent
 
     /** [index] refers to the candidates of the latest [Composition]. No default. */
-    data class SelectCandidate(
-        val index: Int,
-    ) : InputEvent
+    data class SelectCandidate(val index: Int) : InputEvent
 
     /** Default: deletes one grapheme. */
     data object Backspace : InputEvent

@@ -9,10 +9,7 @@ interface InputMethod {
     /** Drops the composition. Called before the first event and after every change that did not pass through [handle]. */
     fun reset(context: InputContext) {}
 
-    fun handle(
-        event: InputEvent,
-        textBeforeCursor: String,
-    ): InputResult = InputResult.UNHANDLED
+    fun handle(event: InputEvent, textBeforeCursor: String): InputResult = InputResult.UNHANDLED
 
     /** Called once after each [reset] and [handle], when all resulting edits are part of [textBeforeCursor]. */
     fun getComposition(textBeforeCursor: String): Composition = Composition()
@@ -22,26 +19,17 @@ interface InputMethod {
 }
 
 /** Replaces [deletedText], a suffix of the text before the cursor, with [insertedText]. */
-data class TextEdit(
-    val deletedText: String = "",
-    val insertedText: String = "",
-)
+data class TextEdit(val deletedText: String = "", val insertedText: String = "")
 
 /** The keyboard applies [edit] and then, unless [isConsumed], the default behaviour of the event. */
-data class InputResult(
-    val edit: TextEdit = TextEdit(),
-    val isConsumed: Boolean = true,
-) {
+data class InputResult(val edit: TextEdit = TextEdit(), val isConsumed: Boolean = true) {
     companion object {
         val UNHANDLED = InputResult(isConsumed = false)
     }
 }
 
 /** [isHighlighted] marks the candidate that the next space or confirmation commits. */
-data class Candidate(
-    val text: String,
-    val isHighlighted: Boolean = false,
-)
+data class Candidate(val text: String, val isHighlighted: Boolean = false)
 
 /**
  * @property text the suffix of the text before the cursor that is still being composed.

@@ -9,7 +9,14 @@ internal class PlacedKey(val key: Key, val cell: Rect, val hitFrame: Rect)
 private const val BOTTOM_ROW_COLUMN_COUNT = 10
 private const val MAX_FUNCTION_KEY_COLUMNS = 1.38
 private val BOTTOM_ROW_COLUMNS =
-    mapOf(KeyFunction.SYMBOLS to 1.38, KeyFunction.LETTERS to 1.38, KeyFunction.ENTER to 1.7, KeyFunction.GLOBE to 1.1, KeyFunction.EMOJI to 1.1, KeyFunction.LATIN to 1.2)
+    mapOf(
+        KeyFunction.SYMBOLS to 1.38,
+        KeyFunction.LETTERS to 1.38,
+        KeyFunction.ENTER to 1.7,
+        KeyFunction.GLOBE to 1.1,
+        KeyFunction.EMOJI to 1.1,
+        KeyFunction.LATIN to 1.2,
+    )
 
 /** Lays out [rows] in [area] so that the hit frames cover it without gaps. */
 internal fun placeKeys(rows: List<List<Key>>, area: Rect, isGrid: Boolean): List<PlacedKey> {
@@ -17,7 +24,13 @@ internal fun placeKeys(rows: List<List<Key>>, area: Rect, isGrid: Boolean): List
     val rowHeight = area.height / rows.size
     return rows.flatMapIndexed { rowIndex, row ->
         val rowFrame = Rect(area.x, area.y + rowIndex * rowHeight, area.width, rowHeight)
-        val cells = if (!isGrid && rowIndex == rows.lastIndex) placeBottomRow(row, rowFrame) else placeRow(row, rowFrame, columnWidth)
+        val cells = if (!isGrid &&
+            rowIndex == rows.lastIndex
+        ) {
+            placeBottomRow(row, rowFrame)
+        } else {
+            placeRow(row, rowFrame, columnWidth)
+        }
         cells.mapIndexed { index, cell ->
             val left = if (index == 0) rowFrame.x else (cells[index - 1].right + cell.x) / 2
             val right = if (index == cells.lastIndex) rowFrame.right else (cell.right + cells[index + 1].x) / 2
@@ -33,7 +46,12 @@ private fun placeRow(row: List<Key>, frame: Rect, columnWidth: Double): List<Rec
     return row.mapIndexed { index, key ->
         when {
             key.function != null && index == 0 -> frame.copy(width = functionKeyWidth)
-            key.function != null && index == row.lastIndex -> frame.copy(x = frame.right - functionKeyWidth, width = functionKeyWidth)
+
+            key.function != null && index == row.lastIndex -> frame.copy(
+                x = frame.right - functionKeyWidth,
+                width = functionKeyWidth,
+            )
+
             else -> frame.copy(x = frame.x + margin + index * columnWidth, width = columnWidth)
         }
     }

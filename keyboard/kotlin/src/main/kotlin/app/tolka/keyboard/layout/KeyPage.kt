@@ -60,13 +60,39 @@ internal data class KeyPage(
 
     private fun createKey(token: String, pages: SharedPages): Key {
         val function = if (token.length > 1) KeyFunction.entries.find { token == "{${it.id}}" } else null
-        if (function != null) return Key(if (function == KeyFunction.GLOBE && !hasGlobeKey) KeyFunction.EMOJI else function)
+        if (function !=
+            null
+        ) {
+            return Key(if (function == KeyFunction.GLOBE && !hasGlobeKey) KeyFunction.EMOJI else function)
+        }
         val isDomainDot = token == "." && (fieldType == FieldType.EMAIL || fieldType == FieldType.URL)
-        val alternates = splitItems(if (isDomainDot) pages.domainAlternates else keyLayout.alternates[token] ?: pages.alternates[token])
+        val alternates = splitItems(
+            if (isDomainDot) {
+                pages.domainAlternates
+            } else {
+                keyLayout.alternates[token]
+                    ?: pages.alternates[token]
+            },
+        )
         return when {
-            page == Page.PHONE -> Key(token, hint = pages.phoneHints[token], alternates = alternates.takeIf { token == "+" }.orEmpty())
+            page == Page.PHONE -> Key(
+                token,
+                hint = pages.phoneHints[token],
+                alternates = alternates.takeIf {
+                    token ==
+                        "+"
+                }.orEmpty(),
+            )
+
             page == Page.NUMBER -> Key(token)
-            isGrid -> Key(token, label = layout.labels[token], flicks = splitItems(layout.flicks[token]), multiTapCycle = splitItems(layout.multiTapCycles[token]))
+
+            isGrid -> Key(
+                token,
+                label = layout.labels[token],
+                flicks = splitItems(layout.flicks[token]),
+                multiTapCycle = splitItems(layout.multiTapCycles[token]),
+            )
+
             else -> Key(token, alternates = alternates)
         }
     }

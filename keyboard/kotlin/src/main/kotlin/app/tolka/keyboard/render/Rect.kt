@@ -10,7 +10,12 @@ data class Rect(val x: Double, val y: Double, val width: Double, val height: Dou
 
     operator fun contains(point: Point): Boolean = point.x >= x && point.x < right && point.y >= y && point.y < bottom
 
-    internal fun inset(horizontal: Double, vertical: Double) = Rect(x + horizontal, y + vertical, width - 2 * horizontal, height - 2 * vertical)
+    internal fun inset(horizontal: Double, vertical: Double) = Rect(
+        x + horizontal,
+        y + vertical,
+        width - 2 * horizontal,
+        height - 2 * vertical,
+    )
 
     internal fun trim(left: Double = 0.0, top: Double = 0.0, right: Double = 0.0, bottom: Double = 0.0) =
         Rect(x + left, y + top, width - left - right, height - top - bottom)
@@ -29,6 +34,10 @@ data class Rect(val x: Double, val y: Double, val width: Double, val height: Dou
     internal fun intersect(other: Rect): Rect? {
         val left = maxOf(x, other.x)
         val top = maxOf(y, other.y)
-        return Rect(left, top, minOf(right, other.right) - left, minOf(bottom, other.bottom) - top).takeIf { it.width > 0 && it.height > 0 }
+        return Rect(left, top, minOf(right, other.right) - left, minOf(bottom, other.bottom) - top).takeIf {
+            it.width >
+                0 &&
+                it.height > 0
+        }
     }
 }

@@ -9,19 +9,32 @@ class Layer(val clip: Rect, val shapes: List<Shape>)
 sealed interface Shape
 
 /** A filled rounded rectangle, with a 1-point border when [borderColor] is set and a soft shadow when [isElevated]. */
-data class Box(val frame: Rect, val color: Int, val radius: Double, val borderColor: Int? = null, val isElevated: Boolean = false) : Shape
+data class Box(
+    val frame: Rect,
+    val color: Int,
+    val radius: Double,
+    val borderColor: Int? = null,
+    val isElevated: Boolean = false,
+) : Shape
 
 /** Text in the system font, centred vertically in [frame], wrapped to [TextStyle.maxLineCount] lines and then ellipsized. */
 data class Label(val text: String, val frame: Rect, val style: TextStyle) : Shape
 
 /** [isCentered] false aligns the text to the start of its own writing direction. */
-data class TextStyle(val size: Double, val color: Int, val isBold: Boolean = false, val isCentered: Boolean = true, val maxLineCount: Int = 1)
+data class TextStyle(
+    val size: Double,
+    val color: Int,
+    val isBold: Boolean = false,
+    val isCentered: Boolean = true,
+    val maxLineCount: Int = 1,
+)
 
 /**
  * A line drawing in a box of [VIEW_BOX_SIZE] units, scaled to [frame] and stroked with round caps and joins.
  * A stroke is `x, y` followed by `x1, y1, x2, y2, x, y` for each cubic curve.
  */
-data class Icon(val strokes: List<List<Double>>, val frame: Rect, val color: Int, val isFilled: Boolean = false) : Shape {
+data class Icon(val strokes: List<List<Double>>, val frame: Rect, val color: Int, val isFilled: Boolean = false) :
+    Shape {
     companion object {
         const val VIEW_BOX_SIZE = 24.0
         const val STROKE_WIDTH = 2.0

@@ -3,7 +3,12 @@ package app.tolka.keyboard.render
 import app.tolka.keyboard.layout.Key
 
 /** A region whose content of [contentLength] scrolls along one axis. */
-internal class ScrollArea(val id: String, val frame: Rect, val contentLength: Double, val isHorizontal: Boolean = false) {
+internal class ScrollArea(
+    val id: String,
+    val frame: Rect,
+    val contentLength: Double,
+    val isHorizontal: Boolean = false,
+) {
     val visibleLength: Double get() = if (isHorizontal) frame.width else frame.height
     val maxOffset: Double get() = maxOf(0.0, contentLength - visibleLength)
 }
@@ -21,7 +26,12 @@ internal data class Control(
 )
 
 /** Collects the shapes and controls of one frame. */
-internal class Scene(val bounds: Rect, val palette: Palette, private val icons: Map<String, List<List<Double>>>, private val pressedIds: Set<String>) {
+internal class Scene(
+    val bounds: Rect,
+    val palette: Palette,
+    private val icons: Map<String, List<List<Double>>>,
+    private val pressedIds: Set<String>,
+) {
     private var shapes = mutableListOf<Shape>()
     private val layers = mutableListOf(Layer(bounds, shapes))
     private var currentScrollArea: ScrollArea? = null
@@ -36,12 +46,20 @@ internal class Scene(val bounds: Rect, val palette: Palette, private val icons: 
         shapes += shape
     }
 
-    fun drawIcon(name: String, frame: Rect, color: Int, isFilled: Boolean = false) = draw(Icon(icons.getValue(name), frame, color, isFilled))
+    fun drawIcon(name: String, frame: Rect, color: Int, isFilled: Boolean = false) =
+        draw(Icon(icons.getValue(name), frame, color, isFilled))
 
     /** Inside a scroll area, only the visible part of [control] can be hit. */
     fun add(control: Control) {
         val area = currentScrollArea
-        controls += if (area == null) control else control.copy(hitFrame = control.hitFrame.intersect(area.frame) ?: return, scrollArea = area)
+        controls +=
+            if (area ==
+                null
+            ) {
+                control
+            } else {
+                control.copy(hitFrame = control.hitFrame.intersect(area.frame) ?: return, scrollArea = area)
+            }
     }
 
     /** Calls [drawContent] with the frame of the whole content at [offset], and clips what it draws to [area]. */
@@ -50,14 +68,27 @@ internal class Scene(val bounds: Rect, val palette: Palette, private val icons: 
         scrollAreas += area
         startLayer(frame)
         currentScrollArea = area
-        drawContent(if (area.isHorizontal) frame.copy(x = frame.x - offset, width = area.contentLength) else frame.copy(y = frame.y - offset, height = area.contentLength))
+        drawContent(
+            if (area.isHorizontal) {
+                frame.copy(x = frame.x - offset, width = area.contentLength)
+            } else {
+                frame.copy(
+                    y =
+                    frame.y - offset,
+                    height = area.contentLength,
+                )
+            },
+        )
         currentScrollArea = null
         startLayer(bounds)
     }
 
     fun findControl(id: String): Control? = controls.find { it.id == id }
 
-    fun findControl(point: Point): Control? = controls.findLast { point in it.hitFrame && (it.key != null || it.onTap != null) }
+    fun findControl(point: Point): Control? = controls.findLast {
+        point in it.hitFrame &&
+            (it.key != null || it.onTap != null)
+    }
 
     private fun startLayer(clip: Rect) {
         shapes = mutableListOf()

@@ -11,11 +11,10 @@ internal const val LINE_HEIGHT_RATIO = 1.25
 /** Estimates on the wide side, so that both cores lay out alike without access to a font. */
 internal fun estimateTextWidth(text: String, size: Double): Double = size * text.sumOf(::estimateCharacterWidth)
 
-internal fun estimateLineCount(text: String, size: Double, width: Double): Int =
-    text.split('\n').sumOf { line ->
-        val lineWidth = estimateTextWidth(line, size)
-        if (lineWidth <= width) 1 else ceil(lineWidth / (width * WRAPPED_LINE_FILL)).toInt()
-    }
+internal fun estimateLineCount(text: String, size: Double, width: Double): Int = text.split('\n').sumOf { line ->
+    val lineWidth = estimateTextWidth(line, size)
+    if (lineWidth <= width) 1 else ceil(lineWidth / (width * WRAPPED_LINE_FILL)).toInt()
+}
 
 /** Returns the end of [text] that fits [lineCount] lines of [width], after an ellipsis when the start is cut. */
 internal fun truncateStart(text: String, size: Double, width: Double, lineCount: Int): String {
@@ -28,12 +27,11 @@ internal fun truncateStart(text: String, size: Double, width: Double, lineCount:
     return (if (suffix.length == text.length) text else "…$suffix").replace('\n', ' ')
 }
 
-private fun estimateCharacterWidth(character: Char): Double =
-    when {
-        character.isLowSurrogate() -> 0.0
-        character.code >= FIRST_WIDE_CODE_POINT -> 1.02
-        character in NARROW_CHARACTERS -> 0.34
-        character in WIDE_CHARACTERS -> 0.9
-        character.isUpperCase() -> 0.72
-        else -> 0.6
-    }
+private fun estimateCharacterWidth(character: Char): Double = when {
+    character.isLowSurrogate() -> 0.0
+    character.code >= FIRST_WIDE_CODE_POINT -> 1.02
+    character in NARROW_CHARACTERS -> 0.34
+    character in WIDE_CHARACTERS -> 0.9
+    character.isUpperCase() -> 0.72
+    else -> 0.6
+}

@@ -15,9 +15,7 @@ fun interface DataFiles {
 fun DataFiles.readText(path: String): String =
     Charsets.UTF_8.decode(checkNotNull(map(path)) { "keyboard data file $path is missing" }).toString()
 
-class DirectoryDataFiles(
-    private val directory: File,
-) : DataFiles {
+class DirectoryDataFiles(private val directory: File) : DataFiles {
     override fun map(path: String): ByteBuffer? {
         val file = File(directory, path).takeIf { it.isFile } ?: return null
         return RandomAccessFile(file, "r").use { it.channel.map(FileChannel.MapMode.READ_ONLY, 0, it.length()) }

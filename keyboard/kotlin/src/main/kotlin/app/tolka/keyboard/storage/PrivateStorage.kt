@@ -4,10 +4,7 @@ package app.tolka.keyboard.storage
 interface PrivateStorage {
     fun read(name: String): String?
 
-    fun write(
-        name: String,
-        text: String,
-    )
+    fun write(name: String, text: String)
 
     fun clear()
 }

@@ -23,7 +23,15 @@ internal class AlternatesPopup(val choices: List<String>, keyFrame: Rect, bounds
             val height = rowCount * CELL_HEIGHT
             val x = if (extendsLeft) keyFrame.centerX + cellWidth / 2 - width else keyFrame.centerX - cellWidth / 2
             val margin = POPUP_PADDING + 2
-            Rect(maxOf(margin, minOf(x, bounds.right - margin - width)), maxOf(POPUP_PADDING, keyFrame.y - height - 2 * POPUP_PADDING), width, height)
+            Rect(
+                maxOf(margin, minOf(x, bounds.right - margin - width)),
+                maxOf(
+                    POPUP_PADDING,
+                    keyFrame.y - height - 2 * POPUP_PADDING,
+                ),
+                width,
+                height,
+            )
         }
 
     var selectedIndex = 0
@@ -36,7 +44,12 @@ internal class AlternatesPopup(val choices: List<String>, keyFrame: Rect, bounds
     }
 
     fun select(point: Point) {
-        val column = floor((if (extendsLeft) frame.right - point.x else point.x - frame.x) / cellWidth).toInt().coerceIn(0, columnCount - 1)
+        val column = floor(
+            (if (extendsLeft) frame.right - point.x else point.x - frame.x) / cellWidth,
+        ).toInt().coerceIn(
+            0,
+            columnCount - 1,
+        )
         val row = floor((frame.bottom - point.y) / CELL_HEIGHT).toInt().coerceIn(0, rowCount - 1)
         selectedIndex = minOf(row * columnCount + column, choices.lastIndex)
     }

@@ -30,6 +30,7 @@ internal class Press(var control: Control?, val scrollArea: ScrollArea?, val sta
     var scrollVelocity = 0.0
 
     val key: Key? get() = control?.key
-    val isHighlighted: Boolean get() = mode == PressMode.TAP || mode == PressMode.CURSOR || key?.function == KeyFunction.BACKSPACE
+    val isHighlighted: Boolean get() = mode == PressMode.TAP || mode == PressMode.CURSOR ||
+        key?.function == KeyFunction.BACKSPACE
     val hasFlickGuide: Boolean get() = showsFlickGuide && mode == PressMode.TAP
 }

@@ -63,7 +63,15 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         presses.filter { it.key != null && it.mode == PressMode.TAP }.forEach { keyboard.runEvent { finish(it) } }
         val scene = keyboard.scene
         val stopsFling = session.scroller.stopFling()
-        val press = Press(scene.findControl(point).takeIf { !stopsFling }, scene.scrollAreas.find { point in it.frame }, point, eventLoop.timeMs)
+        val press =
+            Press(
+                scene.findControl(point).takeIf {
+                    !stopsFling
+                },
+                scene.scrollAreas.find { point in it.frame },
+                point,
+                eventLoop.timeMs,
+            )
         pressesByPointer[pointerId] = press
         val key = press.key ?: return
         if (press.scrollArea == null) session.playFeedback(key)
@@ -90,7 +98,11 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         press.timer = eventLoop.schedule(LONG_PRESS_DELAY_MS) {
             when {
                 key.flicks.isNotEmpty() -> press.showsFlickGuide = true
-                key.alternates.isNotEmpty() -> press.alternates = AlternatesPopup(key.alternates, control.frame, keyboard.scene.bounds)
+
+                key.alternates.isNotEmpty() ->
+                    press.alternates =
+                        AlternatesPopup(key.alternates, control.frame, keyboard.scene.bounds)
+
                 key.function == KeyFunction.GLOBE -> {
                     press.mode = PressMode.FINISHED
                     session.showPanel(Panel.LAYOUTS)
@@ -104,13 +116,22 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         val key = press.key
         when {
             press.mode == PressMode.FINISHED -> Unit
+
             press.alternates != null -> if (distance > TOUCH_SLOP) press.alternates?.select(point)
-            press.scrollArea != null -> if (press.mode == PressMode.SCROLL || distance > TOUCH_SLOP) scroll(press, press.scrollArea, point)
+
+            press.scrollArea != null -> if (press.mode == PressMode.SCROLL ||
+                distance > TOUCH_SLOP
+            ) {
+                scroll(press, press.scrollArea, point)
+            }
+
             key?.function == KeyFunction.SPACE -> dragCursor(press, point)
+
             key != null && key.flicks.isNotEmpty() -> {
                 press.flickDirection = if (distance < FLICK_DISTANCE) null else getFlickDirection(press.start, point)
                 press.showsFlickGuide = press.showsFlickGuide || press.flickDirection != null
             }
+
             else -> slide(press, point)
         }
         press.point = point
@@ -151,7 +172,8 @@ internal class TouchTracker(private val keyboard: Keyboard) {
             press.control = null
             return
         }
-        press.control = keyboard.scene.findControl(point)?.takeIf { it.key != null && it.key.function == null } ?: return
+        press.control =
+            keyboard.scene.findControl(point)?.takeIf { it.key != null && it.key.function == null } ?: return
         scheduleLongPress(press)
     }
 
@@ -159,16 +181,26 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         val mode = press.mode
         press.mode = PressMode.FINISHED
         press.timer?.cancel()
-        if (mode == PressMode.SCROLL && press.scrollArea != null && eventLoop.timeMs - press.timeMs <= MAX_FLING_PAUSE_MS) {
+        if (mode == PressMode.SCROLL && press.scrollArea != null &&
+            eventLoop.timeMs - press.timeMs <= MAX_FLING_PAUSE_MS
+        ) {
             session.scroller.fling(press.scrollArea, press.scrollVelocity)
         }
         val control = press.control?.takeIf { mode == PressMode.TAP } ?: return
         // A button is looked up again because what it does may have changed while the finger was down.
         val key = control.key ?: return session.tapButton(keyboard.scene.findControl(control.id))
-        val choice = press.alternates?.let { it.choices[it.selectedIndex] } ?: press.flickDirection?.let { key.flicks[it.ordinal] }
+        val choice =
+            press.alternates?.let { it.choices[it.selectedIndex] }
+                ?: press.flickDirection?.let { key.flicks[it.ordinal] }
         if (choice != null) return session.typeChoice(key, choice)
         val cell = control.hitFrame
         val point = if (press.start in cell) press.start else press.point
-        session.pressKey(key, KeyPoint((point.x - control.frame.centerX) / control.frame.width, (point.y - cell.centerY) / cell.height))
+        session.pressKey(
+            key,
+            KeyPoint(
+                (point.x - control.frame.centerX) / control.frame.width,
+                (point.y - cell.centerY) / cell.height,
+            ),
+        )
     }
 }

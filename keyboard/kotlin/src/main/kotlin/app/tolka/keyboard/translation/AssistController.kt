@@ -63,7 +63,9 @@ internal class AssistController(private val session: Session) {
         clear()
         this.style = style
         draft = findDraft(session.editor.buffer.text).takeIf { !session.editor.buffer.hasSelection }
-        notice = getWriteToolNotice() ?: Notice.EMPTY_FIELD.takeIf { draft == null } ?: Notice.TOO_LONG.takeIf { draft?.isTooLong == true }
+        notice =
+            getWriteToolNotice() ?: Notice.EMPTY_FIELD.takeIf { draft == null }
+                ?: Notice.TOO_LONG.takeIf { draft?.isTooLong == true }
         val text = draft?.text
         if (notice != null || style == null || text == null) return
         if (style == POLISH_STYLE) requestWriteTool(text, style) else requestWriteTool(text, "tone", style)
@@ -78,8 +80,8 @@ internal class AssistController(private val session: Session) {
         session.showPanel(Panel.KEYS)
     }
 
-    private fun getWriteToolNotice(): Notice? =
-        gateway.blockingNotice ?: Notice.LIMIT_REACHED.takeIf { settings.state?.hasWriteToolsLeft(session.eventLoop.timeMs) == false }
+    private fun getWriteToolNotice(): Notice? = gateway.blockingNotice
+        ?: Notice.LIMIT_REACHED.takeIf { settings.state?.hasWriteToolsLeft(session.eventLoop.timeMs) == false }
 
     /** Returns null after setting [notice]. The clipboard is not read when [blockingNotice] is set. */
     private fun readCopiedText(blockingNotice: Notice?): String? {
@@ -87,7 +89,9 @@ internal class AssistController(private val session: Session) {
         notice = blockingNotice
         if (notice != null) return null
         val text = session.host.readClipboardText().orEmpty().trim()
-        notice = Notice.EMPTY_CLIPBOARD.takeIf { text.isEmpty() } ?: Notice.TOO_LONG.takeIf { exceedsLength(text, Limits.MAX_TEXT_LENGTH) }
+        notice =
+            Notice.EMPTY_CLIPBOARD.takeIf { text.isEmpty() }
+                ?: Notice.TOO_LONG.takeIf { exceedsLength(text, Limits.MAX_TEXT_LENGTH) }
         copiedText = text.takeIf { notice == null }
         return copiedText
     }
@@ -95,12 +99,18 @@ internal class AssistController(private val session: Session) {
     private fun requestWriteTool(text: String, mode: String, tone: String? = null) {
         request = gateway.rewrite(text, mode, tone) { result ->
             finish(result, Notice.WRITE_FAILED) { response ->
-                response.outputs.mapIndexed { index, output -> AssistResult(output, response.outputTranslations?.getOrNull(index)) }
+                response.outputs.mapIndexed { index, output ->
+                    AssistResult(output, response.outputTranslations?.getOrNull(index))
+                }
             }
         }
     }
 
-    private fun <Value> finish(result: ApiResult<Value>, fallback: Notice, createResults: (Value) -> List<AssistResult>) {
+    private fun <Value> finish(
+        result: ApiResult<Value>,
+        fallback: Notice,
+        createResults: (Value) -> List<AssistResult>,
+    ) {
         request = null
         when (result) {
             is ApiResult.Failure -> notice = getNotice(result.error, fallback)

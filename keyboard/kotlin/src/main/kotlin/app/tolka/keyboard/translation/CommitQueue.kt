@@ -12,7 +12,11 @@ private const val DOCUMENT_NAME = "pending-previews-v1"
 private const val RETRY_DELAY_MS = 30_000L
 
 /** Counts inserted previews. Their ids are stored one a line until the server has accepted them. */
-internal class CommitQueue(private val documents: DocumentStore, private val gateway: Gateway, private val eventLoop: EventLoop) {
+internal class CommitQueue(
+    private val documents: DocumentStore,
+    private val gateway: Gateway,
+    private val eventLoop: EventLoop,
+) {
     private var request: Cancellable? = null
     private var retryTimer: Timer? = null
 
@@ -38,5 +42,6 @@ internal class CommitQueue(private val documents: DocumentStore, private val gat
 
     private fun readIds(): List<String> = documents.read(DOCUMENT_NAME).orEmpty().split('\n').filter { it.isNotEmpty() }
 
-    private fun writeIds(previewIds: List<String>) = documents.writeIfPossible(DOCUMENT_NAME, previewIds.joinToString("\n"))
+    private fun writeIds(previewIds: List<String>) =
+        documents.writeIfPossible(DOCUMENT_NAME, previewIds.joinToString("\n"))
 }

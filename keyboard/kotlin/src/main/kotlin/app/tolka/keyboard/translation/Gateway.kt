@@ -15,7 +15,12 @@ import app.tolka.shared.WriteRequest
 import app.tolka.shared.WriteResponse
 
 /** The only path to the server. It makes no request while [blockingNotice] is set. */
-internal class Gateway(private val api: TolkaApi, private val settings: Settings, private val eventLoop: EventLoop, private val host: KeyboardHost) {
+internal class Gateway(
+    private val api: TolkaApi,
+    private val settings: Settings,
+    private val eventLoop: EventLoop,
+    private val host: KeyboardHost,
+) {
     var isOnline = true
 
     /** False while the keyboard is hidden or a private field has the focus. */
@@ -30,28 +35,44 @@ internal class Gateway(private val api: TolkaApi, private val settings: Settings
             else -> null
         }
 
-    val translationNotice: Notice? get() = blockingNotice ?: Notice.LIMIT_REACHED.takeIf { !settings.hasTranslationsLeft }
+    val translationNotice: Notice? get() = blockingNotice
+        ?: Notice.LIMIT_REACHED.takeIf { !settings.hasTranslationsLeft }
 
-    fun translate(query: Query, isPreview: Boolean, callback: (ApiResult<TranslateResponse>) -> Unit): Cancellable? = send(callback) {
-        val request = TranslateRequest(
-            text = query.text,
-            sourceLang = query.sourceLang,
-            targetLang = query.targetLang,
-            kind = TRANSLATION_KIND,
-            glossary = settings.glossary.findMatchingEntries(query.text, query.targetLang),
-            isPreview = isPreview,
-            canStoreText = settings.canStoreText && !isPreview,
-        )
-        api.translate(request, it)
+    fun translate(query: Query, isPreview: Boolean, callback: (ApiResult<TranslateResponse>) -> Unit): Cancellable? =
+        send(callback) {
+            val request = TranslateRequest(
+                text = query.text,
+                sourceLang = query.sourceLang,
+                targetLang = query.targetLang,
+                kind = TRANSLATION_KIND,
+                glossary = settings.glossary.findMatchingEntries(query.text, query.targetLang),
+                isPreview = isPreview,
+                canStoreText = settings.canStoreText && !isPreview,
+            )
+            api.translate(request, it)
+        }
+
+    fun commitPreview(previewId: String, callback: (ApiResult<Quota>) -> Unit): Cancellable? = send(callback) {
+        api.commitPreview(previewId, it)
     }
-
-    fun commitPreview(previewId: String, callback: (ApiResult<Quota>) -> Unit): Cancellable? = send(callback) { api.commitPreview(previewId, it) }
 
     /** [tone] is required by the mode "tone" only. */
-    fun rewrite(text: String, mode: String, tone: String?, callback: (ApiResult<WriteResponse>) -> Unit): Cancellable? = send(callback) {
-        val protectedTerms = settings.glossaryTerms.filter { term -> text.lowercase().contains(term.lowercase()) }
-        api.writeTool(WriteRequest(mode, text, AUTO_LANGUAGE, tone, protectedTerms, settings.nativeLang, settings.canStoreText), it)
-    }
+    fun rewrite(text: String, mode: String, tone: String?, callback: (ApiResult<WriteResponse>) -> Unit): Cancellable? =
+        send(callback) {
+            val protectedTerms = settings.glossaryTerms.filter { term -> text.lowercase().contains(term.lowercase()) }
+            api.writeTool(
+                WriteRequest(
+                    mode,
+                    text,
+                    AUTO_LANGUAGE,
+                    tone,
+                    protectedTerms,
+                    settings.nativeLang,
+                    settings.canStoreText,
+                ),
+                it,
+            )
+        }
 
     /** Queues the translation for History and returns the id of its row. */
     fun addHistoryRow(query: Query, response: TranslateResponse): String {
@@ -68,7 +89,10 @@ internal class Gateway(private val api: TolkaApi, private val settings: Settings
         return row.id
     }
 
-    private fun <Value> send(callback: (ApiResult<Value>) -> Unit, start: ((ApiResult<Value>) -> Unit) -> Cancellable): Cancellable? {
+    private fun <Value> send(
+        callback: (ApiResult<Value>) -> Unit,
+        start: ((ApiResult<Value>) -> Unit) -> Cancellable,
+    ): Cancellable? {
         if (blockingNotice != null) return null
         return start(
             eventLoop.createCallback { result ->

@@ -32,13 +32,16 @@ internal class PreviewController(private val session: Session) {
         private set
 
     val currentPreview: Preview? get() = preview?.takeIf { it.query == query }
-    val notice: Notice? get() = gateway.translationNotice ?: Notice.TOO_LONG.takeIf { draft?.isTooLong == true } ?: failure
+    val notice: Notice? get() = gateway.translationNotice ?: Notice.TOO_LONG.takeIf { draft?.isTooLong == true }
+        ?: failure
 
     /** The layout's language, unless the user is likely to be typing another one on it. */
     val sourceLang: String
         get() {
             val languageCode = session.layouts.layout.languageCode
-            val isUncertain = languageCode == settings.targetLang || session.layouts.usesLatin || (languageCode == "en" && settings.nativeLang != "en")
+            val isUncertain =
+                languageCode == settings.targetLang || session.layouts.usesLatin ||
+                    (languageCode == "en" && settings.nativeLang != "en")
             return if (isUncertain) AUTO_LANGUAGE else languageCode
         }
 
@@ -49,7 +52,9 @@ internal class PreviewController(private val session: Session) {
         draft = if (isEnabled) findDraft(buffer.text.takeLast(buffer.draftLength ?: buffer.text.length)) else null
         if (draft == null && session.replacer.undoableText == null) preview = null
         val isComposing = session.editor.composition.needsConfirmation
-        val nextQuery = draft?.takeIf { !it.isTooLong && !isComposing }?.let { Query(it.text, sourceLang, settings.targetLang) }
+        val nextQuery = draft?.takeIf {
+            !it.isTooLong && !isComposing
+        }?.let { Query(it.text, sourceLang, settings.targetLang) }
         if (nextQuery == query) return
         query = nextQuery
         restart(DEBOUNCE_DELAY_MS)
@@ -77,7 +82,10 @@ internal class PreviewController(private val session: Session) {
         request?.cancel()
         failure = null
         val query = query ?: return
-        timer = session.eventLoop.schedule(delayMs) { currentPreview?.let(::requestBackTranslation) ?: requestPreview(query) }
+        timer =
+            session.eventLoop.schedule(delayMs) {
+                currentPreview?.let(::requestBackTranslation) ?: requestPreview(query)
+            }
     }
 
     private fun requestPreview(query: Query) {
@@ -92,7 +100,9 @@ internal class PreviewController(private val session: Session) {
 
     private fun requestBackTranslation(preview: Preview) {
         if (!settings.prefs.isBackTranslationEnabled || preview.backTranslation is ApiResult.Success) return
-        val writerLang = preview.query.sourceLang.takeIf { it != AUTO_LANGUAGE } ?: preview.response.detectedLang ?: settings.nativeLang
+        val writerLang =
+            preview.query.sourceLang.takeIf { it != AUTO_LANGUAGE } ?: preview.response.detectedLang
+                ?: settings.nativeLang
         val backQuery = Query(preview.response.resultText, preview.query.targetLang, writerLang)
         request = gateway.translate(backQuery, isPreview = true) { preview.backTranslation = it }
     }

@@ -5,7 +5,12 @@ import app.tolka.keyboard.input.TextEdit
 
 /** Replaces text in the field, and restores it on Undo as long as nothing else has changed. */
 internal class Replacer(private val editor: Editor) {
-    private class Replacement(val edit: TextEdit, val previousDraftLength: Int?, val revision: Int, val onUndo: () -> Unit)
+    private class Replacement(
+        val edit: TextEdit,
+        val previousDraftLength: Int?,
+        val revision: Int,
+        val onUndo: () -> Unit,
+    )
 
     private val buffer = editor.buffer
     private var replacement: Replacement? = null

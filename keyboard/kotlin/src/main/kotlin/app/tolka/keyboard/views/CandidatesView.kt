@@ -32,7 +32,15 @@ internal fun Painter.drawSuggestions(frame: Rect) {
     candidates.forEachIndexed { index, candidate ->
         val cell = frame.copy(x = x, width = estimateTextWidth(candidate.text, SUGGESTION_SIZE) * scale + padding)
         if (index > 0) drawDivider(cell)
-        drawCandidate(index, cell, TextStyle(maxOf(MIN_SUGGESTION_SIZE, SUGGESTION_SIZE * scale), palette.text, isBold = candidate.isHighlighted))
+        drawCandidate(
+            index,
+            cell,
+            TextStyle(
+                maxOf(MIN_SUGGESTION_SIZE, SUGGESTION_SIZE * scale),
+                palette.text,
+                isBold = candidate.isHighlighted,
+            ),
+        )
         x = cell.right
     }
 }
@@ -43,7 +51,12 @@ internal fun Painter.drawCandidateBar(frame: Rect) {
     val button = frame.takeRight(TOUCH_TARGET)
     val bar = frame.trim(left = GUTTER, right = TOUCH_TARGET)
     if (isExpanded) {
-        drawStaticText("composition", session.editor.composition.text, bar.trim(left = 8.0), TextStyle(16.0, palette.textSecondary, isCentered = false))
+        drawStaticText(
+            "composition",
+            session.editor.composition.text,
+            bar.trim(left = 8.0),
+            TextStyle(16.0, palette.textSecondary, isCentered = false),
+        )
     } else {
         var x = 0.0
         val cells = getCandidateWidths(bar.width).map { width -> Rect(x, 0.0, width, bar.height).also { x += width } }
@@ -54,7 +67,12 @@ internal fun Painter.drawCandidateBar(frame: Rect) {
     }
     drawDivider(button)
     val label = settings.getString(if (isExpanded) "hideCandidates" else "showCandidates")
-    drawIconButton(if (isExpanded) "chevronUp" else "chevronDown", Control("expandCandidates", label, button) { session.togglePanel(Panel.CANDIDATES) })
+    drawIconButton(
+        if (isExpanded) "chevronUp" else "chevronDown",
+        Control("expandCandidates", label, button) {
+            session.togglePanel(Panel.CANDIDATES)
+        },
+    )
 }
 
 internal fun Painter.drawCandidateGrid(frame: Rect) {
@@ -62,14 +80,23 @@ internal fun Painter.drawCandidateGrid(frame: Rect) {
     var previous = Rect(0.0, 0.0, 0.0, TOUCH_TARGET)
     val cells = getCandidateWidths(grid.width).map { width ->
         val fitsRow = previous.right + width <= grid.width
-        Rect(if (fitsRow) previous.right else 0.0, if (fitsRow) previous.y else previous.bottom, width, TOUCH_TARGET).also { previous = it }
+        Rect(
+            if (fitsRow) previous.right else 0.0,
+            if (fitsRow) previous.y else previous.bottom,
+            width,
+            TOUCH_TARGET,
+        ).also {
+            previous =
+                it
+        }
     }
     scene.draw(Box(grid.trim(bottom = 4.0), palette.key, CARD_RADIUS))
     drawConversionCandidates(ScrollArea("candidateGrid", grid.trim(bottom = 4.0), previous.bottom), cells)
 }
 
-private fun Painter.getCandidateWidths(maxWidth: Double): List<Double> =
-    session.editor.composition.candidates.map { (estimateTextWidth(it.text, CANDIDATE_SIZE) + CANDIDATE_PADDING).coerceIn(TOUCH_TARGET, maxWidth) }
+private fun Painter.getCandidateWidths(maxWidth: Double): List<Double> = session.editor.composition.candidates.map {
+    (estimateTextWidth(it.text, CANDIDATE_SIZE) + CANDIDATE_PADDING).coerceIn(TOUCH_TARGET, maxWidth)
+}
 
 /** [cells] are relative to the content of [area]. A candidate that is wider than its cell shows its end. */
 private fun Painter.drawConversionCandidates(area: ScrollArea, cells: List<Rect>) = drawScrollArea(area) { content ->
@@ -77,7 +104,15 @@ private fun Painter.drawConversionCandidates(area: ScrollArea, cells: List<Rect>
         val cell = cells[index].copy(x = content.x + cells[index].x, y = content.y + cells[index].y)
         if (cell.intersect(area.frame) == null) return@forEachIndexed
         if (candidate.isHighlighted) scene.draw(Box(cell.inset(1.0, 5.0), palette.primaryContainer, KEY_RADIUS))
-        drawCandidate(index, cell, TextStyle(CANDIDATE_SIZE, if (candidate.isHighlighted) palette.primary else palette.text, candidate.isHighlighted))
+        drawCandidate(
+            index,
+            cell,
+            TextStyle(
+                CANDIDATE_SIZE,
+                if (candidate.isHighlighted) palette.primary else palette.text,
+                candidate.isHighlighted,
+            ),
+        )
     }
 }
 
@@ -86,7 +121,11 @@ private fun Painter.drawCandidate(index: Int, cell: Rect, style: TextStyle) {
     val id = "candidate:${candidate.text}"
     if (scene.isPressed(id)) scene.draw(Box(cell.inset(1.0, 5.0), palette.pressedKey, KEY_RADIUS))
     drawText(truncateStart(candidate.text, style.size, cell.width, 1), cell, style)
-    scene.add(Control(id, candidate.text, cell, isSelected = candidate.isHighlighted) { session.selectCandidate(index) })
+    scene.add(
+        Control(id, candidate.text, cell, isSelected = candidate.isHighlighted) {
+            session.selectCandidate(index)
+        },
+    )
 }
 
 private fun Painter.drawDivider(cell: Rect) = scene.draw(Box(cell.takeLeft(1.0).inset(0.0, 12.0), palette.outline, 0.0))

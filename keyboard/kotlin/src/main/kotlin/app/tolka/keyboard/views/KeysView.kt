@@ -15,7 +15,14 @@ import app.tolka.keyboard.render.estimateTextWidth
 private const val KEY_GAP = 5.0
 private const val CHARACTER_SIZE = 22.0
 private const val FUNCTION_LABEL_SIZE = 15.0
-private val FIELD_ACTION_ICONS = mapOf(FieldAction.NEWLINE to "enter", FieldAction.GO to "cursorRight", FieldAction.SEARCH to "search", FieldAction.SEND to "send", FieldAction.NEXT to "chevronRight", FieldAction.DONE to "check")
+private val FIELD_ACTION_ICONS = mapOf(
+    FieldAction.NEWLINE to "enter",
+    FieldAction.GO to "cursorRight",
+    FieldAction.SEARCH to "search",
+    FieldAction.SEND to "send",
+    FieldAction.NEXT to "chevronRight",
+    FieldAction.DONE to "check",
+)
 
 /** [text] or [icon] is drawn; [label] is spoken. */
 private class KeyFace(val label: String, val text: String = "", val icon: String? = null)
@@ -26,7 +33,15 @@ internal fun Painter.drawKeys(frame: Rect, isDimmed: Boolean) {
     for (placed in placeKeys(keyPage.buildRows(session.data.pages), frame.inset(KEY_GAP / 2, 0.0), keyPage.isGrid)) {
         val isLeftmost = placed.hitFrame.x <= KEY_GAP / 2
         val isRightmost = placed.hitFrame.right >= frame.right - KEY_GAP
-        val hitFrame = placed.hitFrame.trim(left = if (isLeftmost) -KEY_GAP / 2 else 0.0, right = if (isRightmost) -KEY_GAP / 2 else 0.0)
+        val hitFrame = placed.hitFrame.trim(
+            left = if (isLeftmost) -KEY_GAP / 2 else 0.0,
+            right = if (isRightmost) {
+                -KEY_GAP /
+                    2
+            } else {
+                0.0
+            },
+        )
         drawKey(placed.key, placed.cell.inset(KEY_GAP / 2, verticalInset), hitFrame, isDimmed)
     }
 }
@@ -36,7 +51,9 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
     val id = "key:${key.text}:${(scene.bounds.bottom - hitFrame.bottom).toInt()}"
     val editor = session.editor
     val face = getKeyFace(key)
-    val isAccented = key.function == KeyFunction.ENTER && (editor.traits.action != FieldAction.NEWLINE || editor.composition.needsConfirmation)
+    val isAccented =
+        key.function == KeyFunction.ENTER &&
+            (editor.traits.action != FieldAction.NEWLINE || editor.composition.needsConfirmation)
     val isSelected = key.function == KeyFunction.SHIFT && editor.shift.isActive
     val background = when {
         scene.isPressed(id) -> palette.pressedKey
@@ -55,14 +72,29 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
     scene.draw(Box(frame, background, KEY_RADIUS))
     when {
         face.icon != null -> scene.drawIcon(face.icon, frame.centerSquare(21.0), color, isFilled = isSelected)
+
         key.hint != null -> {
             drawText(face.text, frame.trim(bottom = frame.height / 4), TextStyle(CHARACTER_SIZE, color))
             drawText(key.hint, frame.takeBottom(frame.height * 0.4), TextStyle(10.0, palette.textSecondary))
         }
+
         else -> {
             val size = if (key.function == null && face.text.length == 1) CHARACTER_SIZE else FUNCTION_LABEL_SIZE
             val fittingSize = frame.width * 0.95 / estimateTextWidth(face.text, 1.0)
-            drawText(face.text, frame, TextStyle(if (face.text.length == 1) minOf(size, frame.width * 0.8) else minOf(size, fittingSize), color))
+            drawText(
+                face.text,
+                frame,
+                TextStyle(
+                    if (face.text.length ==
+                        1
+                    ) {
+                        minOf(size, frame.width * 0.8)
+                    } else {
+                        minOf(size, fittingSize)
+                    },
+                    color,
+                ),
+            )
         }
     }
     scene.add(Control(id, face.label, frame, hitFrame, key, isSelected))
@@ -76,16 +108,61 @@ private fun Painter.getKeyFace(key: Key): KeyFace {
     val isConverting = editor.composition.needsConfirmation
     val isNumberPad = layouts.page == Page.NUMBER || layouts.page == Page.PHONE
     return when (function) {
-        KeyFunction.SHIFT -> if (editor.shift.isLocked) KeyFace(settings.getString("capsLock"), icon = "capsLock") else KeyFace(label, icon = "shift")
-        KeyFunction.SPACE -> KeyFace(label, if (isConverting) "変換" else if (isNumberPad) label else layouts.title)
+        KeyFunction.SHIFT -> if (editor.shift.isLocked) {
+            KeyFace(
+                settings.getString("capsLock"),
+                icon = "capsLock",
+            )
+        } else {
+            KeyFace(label, icon = "shift")
+        }
+
+        KeyFunction.SPACE -> KeyFace(
+            label,
+            if (isConverting) {
+                "変換"
+            } else if (isNumberPad) {
+                label
+            } else {
+                layouts.title
+            },
+        )
+
         KeyFunction.ENTER ->
-            if (isConverting) KeyFace(settings.getString("confirm"), "確定") else KeyFace(settings.getString(editor.traits.action.id), icon = FIELD_ACTION_ICONS[editor.traits.action])
+            if (isConverting) {
+                KeyFace(
+                    settings.getString("confirm"),
+                    "確定",
+                )
+            } else {
+                KeyFace(
+                    settings.getString(editor.traits.action.id),
+                    icon = FIELD_ACTION_ICONS[editor.traits.action],
+                )
+            }
+
         KeyFunction.CONVERT -> if (isConverting) KeyFace(label, "変換") else KeyFace(settings.getString("space"), "空白")
+
         KeyFunction.KANA_MODIFIER -> KeyFace(label, "小゛゜")
-        KeyFunction.LETTERS -> KeyFace(label, if (layouts.usesLatin) LATIN_LETTERS_LABEL else layouts.layout.lettersLabel)
-        KeyFunction.LATIN -> if (layouts.usesLatin) KeyFace(layouts.layout.name, layouts.layout.lettersLabel) else KeyFace(label, LATIN_LETTERS_LABEL)
+
+        KeyFunction.LETTERS -> KeyFace(
+            label,
+            if (layouts.usesLatin) LATIN_LETTERS_LABEL else layouts.layout.lettersLabel,
+        )
+
+        KeyFunction.LATIN -> if (layouts.usesLatin) {
+            KeyFace(
+                layouts.layout.name,
+                layouts.layout.lettersLabel,
+            )
+        } else {
+            KeyFace(label, LATIN_LETTERS_LABEL)
+        }
+
         KeyFunction.SYMBOLS -> KeyFace(label, "123")
+
         KeyFunction.MORE_SYMBOLS -> KeyFace(label, "#+=")
+
         else -> KeyFace(label, icon = function.id)
     }
 }

@@ -34,7 +34,8 @@ internal class Pill(
     val color: Int? = null,
     val onTap: () -> Unit,
 ) {
-    val contentWidth = estimateTextWidth(text, PILL_TEXT_SIZE) + if (icon == null) 0.0 else PILL_ICON_SIZE + PILL_ICON_GAP
+    val contentWidth =
+        estimateTextWidth(text, PILL_TEXT_SIZE) + if (icon == null) 0.0 else PILL_ICON_SIZE + PILL_ICON_GAP
     val width = if (text.isEmpty()) TOUCH_TARGET else contentWidth + 2 * (PILL_PADDING + PILL_MARGIN)
 }
 
@@ -53,7 +54,13 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
 
     fun drawPill(pill: Pill, hitFrame: Rect) {
         val frame = hitFrame.inset(PILL_MARGIN, (hitFrame.height - PILL_HEIGHT) / 2)
-        val background = if (pill.isSelected) palette.primary else if (scene.isPressed(pill.id)) palette.pressedKey else palette.key
+        val background = if (pill.isSelected) {
+            palette.primary
+        } else if (scene.isPressed(pill.id)) {
+            palette.pressedKey
+        } else {
+            palette.key
+        }
         val color = if (pill.isSelected) palette.onPrimary else pill.color ?: palette.text
         scene.draw(Box(frame, background, PILL_HEIGHT / 2))
         if (pill.text.isEmpty()) {
@@ -61,7 +68,13 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         } else {
             val content = frame.inset(maxOf(PILL_ICON_GAP, (frame.width - pill.contentWidth) / 2), 0.0)
             pill.icon?.let { scene.drawIcon(it, content.takeLeft(PILL_ICON_SIZE).centerSquare(PILL_ICON_SIZE), color) }
-            val textFrame = if (pill.icon == null) frame else content.trim(left = PILL_ICON_SIZE, right = -PILL_ICON_GAP)
+            val textFrame = if (pill.icon ==
+                null
+            ) {
+                frame
+            } else {
+                content.trim(left = PILL_ICON_SIZE, right = -PILL_ICON_GAP)
+            }
             drawText(pill.text, textFrame, TextStyle(PILL_TEXT_SIZE, color, isBold = true))
         }
         scene.add(Control(pill.id, pill.label, frame, hitFrame, isSelected = pill.isSelected, onTap = pill.onTap))
@@ -73,7 +86,14 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         return frame.trim(right = pill.width)
     }
 
-    fun drawPillRow(id: String, pills: List<Pill>, frame: Rect) = drawScrollArea(ScrollArea(id, frame, pills.sumOf { it.width } + GUTTER, isHorizontal = true)) { content ->
+    fun drawPillRow(id: String, pills: List<Pill>, frame: Rect) = drawScrollArea(
+        ScrollArea(
+            id,
+            frame,
+            pills.sumOf { it.width } + GUTTER,
+            isHorizontal = true,
+        ),
+    ) { content ->
         var x = content.x + GUTTER / 2
         for (pill in pills) {
             drawPill(pill, content.copy(x = x, width = pill.width))
@@ -85,7 +105,9 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
     fun drawIconButton(icon: String, control: Control, color: Int = palette.textSecondary) {
         val frame = control.frame
         if (control.isSelected || scene.isPressed(control.id)) {
-            scene.draw(Box(frame.inset(1.0, (frame.height - PILL_HEIGHT) / 2), palette.primaryContainer, PILL_HEIGHT / 2))
+            scene.draw(
+                Box(frame.inset(1.0, (frame.height - PILL_HEIGHT) / 2), palette.primaryContainer, PILL_HEIGHT / 2),
+            )
         }
         scene.drawIcon(icon, frame.centerSquare(20.0), if (control.isSelected) palette.primary else color)
         scene.add(control)
@@ -95,10 +117,16 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
     fun drawHint(icon: String, text: String, frame: Rect, id: String = "hint") {
         scene.drawIcon(icon, frame.takeLeft(28.0).centerSquare(14.0), palette.textSecondary)
         val lineCount = if (frame.height < TOUCH_TARGET) 1 else 2
-        drawStaticText(id, text, frame.trim(left = 28.0), TextStyle(12.5, palette.textSecondary, isCentered = false, maxLineCount = lineCount))
+        drawStaticText(
+            id,
+            text,
+            frame.trim(left = 28.0),
+            TextStyle(12.5, palette.textSecondary, isCentered = false, maxLineCount = lineCount),
+        )
     }
 
-    fun drawScrollArea(area: ScrollArea, drawContent: (Rect) -> Unit) = scene.drawScrollArea(area, session.scroller.getOffset(area), drawContent)
+    fun drawScrollArea(area: ScrollArea, drawContent: (Rect) -> Unit) =
+        scene.drawScrollArea(area, session.scroller.getOffset(area), drawContent)
 
     /** Draws the visible cells of a scrolling grid of [cellCount] cells, each at least as large as [minCell]. */
     fun drawGrid(frame: Rect, cellCount: Int, minCell: Point, drawCell: (Int, Rect) -> Unit) {
@@ -107,7 +135,13 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         val rowCount = (cellCount + columnCount - 1) / columnCount
         drawScrollArea(ScrollArea("grid", frame, rowCount * minCell.y)) { content ->
             for (index in 0 until cellCount) {
-                val cell = Rect(content.x + index % columnCount * cellWidth, content.y + index / columnCount * minCell.y, cellWidth, minCell.y)
+                val cell =
+                    Rect(
+                        content.x + index % columnCount * cellWidth,
+                        content.y + index / columnCount * minCell.y,
+                        cellWidth,
+                        minCell.y,
+                    )
                 if (cell.intersect(frame) != null) drawCell(index, cell)
             }
         }
@@ -118,9 +152,15 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         val footer = frame.takeBottom(TOUCH_TARGET).inset(GUTTER / 2, 0.0)
         val hitFrame = footer.takeLeft(86.0)
         val button = hitFrame.inset(GUTTER / 2, 4.0)
-        scene.draw(Box(button, if (scene.isPressed("backToKeys")) palette.pressedKey else palette.functionKey, KEY_RADIUS))
+        scene.draw(
+            Box(button, if (scene.isPressed("backToKeys")) palette.pressedKey else palette.functionKey, KEY_RADIUS),
+        )
         scene.drawIcon("keyboard", button.trim(left = 8.0).takeLeft(20.0).centerSquare(18.0), palette.text)
-        drawText(session.layouts.layout.lettersLabel, button.trim(left = 28.0, right = 4.0), TextStyle(15.0, palette.text))
+        drawText(
+            session.layouts.layout.lettersLabel,
+            button.trim(left = 28.0, right = 4.0),
+            TextStyle(15.0, palette.text),
+        )
         scene.add(Control("backToKeys", settings.getString("backToKeys"), hitFrame) { session.showPanel(Panel.KEYS) })
         return footer.trim(left = hitFrame.width)
     }

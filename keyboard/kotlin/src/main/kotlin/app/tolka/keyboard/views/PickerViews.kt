@@ -24,13 +24,33 @@ internal fun Painter.drawLanguagePicker(frame: Rect) {
         val id = "language:${language.code}"
         val isSelected = language.code == settings.targetLang
         val card = cell.inset(GUTTER / 2, 2.5)
-        scene.draw(Box(card, if (isSelected) palette.primaryContainer else if (scene.isPressed(id)) palette.pressedKey else palette.key, CARD_RADIUS))
+        scene.draw(
+            Box(
+                card,
+                if (isSelected) {
+                    palette.primaryContainer
+                } else if (scene.isPressed(id)) {
+                    palette.pressedKey
+                } else {
+                    palette.key
+                },
+                CARD_RADIUS,
+            ),
+        )
         val badge = card.takeLeft(TOUCH_TARGET).centerSquare(30.0)
         scene.draw(Box(badge, if (isSelected) palette.primary else palette.functionKey, 15.0))
-        drawText(language.code.substringBefore('-').uppercase(), badge, TextStyle(11.0, if (isSelected) palette.onPrimary else palette.textSecondary, isBold = true))
+        drawText(
+            language.code.substringBefore('-').uppercase(),
+            badge,
+            TextStyle(11.0, if (isSelected) palette.onPrimary else palette.textSecondary, isBold = true),
+        )
         val names = card.trim(TOUCH_TARGET, 5.0, 4.0, 5.0)
         drawText(language.name, names.takeTop(19.0), TextStyle(14.0, palette.text, isBold = true, isCentered = false))
-        drawText(language.nativeName, names.trim(top = 19.0), TextStyle(11.5, palette.textSecondary, isCentered = false))
+        drawText(
+            language.nativeName,
+            names.trim(top = 19.0),
+            TextStyle(11.5, palette.textSecondary, isCentered = false),
+        )
         val control = Control(id, language.name, cell, isSelected = isSelected) {
             settings.updatePrefs { it.copy(targetLang = language.code) }
             session.showPanel(Panel.KEYS)
@@ -44,10 +64,17 @@ internal fun Painter.drawEmojiTabs(frame: Rect) {
     val tabs = frame.inset(GUTTER / 2, 0.0)
     val tabWidth = tabs.width / picker.categoryIds.size
     picker.categoryIds.forEachIndexed { index, id ->
-        val control = Control(id, settings.getString(id), tabs.copy(x = tabs.x + index * tabWidth, width = tabWidth), isSelected = id == picker.categoryId) {
-            picker.selectCategory(id)
-            session.scroller.reset()
-        }
+        val control =
+            Control(
+                id,
+                settings.getString(id),
+                tabs.copy(x = tabs.x + index * tabWidth, width = tabWidth),
+                isSelected =
+                id == picker.categoryId,
+            ) {
+                picker.selectCategory(id)
+                session.scroller.reset()
+            }
         drawIconButton(CATEGORY_ICONS[id] ?: id, control)
     }
 }
@@ -55,7 +82,14 @@ internal fun Painter.drawEmojiTabs(frame: Rect) {
 internal fun Painter.drawEmojiPanel(frame: Rect) {
     val keys = session.emojiPicker.keys
     val grid = frame.trim(left = GUTTER, right = GUTTER, bottom = TOUCH_TARGET)
-    if (keys.isEmpty()) drawStaticText("hint", settings.getString("noRecents"), grid, TextStyle(14.0, palette.textSecondary, maxLineCount = 2))
+    if (keys.isEmpty()) {
+        drawStaticText(
+            "hint",
+            settings.getString("noRecents"),
+            grid,
+            TextStyle(14.0, palette.textSecondary, maxLineCount = 2),
+        )
+    }
     drawGrid(grid, keys.size, EMOJI_CELL) { index, cell ->
         val key = keys[index]
         val id = "emoji:${key.text}"
@@ -65,6 +99,10 @@ internal fun Painter.drawEmojiPanel(frame: Rect) {
     }
     val footer = drawPanelFooter(frame)
     val backspace = footer.takeRight(64.0)
-    drawText(settings.getString(session.emojiPicker.categoryId), footer.trim(right = 86.0), TextStyle(13.0, palette.textSecondary))
+    drawText(
+        settings.getString(session.emojiPicker.categoryId),
+        footer.trim(right = 86.0),
+        TextStyle(13.0, palette.textSecondary),
+    )
     drawKey(Key(KeyFunction.BACKSPACE), backspace.inset(GUTTER / 2, 4.0), backspace)
 }

@@ -38,7 +38,13 @@ private fun Painter.drawKeyPreview(control: Control) {
 
 private fun Painter.drawAlternates(popup: AlternatesPopup) {
     scene.draw(Box(popup.frame.inset(-POPUP_PADDING, -POPUP_PADDING), palette.popup, POPUP_RADIUS, isElevated = true))
-    popup.choices.forEachIndexed { index, choice -> drawChoice(session.editor.applyShift(choice), popup.getCell(index), index == popup.selectedIndex) }
+    popup.choices.forEachIndexed { index, choice ->
+        drawChoice(
+            session.editor.applyShift(choice),
+            popup.getCell(index),
+            index == popup.selectedIndex,
+        )
+    }
 }
 
 /** The cross is centred on the key, and moves only as far as it must to stay inside the keyboard. */
@@ -50,12 +56,29 @@ private fun Painter.drawFlickGuide(key: Key, keyCell: Rect, direction: FlickDire
     scene.draw(Box(horizontalBar, palette.popup, POPUP_RADIUS))
     drawChoice(key.text, center, direction == null)
     for (flick in FlickDirection.entries) {
-        val cell = center.copy(x = center.x + flick.columnOffset * center.width, y = center.y + flick.rowOffset * center.height)
+        val cell = center.copy(
+            x = center.x + flick.columnOffset * center.width,
+            y =
+            center.y + flick.rowOffset * center.height,
+        )
         drawChoice(key.flicks[flick.ordinal], cell, flick == direction)
     }
 }
 
 private fun Painter.drawChoice(text: String, cell: Rect, isSelected: Boolean) {
     if (isSelected) scene.draw(Box(cell, palette.primary, KEY_RADIUS))
-    drawText(text, cell, TextStyle(if (text.startsWith('.') && text.length > 1) 17.0 else 23.0, if (isSelected) palette.onPrimary else palette.text))
+    drawText(
+        text,
+        cell,
+        TextStyle(
+            if (text.startsWith('.') &&
+                text.length > 1
+            ) {
+                17.0
+            } else {
+                23.0
+            },
+            if (isSelected) palette.onPrimary else palette.text,
+        ),
+    )
 }

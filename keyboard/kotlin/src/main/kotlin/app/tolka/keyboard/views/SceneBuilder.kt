@@ -20,7 +20,13 @@ internal fun buildScene(session: Session, display: Display, presses: Collection<
     val keyAreaHeight = rowHeight * if (session.layouts.usesVni) ROW_COUNT_WITH_DIGITS else ROW_COUNT
     val bounds = Rect(0.0, 0.0, display.width, stripHeight + TOOLBAR_HEIGHT + keyAreaHeight)
     val pressedIds = presses.filter { it.isHighlighted }.mapNotNull { it.control?.id }.toSet()
-    val scene = Scene(bounds, session.data.palettes.getValue(if (display.isDark) "dark" else "light"), session.data.icons, pressedIds)
+    val scene =
+        Scene(
+            bounds,
+            session.data.palettes.getValue(if (display.isDark) "dark" else "light"),
+            session.data.icons,
+            pressedIds,
+        )
     val painter = Painter(scene, session, display)
 
     // Panels that do not type take over the strip's space, so that opening one never changes the height.

@@ -10,15 +10,26 @@ import app.tolka.keyboard.translation.Notice
 
 private const val LANGUAGE_CHIP_WIDTH = 56.0
 private const val PANEL_BUTTON_WIDTH = 44.0
-private val PANEL_TITLES = mapOf(Panel.LANGUAGES to "languagePicker", Panel.REPLIES to "replies", Panel.WRITE_TOOLS to "writeTools", Panel.COPIED_TEXT to "copiedMessage")
+private val PANEL_TITLES = mapOf(
+    Panel.LANGUAGES to "languagePicker",
+    Panel.REPLIES to "replies",
+    Panel.WRITE_TOOLS to "writeTools",
+    Panel.COPIED_TEXT to "copiedMessage",
+)
 
 internal fun Painter.drawToolbar(frame: Rect) {
     if (!session.editor.traits.canSend) return drawPrivateToolbar(frame)
     var rest = frame.trim(left = GUTTER / 2)
-    val toggle = Pill("translate", icon = "translate", label = settings.getString("translate"), isSelected = settings.prefs.translateOn) {
-        settings.updatePrefs { it.copy(translateOn = !it.translateOn) }
-        session.showPanel(Panel.KEYS)
-    }
+    val toggle =
+        Pill(
+            "translate",
+            icon = "translate",
+            label = settings.getString("translate"),
+            isSelected = settings.prefs.translateOn,
+        ) {
+            settings.updatePrefs { it.copy(translateOn = !it.translateOn) }
+            session.showPanel(Panel.KEYS)
+        }
     drawPill(toggle, rest.takeLeft(toggle.width + 2))
     rest = rest.trim(left = toggle.width + 2)
     if (settings.state != null) {
@@ -34,23 +45,72 @@ internal fun Painter.drawToolbar(frame: Rect) {
 private fun Painter.drawPrivateToolbar(frame: Rect) {
     val hasGlobe = display.needsGlobeKey && (session.layouts.page == Page.NUMBER || session.layouts.page == Page.PHONE)
     val rest = frame.trim(left = GUTTER, right = if (hasGlobe) TOUCH_TARGET else GUTTER)
-    if (session.editor.composition.candidates.isEmpty()) drawHint("lock", settings.getString("privateField"), rest) else drawSuggestions(rest)
-    if (hasGlobe) drawIconButton("globe", Control("globe", settings.getString("globe"), frame.takeRight(TOUCH_TARGET), onTap = session.host::switchToNextKeyboard))
+    if (session.editor.composition.candidates.isEmpty()) {
+        drawHint(
+            "lock",
+            settings.getString("privateField"),
+            rest,
+        )
+    } else {
+        drawSuggestions(rest)
+    }
+    if (hasGlobe) {
+        drawIconButton(
+            "globe",
+            Control(
+                "globe",
+                settings.getString("globe"),
+                frame.takeRight(TOUCH_TARGET),
+                onTap = session.host::switchToNextKeyboard,
+            ),
+        )
+    }
 }
 
 private fun Painter.drawLanguageChip(hitFrame: Rect) {
     val isOpen = session.panel == Panel.LANGUAGES
     val frame = hitFrame.inset(2.0, 6.0)
-    scene.draw(Box(frame, if (isOpen || scene.isPressed("language")) palette.primaryContainer else palette.key, frame.height / 2))
-    drawText(settings.targetLang.substringBefore('-').uppercase(), frame.trim(left = 5.0, right = 17.0), TextStyle(13.0, palette.text, isBold = true))
-    scene.drawIcon(if (isOpen) "chevronUp" else "chevronDown", frame.takeRight(26.0).centerSquare(14.0), palette.textSecondary)
+    scene.draw(
+        Box(
+            frame,
+            if (isOpen ||
+                scene.isPressed("language")
+            ) {
+                palette.primaryContainer
+            } else {
+                palette.key
+            },
+            frame.height / 2,
+        ),
+    )
+    drawText(
+        settings.targetLang.substringBefore('-').uppercase(),
+        frame.trim(left = 5.0, right = 17.0),
+        TextStyle(13.0, palette.text, isBold = true),
+    )
+    scene.drawIcon(
+        if (isOpen) "chevronUp" else "chevronDown",
+        frame.takeRight(26.0).centerSquare(14.0),
+        palette.textSecondary,
+    )
     val label = settings.getString("targetLanguage", settings.getLanguageName(settings.targetLang))
     scene.add(Control("language", label, hitFrame, isSelected = isOpen) { session.togglePanel(Panel.LANGUAGES) })
 }
 
 private fun Painter.drawPanelButton(id: String, panel: Panel, frame: Rect) {
-    val control = Control(id, settings.getString(id), frame, isSelected = session.panel == panel) { session.togglePanel(panel) }
-    drawIconButton(id, control, if (session.gateway.blockingNotice == null) palette.textSecondary else palette.textDisabled)
+    val control =
+        Control(id, settings.getString(id), frame, isSelected = session.panel == panel) { session.togglePanel(panel) }
+    drawIconButton(
+        id,
+        control,
+        if (session.gateway.blockingNotice ==
+            null
+        ) {
+            palette.textSecondary
+        } else {
+            palette.textDisabled
+        },
+    )
 }
 
 private fun Painter.drawToolbarMiddle(frame: Rect) {
@@ -59,16 +119,48 @@ private fun Painter.drawToolbarMiddle(frame: Rect) {
     val hasCandidates = session.editor.composition.candidates.isNotEmpty()
     val notice = session.gateway.blockingNotice
     when {
-        title != null -> drawStaticText("title", settings.getString(title), frame.trim(left = 8.0), TextStyle(14.5, palette.text, isBold = true, isCentered = false))
+        title != null -> drawStaticText(
+            "title",
+            settings.getString(title),
+            frame.trim(left = 8.0),
+            TextStyle(14.5, palette.text, isBold = true, isCentered = false),
+        )
+
         session.replacer.undoableText != null && !hasUndoInStrip() -> drawCenteredPill(createUndoPill(), frame)
+
         notice == null && isFieldEmpty ->
-            drawCenteredPill(Pill("translateCopied", settings.getString("translateCopied"), "clipboard", color = palette.textSecondary) { session.showPanel(Panel.COPIED_TEXT) }, frame)
-        notice == Notice.NO_FULL_ACCESS && !settings.prefs.translateOn && (isFieldEmpty || !hasCandidates) -> drawHint(notice.icon, settings.getString(notice.id), frame)
+            drawCenteredPill(
+                Pill(
+                    "translateCopied",
+                    settings.getString("translateCopied"),
+                    "clipboard",
+                    color = palette.textSecondary,
+                ) {
+                    session.showPanel(Panel.COPIED_TEXT)
+                },
+                frame,
+            )
+
+        notice == Notice.NO_FULL_ACCESS && !settings.prefs.translateOn && (isFieldEmpty || !hasCandidates) -> drawHint(
+            notice.icon,
+            settings.getString(notice.id),
+            frame,
+        )
+
         else -> drawSuggestions(frame)
     }
 }
 
-private fun Painter.drawCenteredPill(pill: Pill, frame: Rect) = drawPill(pill, frame.inset(maxOf(0.0, (frame.width - pill.width) / 2), 0.0))
+private fun Painter.drawCenteredPill(pill: Pill, frame: Rect) = drawPill(
+    pill,
+    frame.inset(
+        maxOf(
+            0.0,
+            (frame.width - pill.width) / 2,
+        ),
+        0.0,
+    ),
+)
 
 internal fun Painter.drawLayoutRow(frame: Rect) {
     val layouts = session.layouts
@@ -78,6 +170,12 @@ internal fun Painter.drawLayoutRow(frame: Rect) {
             session.showPanel(Panel.KEYS)
         }
     }
-    val systemPill = Pill("otherKeyboards", icon = "globe", label = settings.getString("otherKeyboards"), onTap = session.host::switchToNextKeyboard)
+    val systemPill =
+        Pill(
+            "otherKeyboards",
+            icon = "globe",
+            label = settings.getString("otherKeyboards"),
+            onTap = session.host::switchToNextKeyboard,
+        )
     drawPillRow("layouts", layoutPills, drawTrailingPill(systemPill, frame.trim(right = GUTTER / 2)))
 }
