@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, View } from 'react-native';
+
+import { createStyles, radius, spacing } from '../theme';
+import { AppText } from './AppText';
+import { Button } from './Button';
+
+/**
+ * A question that interrupts, shown for as long as it is mounted. `actions` are Button props;
+ * a Cancel button, which calls `onCancel`, follows them.
+ */
+export function Dialog({
+  title,
+  message,
+  actions,
+  cancelLabel,
+  onCancel,
+  children,
+}) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onCancel}
+    >
+      <View style={styles.backdrop} />
+      <ScrollView contentContainerStyle={styles.container}>
+        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+          <AppText role="heading" variant="title">
+            {title}
+          </AppText>
+          <AppText color="textSecondary">{message}</AppText>
+          {children}
+          <View style={styles.actions}>
+            {actions.map(action => (
+              <Button key={action.label} {...action} />
+            ))}
+            <Button
+              variant="muted"
+              label={cancelLabel ?? t('cancel')}
+              onPress={onCancel}
+            />
+          </View>
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: colors.backdrop,
+    opacity: 0.55,
+  },
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: spacing.xl,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 360,
+    gap: spacing.sm,
+    padding: 20,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.surface,
+  },
+  actions: { gap: spacing.sm, marginTop: spacing.md },
+}));

@@ -1,0 +1,3 @@
+export function KeyboardSetupCard() {
+  return null;
+}

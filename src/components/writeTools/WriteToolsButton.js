@@ -1,0 +1,3 @@
+export function WriteToolsButton() {
+  return null;
+}
