@@ -84,3 +84,10 @@ export const {
   selectIsHistoryEnabled,
   selectAppearance,
 } = preferencesSlice.selectors;
+
+/** Returns the user's own language, or their frequent target if `code` is their own. */
+export function selectCounterpartLang(state, code) {
+  return code === selectNativeLang(state)
+    ? selectFrequentLang(state)
+    : selectNativeLang(state);
+}

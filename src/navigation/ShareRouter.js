@@ -1,0 +1,3 @@
+export function ShareRouter() {
+  return null;
+}

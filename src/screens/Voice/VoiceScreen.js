@@ -1,0 +1,3 @@
+export function VoiceScreen() {
+  return null;
+}

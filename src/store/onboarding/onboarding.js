@@ -1,0 +1,3 @@
+export function selectIsOnboardingComplete() {
+  return true;
+}

@@ -1,0 +1,86 @@
+import {
+  CACHE_LIFETIME_MS,
+  countCodePoints,
+  MAX_TEXT_LENGTH,
+} from '@tolka/common';
+
+import { ApiError, FailureReason } from '../../api/ApiError';
+import { callServer } from '../callServer';
+import {
+  selectFrequentLang,
+  selectIsHistoryEnabled,
+  selectNativeLang,
+} from '../preferences';
+import { selectTranslations } from '../records';
+import { selectHasTranslationQuota } from '../session';
+import { addRecentResult, selectRecentResult } from './recentResults';
+import { selectGlossaryPairs } from './selectGlossaryPairs';
+
+/** Returns the fields of a `translate` request that come from the user's settings. */
+export function selectRequestSettings(state, { text, sourceLang, targetLang }) {
+  return {
+    glossary: selectGlossaryPairs(state, { text, sourceLang, targetLang }),
+    preferredLangs: [selectNativeLang(state), selectFrequentLang(state)],
+    canStoreText: selectIsHistoryEnabled(state),
+  };
+}
+
+function toResult({
+  resultText,
+  detectedLang = null,
+  romanization = null,
+  missingTerms = [],
+}) {
+  return { resultText, detectedLang, romanization, missingTerms };
+}
+
+function selectIdenticalRow(state, { text, sourceLang, targetLang }, timeMs) {
+  return selectTranslations(state).find(
+    row =>
+      row.sourceText === text &&
+      row.sourceLang === sourceLang &&
+      row.targetLang === targetLang &&
+      timeMs - row.createdAt < CACHE_LIFETIME_MS,
+  );
+}
+
+/**
+ * Translates `{text, sourceLang, targetLang, kind, draftId}` and resolves to
+ * `{resultText, detectedLang, romanization, missingTerms}`, or rejects with an ApiError.
+ * At the daily limit no request is sent, unless `isDraftCounted` says that the server has
+ * already counted this `draftId`.
+ */
+export function translateText({ isDraftCounted = false, ...request }) {
+  return async (dispatch, getState, { clock }) => {
+    if (countCodePoints(request.text) > MAX_TEXT_LENGTH) {
+      throw new ApiError(FailureReason.TEXT_TOO_LONG);
+    }
+    const state = getState();
+    const settings = selectRequestSettings(state, request);
+    const { text, sourceLang, targetLang } = request;
+    const requestKey = JSON.stringify([
+      text,
+      sourceLang,
+      targetLang,
+      settings.glossary,
+    ]);
+    const recentResult = selectRecentResult(state, requestKey, clock.now());
+    if (recentResult) {
+      return recentResult;
+    }
+
+    if (!isDraftCounted && !selectHasTranslationQuota(state)) {
+      const identicalRow = selectIdenticalRow(state, request, clock.now());
+      if (identicalRow) {
+        return toResult(identicalRow);
+      }
+      throw new ApiError(FailureReason.QUOTA_EXCEEDED);
+    }
+
+    const result = toResult(
+      await dispatch(callServer('translate', { ...request, ...settings })),
+    );
+    dispatch(addRecentResult({ requestKey, result, createdAt: clock.now() }));
+    return result;
+  };
+}
