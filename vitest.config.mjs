@@ -12,7 +12,6 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'node',
-          globalSetup: [],
           include: [
             '{functions,dev/functions}/**/*.test.js',
             '{e2e/server,tools,keyboard/tools}/**/*.test.mjs',
@@ -24,7 +23,8 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'browser',
-          globalSetup: [],
+          globalSetup: 'e2e/support/globalSetup.mjs',
+          expect: { poll: { timeout: 20_000 } },
           include: ['e2e/browser/**/*.test.mjs'],
         },
       },

@@ -1,10 +1,22 @@
 import { configure } from '@testing-library/react-native';
+import {
+  configureReanimatedLogger,
+  ReanimatedLogLevel,
+  setUpTests,
+} from 'react-native-reanimated';
 
 // Each of these is the library's own published mock.
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 require('@shopify/flash-list/jestSetup');
-require('react-native-reanimated').setUpTests();
 
 configure({ asyncUtilTimeout: 10_000 });
+setUpTests();
+// @gorhom/bottom-sheet triggers a Reanimated warning in each of its hooks.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+
+// Screen tests run the whole app, whose own timers update it outside of act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});

@@ -1,0 +1,5 @@
+export function createFakeCameraServices() {
+  return {
+    photoFiles: { listFileNames: async () => [], deleteFile: async () => {} },
+  };
+}

@@ -1,0 +1,15 @@
+/** AsyncStorage's interface over a Map, which is exposed as `items`. */
+export function createMemoryStorage(items = new Map()) {
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getMany: async keys =>
+      Object.fromEntries(keys.map(key => [key, items.get(key) ?? null])),
+    setMany: async entries =>
+      Object.entries(entries).forEach(([key, value]) => items.set(key, value)),
+    removeMany: async keys => keys.forEach(key => items.delete(key)),
+    getAllKeys: async () => [...items.keys()],
+  };
+}

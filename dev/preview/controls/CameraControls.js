@@ -1,0 +1,3 @@
+export function CameraControls() {
+  return null;
+}

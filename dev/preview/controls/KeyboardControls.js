@@ -1,0 +1,3 @@
+export function KeyboardControls() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShareControls() {
+  return null;
+}

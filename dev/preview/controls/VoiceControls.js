@@ -1,0 +1,3 @@
+export function VoiceControls() {
+  return null;
+}
