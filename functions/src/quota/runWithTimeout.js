@@ -14,16 +14,20 @@ export async function runWithTimeout(
   let timer;
   const timeout = new Promise((resolve, reject) => {
     timer = setTimeout(() => {
-      const error = new ServiceError(
-        ErrorReason.TIMEOUT,
-        `the operation did not finish within ${timeoutMs} ms`,
+      reject(
+        new ServiceError(
+          ErrorReason.TIMEOUT,
+          `the operation did not finish within ${timeoutMs} ms`,
+        ),
       );
-      reject(error);
-      controller.abort(error);
     }, timeoutMs);
   });
   try {
     return await Promise.race([timeout, operation(controller.signal)]);
+  } catch (error) {
+    // Stops any parallel work that the failed operation left running.
+    controller.abort(error);
+    throw error;
   } finally {
     clearTimeout(timer);
   }

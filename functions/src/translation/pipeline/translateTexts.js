@@ -2,6 +2,7 @@ import { findMatchingEntries } from '@tolka/common';
 
 import { ServiceError } from '../../callable/ServiceError.js';
 import { InvalidOutputError } from '../../engines/engineErrors.js';
+import { runWithTimeout } from '../../quota/runWithTimeout.js';
 import { cleanOutput } from './cleanOutput.js';
 import {
   maskProtectedSpans,
@@ -10,6 +11,8 @@ import {
 } from './protectedSpans.js';
 import { splitLayout } from './splitLayout.js';
 import { getPenalty, verifyTranslation } from './verifyTranslation.js';
+
+const OPTIONAL_RETRY_TIMEOUT_MS = 3000;
 
 /** Returns the distinct lines that have words, each masked and with the terms that occur in it. */
 function collectLines(layouts, terms) {
@@ -53,28 +56,45 @@ function isUsable(verifications) {
   );
 }
 
+/** A retry that could only improve a usable result must not fail it, or use up its time. */
+async function attemptOptionalRetry(attemptRetry, signal) {
+  try {
+    return await runWithTimeout(
+      retrySignal => attemptRetry(AbortSignal.any([signal, retrySignal])),
+      OPTIONAL_RETRY_TIMEOUT_MS,
+    );
+  } catch (error) {
+    if (error instanceof ServiceError) {
+      return [];
+    }
+    throw error;
+  }
+}
+
 /** Translates `lines`, retries those with a defect once, and keeps the better output of each. */
 async function translateLines(translator, lines, languages, signal) {
-  const attempt = (attemptedLines, isRetry) =>
-    attemptTranslation(
-      translator,
-      attemptedLines,
-      { ...languages, isRetry },
-      signal,
-    );
-  const firstResults = await attempt(lines, false);
+  const firstResults = await attemptTranslation(
+    translator,
+    lines,
+    { ...languages, isRetry: false },
+    signal,
+  );
   const defectiveLines = firstResults
     .filter(result => getPenalty(result) > 0)
     .map(({ line }) => line);
   if (defectiveLines.length === 0) {
     return firstResults;
   }
-  const retries = await attempt(defectiveLines, true).catch(error => {
-    if (error instanceof ServiceError && isUsable(firstResults)) {
-      return [];
-    }
-    throw error;
-  });
+  const attemptRetry = retrySignal =>
+    attemptTranslation(
+      translator,
+      defectiveLines,
+      { ...languages, isRetry: true },
+      retrySignal,
+    );
+  const retries = isUsable(firstResults)
+    ? await attemptOptionalRetry(attemptRetry, signal)
+    : await attemptRetry(signal);
   const results = firstResults.map(result => {
     const retry = retries.find(({ line }) => line === result.line);
     return retry && getPenalty(retry) < getPenalty(result) ? retry : result;

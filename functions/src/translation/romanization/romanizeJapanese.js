@@ -1,7 +1,10 @@
-import kuroshiroModule from 'kuroshiro';
+import { createRequire } from 'node:module';
+
 import KuromojiAnalyzer from 'kuroshiro-analyzer-kuromoji';
 
-const { kanaToRomaji, hasKanji } = kuroshiroModule.default.Util;
+// kuroshiro is transpiled CommonJS, whose default export Node and Vitest import differently.
+const Kuroshiro = createRequire(import.meta.url)('kuroshiro').default;
+const { kanaToRomaji, hasKanji } = Kuroshiro.Util;
 
 // Parts of speech, as the IPA dictionary names them.
 const AUXILIARY_VERB = '助動詞';
@@ -29,6 +32,16 @@ function isAttached(token, previousToken) {
   );
 }
 
+function getSeparator(token, previousToken) {
+  if (!previousToken) {
+    return '';
+  }
+  if (!isAttached(token, previousToken)) {
+    return ' ';
+  }
+  return /\d$/.test(previousToken.surface_form) ? '-' : '';
+}
+
 function getPronunciation(token, previousToken) {
   if (token.surface_form === 'を') {
     return 'オ';
@@ -50,9 +63,10 @@ export async function romanizeJapanese(text) {
   const kana = tokens
     .map((token, index) => {
       const previousToken = tokens[index - 1];
-      const separator =
-        previousToken && !isAttached(token, previousToken) ? ' ' : '';
-      return separator + getPronunciation(token, previousToken);
+      return (
+        getSeparator(token, previousToken) +
+        getPronunciation(token, previousToken)
+      );
     })
     .join('');
   return hasKanji(kana) ? null : kanaToRomaji(kana, 'hepburn');

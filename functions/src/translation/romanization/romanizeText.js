@@ -6,7 +6,8 @@ import {
 // Each library loads on first use. A language is listed only where its romanization is dependable.
 const ROMANIZERS = {
   ja: {
-    scriptRun: /([\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー]+)/u,
+    // A counter's reading depends on the number before it: 5時 is "5-ji", not "5 toki".
+    scriptRun: /((?:\d{0,12}[\p{sc=Han}\p{sc=Hira}\p{sc=Kana}ー])+)/u,
     isUnspaced: true,
     load: async () => (await import('./romanizeJapanese.js')).romanizeJapanese,
   },

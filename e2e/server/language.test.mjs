@@ -1,0 +1,92 @@
+// The language functions over HTTP, on the Functions emulator with the dev fakes.
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from 'vitest';
+
+import {
+  getErrorDetails,
+  getErrorReason,
+} from '../../functions/testing/callers.js';
+import { seedCounts } from '../../functions/testing/accountState.js';
+import { createTestDependencies } from '../../functions/testing/createTestDependencies.js';
+import { callFunction, signInGuest, signInUser } from './support/sessions.mjs';
+
+const STATION_REQUEST = {
+  text: 'Where is the station?',
+  sourceLang: 'en',
+  targetLang: 'ja',
+  kind: 'text',
+};
+
+test('acceptance check 1: a guest’s first translation is Japanese and counts as 1', async () => {
+  const session = await signInGuest();
+  expect(await callFunction(session, 'translate', STATION_REQUEST)).toEqual({
+    resultText: '駅はどこですか？',
+    romanization: 'Eki wa doko desu ka?',
+    detectedLang: null,
+    missingTerms: [],
+    quota: { day: expect.any(String), translationsUsed: 1, writeToolsUsed: 0 },
+  });
+});
+
+test('acceptance check 2: the server also refuses a 21st translation', async () => {
+  const session = await signInUser();
+  await seedCounts(createTestDependencies(), session.uid, {
+    translationsUsed: 20,
+  });
+  expect(
+    await getErrorDetails(callFunction(session, 'translate', STATION_REQUEST)),
+  ).toMatchObject({
+    reason: 'QUOTA_EXCEEDED',
+    quota: { translationsUsed: 20 },
+  });
+});
+
+test('acceptance check 3: the output contains the required glossary term', async () => {
+  const { resultText } = await callFunction(await signInGuest(), 'translate', {
+    ...STATION_REQUEST,
+    text: 'Send me the deck.',
+    glossary: [
+      { sourceLang: 'en', sourceTerm: 'deck', targetTerm: 'スライド' },
+    ],
+  });
+  expect(resultText).toBe('スライドを送ってください。');
+});
+
+test('acceptance check 9: the formal tone gives a rewritten text', async () => {
+  const { outputs } = await callFunction(await signInGuest(), 'writeTool', {
+    mode: 'tone',
+    tone: 'formal',
+    inputText: 'Can you send the report by Friday? Thanks!',
+    languageCode: 'en',
+  });
+  expect(outputs).toEqual([
+    'Could you please send the report by Friday? Thank you in advance.',
+  ]);
+});
+
+test('getCapabilities lists what the engines serve', async () => {
+  expect(await callFunction(await signInGuest(), 'getCapabilities')).toEqual({
+    engineName: 'Sample phrases',
+    languages: expect.arrayContaining(['en', 'zh-Hant']),
+    voices: expect.arrayContaining([
+      expect.objectContaining({ id: 'sample-low' }),
+    ]),
+    transcriptionLanguages: expect.arrayContaining(['vi']),
+  });
+});
+
+test.each([
+  'translate',
+  'commitPreview',
+  'getCapabilities',
+  'clearCache',
+  'writeTool',
+  'speak',
+  'transcribe',
+])('%s rejects a call without an ID token', async functionName => {
+  const session = { installationId: randomUUID() };
+  expect(await getErrorReason(callFunction(session, functionName))).toBe(
+    'UNAUTHENTICATED',
+  );
+});
