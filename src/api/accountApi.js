@@ -5,13 +5,8 @@ import {
   updateCurrentUser,
 } from 'firebase/auth';
 
+import { SignInFailure } from './accountFailures';
 import { ApiError, FailureReason } from './ApiError';
-
-export const SignInFailure = Object.freeze({
-  WRONG_CREDENTIALS: 'WRONG_CREDENTIALS',
-  EMAIL_UNCONFIRMED: 'EMAIL_UNCONFIRMED',
-  ACCOUNT_DISABLED: 'ACCOUNT_DISABLED',
-});
 
 // An unknown address and a wrong password share a reason, so that neither reveals an account.
 const REASONS_BY_ERROR_CODE = {

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import {
-  discardUnreadableRecords, flushRecords, selectStorageProblem, selectUnreadableRecordCount, StorageProblem,
+  discardUnreadableRecords,
+  flushRecords,
+  selectStorageProblem,
+  selectUnreadableRecordCount,
+  StorageProblem,
 } from '../store/records';
 import { showToast } from '../store/toast';
 import { Banner } from './Banner';
@@ -19,18 +23,30 @@ function DiscardLink({ count }) {
   function discardRecords() {
     setIsConfirming(false);
     dispatch(discardUnreadableRecords()).catch(() =>
-      dispatch(showToast({ messageKey: 'common:storage.writeFailed', tone: 'danger' })),
+      dispatch(
+        showToast({ messageKey: 'common:storage.writeFailed', tone: 'danger' }),
+      ),
     );
   }
 
   return (
     <>
-      <TextLink color="warning" label={t('storage.discard')} onPress={() => setIsConfirming(true)} />
+      <TextLink
+        color="warning"
+        label={t('storage.discard')}
+        onPress={() => setIsConfirming(true)}
+      />
       {isConfirming && (
         <Dialog
           title={t('storage.discardTitle', { count })}
           message={t('storage.discardMessage')}
-          actions={[{ variant: 'danger', label: t('common:delete'), onPress: discardRecords }]}
+          actions={[
+            {
+              variant: 'danger',
+              label: t('common:delete'),
+              onPress: discardRecords,
+            },
+          ]}
           onCancel={() => setIsConfirming(false)}
         />
       )}
@@ -48,11 +64,22 @@ export function StorageProblemBanner({ style }) {
     return null;
   }
   return (
-    <Banner icon={HardDriveIcon} title={t(`storage.${problem}.title`)} message={t(`storage.${problem}.message`)} style={style}>
+    <Banner
+      icon={HardDriveIcon}
+      title={t(`storage.${problem}.title`)}
+      message={t(`storage.${problem}.message`)}
+      style={style}
+    >
       {problem === StorageProblem.WRITE_FAILED && (
-        <TextLink color="warning" label={t('common:retry')} onPress={() => dispatch(flushRecords())} />
+        <TextLink
+          color="warning"
+          label={t('common:retry')}
+          onPress={() => dispatch(flushRecords())}
+        />
       )}
-      {problem === StorageProblem.UNREADABLE && unreadableCount > 0 && <DiscardLink count={unreadableCount} />}
+      {problem === StorageProblem.UNREADABLE && unreadableCount > 0 && (
+        <DiscardLink count={unreadableCount} />
+      )}
     </Banner>
   );
 }

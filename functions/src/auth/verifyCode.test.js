@@ -1,5 +1,5 @@
 import { decodeJwt } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 
 import { seedAccountDeletion } from '../../testing/accountState.js';
 import { createCaller, getErrorReason } from '../../testing/callers.js';
@@ -128,6 +128,30 @@ describe('the account', () => {
       guest.uid,
     );
   });
+
+  test.each([
+    ['an unconfirmed registration', false, undefined, 1],
+    ['a confirmed account that resets its password', true, 'a new password', 1],
+    ['a confirmed account', true, undefined, 0],
+  ])(
+    'of %s has its sessions revoked accordingly',
+    async (_description, emailVerified, password, expectedCount) => {
+      const { requestCode, verifyCode, dependencies, email } =
+        await createAuthHarness();
+      await dependencies.auth.createUser({
+        email,
+        emailVerified,
+        password: 'old password',
+      });
+      const revokeRefreshTokens = vi
+        .spyOn(dependencies.auth, 'revokeRefreshTokens')
+        .mockClear();
+
+      await verifyCode(await requestCode(), { password });
+
+      expect(revokeRefreshTokens).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   test('is refused while it is being deleted', async () => {
     const { requestCode, verifyCode, dependencies, email } =

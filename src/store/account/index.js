@@ -1,3 +1,4 @@
+export { exportPersonalData } from './exportPersonalData';
 export { personalDataCleared } from './personalDataCleared';
 export * from './signIn';
 export { signOutAccount } from './signOut';

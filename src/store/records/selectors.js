@@ -86,6 +86,10 @@ export function selectAreRecordsLoaded(state) {
   return state.records.isLoaded;
 }
 
+export function selectUnreadableRecordCount(state) {
+  return Object.keys(state.records.protectedKeys).length;
+}
+
 /** Returns the most urgent StorageProblem, or null. */
 export const selectStorageProblem = createSelector(
   state => state.records.hasWriteFailed,

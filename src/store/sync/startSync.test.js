@@ -18,7 +18,7 @@ import {
   POLL_INTERVAL_MS,
   startSync,
 } from './startSync';
-import { createSyncServer } from './testing/createSyncServer';
+import { createSyncServer } from '../../../dev/fakes/createSyncServer';
 import { connectDevice, readRecords, syncInOrder } from './testing/syncDevices';
 
 async function startSyncingDevice(server, options) {

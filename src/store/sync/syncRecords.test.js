@@ -24,7 +24,7 @@ import {
   selectSyncStatus,
 } from './selectors';
 import { syncRecords } from './syncRecords';
-import { createSyncServer } from './testing/createSyncServer';
+import { createSyncServer } from '../../../dev/fakes/createSyncServer';
 import { connectDevice, readRecords, syncInOrder } from './testing/syncDevices';
 
 function saveRow(id, fields) {

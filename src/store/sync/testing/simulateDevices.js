@@ -17,7 +17,7 @@ import {
   createTranslation,
 } from '../../records/testing/createDevice';
 import { syncRecords } from '../syncRecords';
-import { createSyncServer } from './createSyncServer';
+import { createSyncServer } from '../../../../dev/fakes/createSyncServer';
 import { connectDevice, readRecords, syncInOrder } from './syncDevices';
 
 const TERMS = ['deck', 'Deck', ' DECK ', 'desk', 'dock'];

@@ -7,6 +7,7 @@ const PAGE_SIZE = 3;
 export function createSyncServer({ isRefused = () => false } = {}) {
   const documentsByPath = new Map();
   const server = {
+    isRefused,
     readCount: 0,
     writeCount: 0,
     timeMs: 1_000_000,
@@ -33,7 +34,7 @@ export function createSyncServer({ isRefused = () => false } = {}) {
   }
 
   function writeDocuments({ uid, collectionName, documents, canReplace }) {
-    if (documents.some(isRefused)) {
+    if (documents.some(server.isRefused)) {
       return { isRejected: true };
     }
     return {
