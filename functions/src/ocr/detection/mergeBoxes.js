@@ -1,0 +1,60 @@
+import {
+  fitBox,
+  getAspectRatio,
+  getCorners,
+  getRelativeDistance,
+  getThickness,
+  isTall,
+} from '../geometry.js';
+import {
+  getCrossOverlap,
+  getInlineOverlap,
+  measureFlow,
+} from '../layout/measureFlow.js';
+
+const MIN_ASPECT_RATIO = 1.5;
+const MIN_CROSS_OVERLAP = 0.72;
+const MAX_GAP_RATIO = 0.1;
+const MAX_NESTED_DISTANCE = 0.7;
+
+function continuesLine(box, fragment) {
+  const frame = { angle: box.angle, isVertical: isTall(box) };
+  const extent = measureFlow(box, frame);
+  const fragmentExtent = measureFlow(fragment, frame);
+  const thickness = Math.max(extent.thickness, fragmentExtent.thickness);
+  return (
+    getAspectRatio(box) >= MIN_ASPECT_RATIO &&
+    getCrossOverlap(extent, fragmentExtent) > thickness * MIN_CROSS_OVERLAP &&
+    getInlineOverlap(extent, fragmentExtent) >
+      -getThickness(box) * MAX_GAP_RATIO
+  );
+}
+
+/**
+ * Joins the pieces of a line that the detector split, and drops a box inside another, which
+ * would be read twice. `boxes` are ordered from the largest.
+ */
+export function mergeBoxes(boxes) {
+  const pendingBoxes = [...boxes];
+  const mergedBoxes = [];
+  while (pendingBoxes.length > 0) {
+    const box = pendingBoxes.shift();
+    const index = pendingBoxes.findIndex(other => continuesLine(box, other));
+    if (index === -1) {
+      mergedBoxes.push(box);
+    } else {
+      const corners = [box, ...pendingBoxes.splice(index, 1)].flatMap(
+        getCorners,
+      );
+      pendingBoxes.unshift(fitBox(corners, box.angle));
+    }
+  }
+  return mergedBoxes.filter(({ centerX, centerY }, index) =>
+    mergedBoxes
+      .slice(0, index)
+      .every(
+        other =>
+          getRelativeDistance(other, [centerX, centerY]) > MAX_NESTED_DISTANCE,
+      ),
+  );
+}

@@ -1,0 +1,129 @@
+// An ink map is a one-channel image `{data, width, height}`: 0 is background and 255 is text.
+import {
+  getRelativeDistance,
+  getThickness,
+  projectPoint,
+} from '../geometry.js';
+import { cropBox } from './cropBox.js';
+import { findComponents } from './findComponents.js';
+
+export const INK_THRESHOLD = 80;
+const LINE_THICKNESS = 48;
+// Stacked accents and Thai vowel marks lie outside the detected box.
+const CROP_MARGIN = 0.4;
+const NOISE_FLOOR = 0.15;
+
+/** Projects each pixel on the axis from backgroundColor to textColor. */
+function measureInk({ data, width, height }, { textColor, backgroundColor }) {
+  const axis = textColor.map((value, index) => value - backgroundColor[index]);
+  const squaredLength = Math.max(1, Math.hypot(...axis) ** 2);
+  const ink = new Uint8ClampedArray(width * height);
+  for (let index = 0; index < ink.length; index++) {
+    let product = 0;
+    for (let channel = 0; channel < 3; channel++) {
+      product +=
+        (data[index * 3 + channel] - backgroundColor[channel]) * axis[channel];
+    }
+    ink[index] =
+      (255 * (product / squaredLength - NOISE_FLOOR)) / (1 - 2 * NOISE_FLOOR);
+  }
+  return { data: ink, width, height };
+}
+
+/** True for a rule, a frame, or something else that continues outside the crop. */
+function isClutter({ left, top, right, bottom }, { width, height }) {
+  const isOutsideCore = bottom < height * 0.37 || top > height * 0.63;
+  const touchesEdge = top === 0 || bottom === height;
+  const touchesEnd = left === 0 || right === width;
+  const isRule = right - left > height;
+  return isOutsideCore
+    ? touchesEdge || touchesEnd || isRule
+    : bottom - top === height ||
+        (touchesEnd && (touchesEdge || right - left < height * 0.15));
+}
+
+function isInOtherLine(component, { cropRegion, scale, box, otherBoxes }) {
+  const [offsetX, offsetY] = projectPoint(
+    [
+      (component.left + component.right) / 2 / scale - cropRegion.width / 2,
+      (component.top + component.bottom) / 2 / scale - cropRegion.height / 2,
+    ],
+    -box.angle,
+  );
+  const center = [box.centerX + offsetX, box.centerY + offsetY];
+  const distance = getRelativeDistance(box, center);
+  return (
+    distance > 0.6 &&
+    otherBoxes.some(
+      other =>
+        getThickness(other) > box.height * 0.6 &&
+        getRelativeDistance(other, center) < Math.min(1, distance),
+    )
+  );
+}
+
+export function copyRegion(inkMap, { left, top, right, bottom }) {
+  const width = right - left;
+  const data = new Uint8ClampedArray(width * (bottom - top));
+  for (let y = top; y < bottom; y++) {
+    const start = y * inkMap.width + left;
+    data.set(inkMap.data.subarray(start, start + width), (y - top) * width);
+  }
+  return { data, width, height: bottom - top };
+}
+
+/** Returns `inkMap` with only `components` and the faint pixels around them. */
+function keepComponents({ data, width, height }, components) {
+  const keptData = new Uint8ClampedArray(data.length);
+  const offsets = [0, 1, 2, width - 1, width, width + 1, 2 * width];
+  for (const { pixelIndexes } of components) {
+    for (const index of pixelIndexes) {
+      for (const offset of offsets) {
+        keptData[index - offset] = data[index - offset];
+        keptData[index + offset] = data[index + offset];
+      }
+    }
+  }
+  return { data: keptData, width, height };
+}
+
+/** Returns the ink map of the text that runs along `box`, without clutter or margins. */
+export function extractInk(image, box, { colors, otherBoxes }) {
+  const cropRegion = {
+    ...box,
+    width: box.width + box.height * CROP_MARGIN,
+    height: box.height * (1 + 2 * CROP_MARGIN),
+  };
+  const scale = LINE_THICKNESS / box.height;
+  const inkMap = measureInk(cropBox(image, cropRegion, scale), colors);
+  const glyphs = findComponents(inkMap, INK_THRESHOLD).filter(
+    component =>
+      !isClutter(component, inkMap) &&
+      !isInOtherLine(component, { cropRegion, scale, box, otherBoxes }),
+  );
+  if (glyphs.length === 0) {
+    return inkMap;
+  }
+  return copyRegion(keepComponents(inkMap, glyphs), {
+    left: Math.min(...glyphs.map(glyph => glyph.left)),
+    top: Math.min(...glyphs.map(glyph => glyph.top)),
+    right: Math.max(...glyphs.map(glyph => glyph.right)),
+    bottom: Math.max(...glyphs.map(glyph => glyph.bottom)),
+  });
+}
+
+/** Returns `inkMap` as black text on white, with a margin of `marginRatio` of its height. */
+export function renderInk(inkMap, marginRatio) {
+  const marginY = Math.round(inkMap.height * marginRatio);
+  const marginX = Math.round(inkMap.height * 0.25);
+  const width = inkMap.width + 2 * marginX;
+  const height = inkMap.height + 2 * marginY;
+  const data = new Uint8Array(width * height).fill(255);
+  for (let y = 0; y < inkMap.height; y++) {
+    for (let x = 0; x < inkMap.width; x++) {
+      data[(y + marginY) * width + x + marginX] =
+        255 - inkMap.data[y * inkMap.width + x];
+    }
+  }
+  return { data, width, height };
+}

@@ -1,0 +1,128 @@
+import { getSum, rankBy } from '../statistics.js';
+import { isSimplifiedChinese } from './hanVariants.js';
+import { LATIN_LANGUAGE_MODELS, LATIN_MODEL } from './models.js';
+import { getMatchingShare, HAN_CHARACTER, WORD_CHARACTER } from './symbols.js';
+
+// How many models stay in contention after each sample line.
+const SURVIVOR_COUNTS = [7, 4, 3, 2, 2];
+const MIN_CONVINCING_SCORE = 0.65;
+const SURE_SYMBOL_CONFIDENCE = 0.75;
+
+const PADDLE_LETTERS = { latin: /[a-z]/i, han: HAN_CHARACTER };
+const MIN_SUPPORTING_SCORE = 0.78;
+const PADDLE_SUPPORT_WEIGHT = 2;
+
+const MIN_SIGNATURE_SHARE = 0.04;
+const MISSING_SIGNATURE_WEIGHT = 0.6;
+// A model without a dictionary is as sure of a non-word as of a word.
+const MISSING_DICTIONARY_WEIGHT = 0.94;
+
+function isSure({ confidence }) {
+  return confidence >= SURE_SYMBOL_CONFIDENCE;
+}
+
+/** Returns how strongly Paddle's reading of a line points to the family of `model`. */
+function getPaddleSupport({ symbols, score }, { family }) {
+  const letters = symbols.filter(({ text }) => /\p{L}/u.test(text));
+  const share =
+    family in PADDLE_LETTERS
+      ? getMatchingShare(letters, PADDLE_LETTERS[family])
+      : 0;
+  return (
+    share * Math.max(0, score - MIN_SUPPORTING_SCORE) * PADDLE_SUPPORT_WEIGHT
+  );
+}
+
+function hasSignature({ signature }, symbols) {
+  const matches = symbols.filter(
+    symbol => isSure(symbol) && signature?.test(symbol.text),
+  );
+  return !signature || matches.length > symbols.length * MIN_SIGNATURE_SHARE;
+}
+
+function scoreModel(model, samples) {
+  const readings = samples.map(({ line }) => line.probeTesseract(model));
+  const modelWeight =
+    (hasSignature(model, readings.flat()) ? 1 : MISSING_SIGNATURE_WEIGHT) *
+    (model.hasDictionary ? 1 : MISSING_DICTIONARY_WEIGHT);
+  const weightedScores = samples.map(
+    ({ paddle, weight }, index) =>
+      weight *
+      (modelWeight * getMatchingShare(readings[index], WORD_CHARACTER) +
+        getPaddleSupport(paddle, model)),
+  );
+  return getSum(weightedScores) / getSum(samples.map(({ weight }) => weight));
+}
+
+/** Favours lines that Paddle cannot read, which are the ones in another script. */
+function weighUnreadShare({ symbols, score }) {
+  const isNumber = getMatchingShare(symbols, /[\d.,]/) > 0.7;
+  return isNumber ? 0.02 : 1.1 - score;
+}
+
+function weighReadShare({ score }) {
+  return 0.1 + score;
+}
+
+/** Returns `{model, score}` for the one of `models` that reads a sample of `lines` best. */
+export async function compareModels(
+  lines,
+  models,
+  weighReading = weighUnreadShare,
+) {
+  const candidates = await Promise.all(
+    lines.map(async line => {
+      const paddle = await line.readPaddle();
+      const length = Math.min(8, line.box.width / line.box.height);
+      return { line, paddle, weight: length * weighReading(paddle) };
+    }),
+  );
+  const samples = rankBy(candidates, ({ weight }) => weight).slice(
+    0,
+    SURVIVOR_COUNTS.length,
+  );
+  const isSimplified =
+    models.length > 1 &&
+    isSimplifiedChinese(samples.flatMap(({ paddle }) => paddle.symbols));
+  let survivors = models.filter(
+    model => !(isSimplified && model.hanVariant === 'tw'),
+  );
+  samples.forEach((sample, index) => {
+    survivors = rankBy(survivors, model =>
+      scoreModel(model, samples.slice(0, index + 1)),
+    ).slice(0, SURVIVOR_COUNTS[index]);
+  });
+  return { model: survivors[0], score: scoreModel(survivors[0], samples) };
+}
+
+async function chooseScriptModel(lines, models) {
+  const result = await compareModels(lines, models);
+  if (result.score >= MIN_CONVINCING_SCORE) {
+    return result.model;
+  }
+  // No model reads what Paddle could not, so those lines were blurred, or not text at all.
+  const secondResult = await compareModels(lines, models, weighReadShare);
+  return (secondResult.score > result.score ? secondResult : result).model;
+}
+
+/** Returns the one of `models` for the script of `lines`, or a model for their own language. */
+export async function chooseModel(lines, models) {
+  if (models.length === 1) {
+    return models[0];
+  }
+  const model = await chooseScriptModel(lines, models);
+  if (model !== LATIN_MODEL) {
+    return model;
+  }
+  const accentedLines = lines.filter(line =>
+    line
+      .probeTesseract(model)
+      .some(symbol => isSure(symbol) && /[À-ž]/.test(symbol.text)),
+  );
+  // A stray accent in an English text is a misreading.
+  if (accentedLines.length <= lines.length * 0.1) {
+    return model;
+  }
+  return (await compareModels(accentedLines, [model, ...LATIN_LANGUAGE_MODELS]))
+    .model;
+}

@@ -1,0 +1,90 @@
+import { turnBox } from '../geometry.js';
+import { extractInk, renderInk } from '../image/inkMap.js';
+import { sampleColors } from '../image/sampleColors.js';
+import { straightenColumn } from '../image/straightenColumn.js';
+import { trimToMainBand } from '../image/trimToMainBand.js';
+import { getSum, rankBy } from '../statistics.js';
+import { getConfidence, HAN_CHARACTER } from './symbols.js';
+
+// Tesseract is sensitive to the margin around a line, so an unsure reading is retried with others.
+const MARGIN_RATIO = 0.12;
+const RETRY_MARGIN_RATIOS = [0.25, 0.03];
+const SURE_CONFIDENCE = 0.93;
+
+function memoize(compute) {
+  const results = new Map();
+  return key => {
+    if (!results.has(key)) {
+      results.set(key, compute(key));
+    }
+    return results.get(key);
+  };
+}
+
+/** Paddle skips what it cannot read, so its confidence is scaled by the length it accounts for. */
+function scorePaddleReading(symbols, box) {
+  const readLength = getSum(
+    symbols.map(({ text }) => (HAN_CHARACTER.test(text) ? 0.95 : 0.62)),
+  );
+  const lineLength = Math.max(0.5, box.width / box.height - 0.3);
+  return getConfidence(symbols) * Math.min(1, readLength / lineLength);
+}
+
+/**
+ * Returns one way to read `detectedBox`: after `turnCount` clockwise right angles the text runs
+ * along the width of `box`. Readings are computed on demand, once.
+ */
+export function createLine(page, detectedBox, { turnCount, isVertical }) {
+  const { image, boxes, readWithPaddle, readWithTesseract } = page;
+  const box = turnBox(detectedBox, turnCount);
+  const getColors = memoize(() => sampleColors(image, box));
+  const getInk = memoize(() =>
+    extractInk(image, box, {
+      colors: getColors(),
+      otherBoxes: boxes.filter(other => other !== detectedBox),
+    }),
+  );
+
+  function readInk(model, inkMap, marginRatio) {
+    const verticalModel = isVertical ? model.verticalModel : undefined;
+    const lineInk =
+      isVertical && !verticalModel ? straightenColumn(inkMap) : inkMap;
+    return readWithTesseract(
+      renderInk(lineInk, marginRatio),
+      verticalModel ?? model,
+    );
+  }
+
+  const probeTesseract = memoize(model =>
+    readInk(model, getInk(), MARGIN_RATIO),
+  );
+
+  return {
+    box,
+    isVertical,
+    getColors,
+    probeTesseract,
+
+    readPaddle: memoize(async () => {
+      const symbols = await readWithPaddle(image, box);
+      return { symbols, score: scorePaddleReading(symbols, box) };
+    }),
+
+    readTesseract(model) {
+      const inkMap = getInk();
+      const mainInk = model.family === 'han' ? trimToMainBand(inkMap) : inkMap;
+      const retries = [
+        ...(mainInk === inkMap ? [] : [[mainInk, MARGIN_RATIO]]),
+        ...RETRY_MARGIN_RATIOS.map(marginRatio => [mainInk, marginRatio]),
+      ];
+      const readings = [probeTesseract(model)];
+      for (const [retryInk, marginRatio] of retries) {
+        if (getConfidence(readings.at(-1)) >= SURE_CONFIDENCE) {
+          break;
+        }
+        readings.push(readInk(model, retryInk, marginRatio));
+      }
+      return rankBy(readings, getConfidence)[0];
+    },
+  };
+}
