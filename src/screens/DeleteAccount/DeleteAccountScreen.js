@@ -1,0 +1,138 @@
+import { StoreName } from '@tolka/common';
+import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
+import DownloadIcon from 'lucide-react-native/icons/download';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { FailureReason } from '../../api/ApiError';
+import { AppText } from '../../components/AppText';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { BackHeader } from '../../components/Header';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import {
+  Screen,
+  ScreenFooter,
+  ScreenScrollView,
+} from '../../components/Screen';
+import { exportPersonalData } from '../../store/account';
+import {
+  selectIsRenewing,
+  selectSubscription,
+} from '../../store/billing/billing';
+import { deleteAccount } from '../../store/billing/deleteAccount';
+import { selectIsOnline } from '../../store/network';
+import { selectAccount } from '../../store/session';
+import { showToast } from '../../store/toast';
+import { DeletedDataList } from './DeletedDataList';
+import { SubscriptionNotice } from './SubscriptionNotice';
+
+function selectRenewingStoreName(state) {
+  return selectIsRenewing(state) ? selectSubscription(state).store : null;
+}
+
+export function DeleteAccountScreen({ navigation }) {
+  const { t } = useTranslation('billing', { keyPrefix: 'deletion' });
+  const dispatch = useDispatch();
+  const email = useSelector(selectAccount)?.email;
+  const isOnline = useSelector(selectIsOnline);
+  const storeName = useSelector(selectRenewingStoreName);
+  // One of idle, confirming, deleting, signInRequired and failed.
+  const [phase, setPhase] = useState('idle');
+  const resetPhase = () => setPhase('idle');
+
+  async function confirmDeletion() {
+    setPhase('deleting');
+    try {
+      await dispatch(deleteAccount());
+      navigation.popToTop();
+    } catch (error) {
+      setPhase(
+        error.reason === FailureReason.RECENT_SIGN_IN_REQUIRED
+          ? 'signInRequired'
+          : 'failed',
+      );
+    }
+  }
+
+  function signInAgain() {
+    resetPhase();
+    navigation.navigate('SignIn', { isReauthentication: true });
+  }
+
+  function exportData() {
+    dispatch(exportPersonalData()).catch(() =>
+      dispatch(
+        showToast({
+          messageKey: 'billing:deletion.exportFailed',
+          tone: 'danger',
+        }),
+      ),
+    );
+  }
+
+  return (
+    <Screen>
+      <BackHeader title={t('title')} />
+      <ScreenScrollView>
+        <OfflineBanner message={t('offline')} />
+        <AppText color="textSecondary">
+          {email ? t('introduction', { email }) : t('guestIntroduction')}
+        </AppText>
+        {storeName && <SubscriptionNotice storeName={storeName} />}
+        <DeletedDataList />
+        <Button
+          variant="outline"
+          icon={DownloadIcon}
+          label={t('export')}
+          disabled={phase === 'deleting'}
+          onPress={exportData}
+        />
+      </ScreenScrollView>
+      <ScreenFooter>
+        {phase === 'failed' && (
+          <Banner
+            icon={CircleAlertIcon}
+            title={t('failed.title')}
+            message={t('failed.message')}
+          />
+        )}
+        <Button
+          variant="danger"
+          label={t(phase === 'deleting' ? 'deleting' : 'title')}
+          isLoading={phase === 'deleting'}
+          disabled={!isOnline}
+          onPress={() => setPhase('confirming')}
+        />
+      </ScreenFooter>
+      {phase === 'confirming' && (
+        <Dialog
+          title={t('confirm.title')}
+          message={t(
+            storeName === StoreName.APP_STORE
+              ? 'confirm.appStoreMessage'
+              : 'confirm.message',
+          )}
+          actions={[
+            {
+              variant: 'danger',
+              label: t('confirm.action'),
+              onPress: confirmDeletion,
+            },
+          ]}
+          onCancel={resetPhase}
+        />
+      )}
+      {phase === 'signInRequired' && (
+        <Dialog
+          title={t('signIn.title')}
+          message={t('signIn.message')}
+          actions={[{ label: t('signIn.action'), onPress: signInAgain }]}
+          onCancel={resetPhase}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { Button } from '../../components/Button';
+import { useServices } from '../../hooks/useServices';
+import { manageSubscription } from '../../store/billing/checkout';
+import { spacing } from '../../theme';
+
+export function PaywallLinks({ checkout }) {
+  const { t } = useTranslation('billing', { keyPrefix: 'links' });
+  const dispatch = useDispatch();
+  const { configuration, device } = useServices();
+  const linkProps = { variant: 'text', isCompact: true, style: styles.link };
+  return (
+    <View style={styles.links}>
+      <Button
+        {...linkProps}
+        label={t('restore')}
+        disabled={checkout.activity !== null}
+        onPress={checkout.restore}
+      />
+      <Button
+        {...linkProps}
+        label={t('manage')}
+        onPress={() => dispatch(manageSubscription())}
+      />
+      <Button
+        {...linkProps}
+        role="link"
+        label={t('terms')}
+        onPress={() => device.openUrl(configuration.termsUrl)}
+      />
+      <Button
+        {...linkProps}
+        role="link"
+        label={t('privacy')}
+        onPress={() => device.openUrl(configuration.privacyUrl)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    marginTop: -spacing.sm,
+  },
+  link: { minWidth: 44, paddingHorizontal: 2 },
+});

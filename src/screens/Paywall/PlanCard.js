@@ -1,0 +1,126 @@
+import CheckIcon from 'lucide-react-native/icons/check';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Icon } from '../../components/Icon';
+import { SkeletonLines } from '../../components/SkeletonLines';
+import { Touchable } from '../../components/Touchable';
+import { createStyles, radius, spacing } from '../../theme';
+import { formatMonthlyPrice } from './pricing';
+
+const SKELETON_LINES = [
+  { width: 64, height: 16 },
+  { width: 104, height: 22 },
+  { width: 84, height: 12 },
+];
+
+export function PlanCardSkeleton() {
+  const styles = useStyles();
+  const { t } = useTranslation('billing');
+  return (
+    <View style={styles.card}>
+      <SkeletonLines lines={SKELETON_LINES} label={t('loadingPlans')} />
+    </View>
+  );
+}
+
+/** A `savingPercent` above 0 adds a badge. */
+export function PlanCard({ plan, savingPercent, isSelected, ...props }) {
+  const styles = useStyles();
+  const { t } = useTranslation('billing');
+  const { planId, displayPrice } = plan;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.card, isSelected && styles.selectedCard]}
+      {...props}
+    >
+      <View style={styles.titleRow}>
+        <AppText variant="heading" style={styles.title}>
+          {t(`plan.${planId}.name`)}
+        </AppText>
+        <View style={[styles.radio, isSelected && styles.selectedRadio]}>
+          {isSelected && (
+            <Icon
+              icon={CheckIcon}
+              color="onPrimary"
+              size={14}
+              strokeWidth={3}
+            />
+          )}
+        </View>
+      </View>
+      <View style={styles.priceRow}>
+        <AppText variant="title">{displayPrice}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {t(`plan.${planId}.period`)}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="textSecondary">
+        {t(`plan.${planId}.detail`, { monthlyPrice: formatMonthlyPrice(plan) })}
+      </AppText>
+      {savingPercent > 0 && (
+        <View style={styles.badge}>
+          <AppText
+            variant="captionStrong"
+            color="successSurface"
+            maxFontSizeMultiplier={1.3}
+          >
+            {t('saving', { percent: savingPercent })}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    flex: 1,
+    gap: spacing.xs,
+    minHeight: 106,
+    padding: 14,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  selectedCard: {
+    padding: 13,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    backgroundColor: colors.primarySurface,
+  },
+  titleRow: { flexDirection: 'row', alignItems: 'center' },
+  title: { flex: 1 },
+  radio: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 1.5,
+    borderColor: colors.switchTrack,
+  },
+  selectedRadio: {
+    borderColor: colors.primary,
+    backgroundColor: colors.primary,
+  },
+  priceRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 3,
+  },
+  badge: {
+    position: 'absolute',
+    top: -12,
+    left: spacing.md,
+    paddingHorizontal: 9,
+    paddingVertical: 2,
+    borderRadius: radius.pill,
+    backgroundColor: colors.success,
+  },
+}));

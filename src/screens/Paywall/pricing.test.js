@@ -1,0 +1,22 @@
+import { getYearlySavingPercent } from './pricing';
+
+test.each([
+  [39.99, 4.99, 33],
+  [29.94, 4.99, 50],
+  [5800, 700, 30],
+  [70, 4.99, 0],
+])(
+  'a yearly price of %d against a monthly %d saves %d percent',
+  (yearlyPrice, monthlyPrice, expectedPercent) => {
+    const plansById = {
+      yearly: { price: yearlyPrice },
+      monthly: { price: monthlyPrice },
+    };
+
+    expect(getYearlySavingPercent(plansById)).toBe(expectedPercent);
+  },
+);
+
+test('claims no saving without a monthly plan', () => {
+  expect(getYearlySavingPercent({ yearly: { price: 39.99 } })).toBe(0);
+});
