@@ -1,0 +1,84 @@
+package app.tolka.keyboard.suggestions
+
+import app.tolka.keyboard.input.InputEnvironment
+
+/** Every source of words for one language: its dictionary, the user's learned words and their glossary. */
+internal class Vocabulary(
+    environment: InputEnvironment,
+) {
+    val rules = SpellingRules(environment.dataFiles, environment.languageCode)
+    val casing = Casing(environment.languageCode)
+    val dictionary = WordDictionary(environment.dataFiles, environment.languageCode)
+
+    /** The cost of the last letter of each trigram after its first two. */
+    val trigrams = WordDictionary(environment.dataFiles, "${environment.languageCode}-trigrams")
+    private val learnedWords = LearnedWords(environment.storage, environment.languageCode)
+    private var glossaryWords = emptySet<String>()
+
+    var glossaryTerms = emptyList<String>()
+        set(terms) {
+            if (terms != field) glossaryWords = terms.flatMap(::splitWords).toSet()
+            field = terms
+        }
+
+    /** Whether [word] is spelled as intended. A possessive or a suffix after an apostrophe counts with its stem. */
+    fun isKnown(word: String): Boolean {
+        val lowerCaseWord = casing.toLowerCase(word)
+        val learnedCounts = learnedWords.getCounts(LearnedWords.ANY_WORD)
+        return lowerCaseWord in glossaryWords ||
+            dictionary.isBlocked(lowerCaseWord) ||
+            listOf(word, lowerCaseWord).any { dictionary.findCost(it) != null || (learnedCounts[it] ?: 0) >= MIN_KNOWN_COUNT } ||
+            (APOSTROPHE in word && isKnown(word.substringBefore(APOSTROPHE)))
+    }
+
+    /** Whether [text], a word from [forEachPersonalWord] or [getNextWordCosts], may be shown. */
+    fun canSuggest(text: String): Boolean =
+        splitWords(text).none(dictionary::isBlocked) && (text in glossaryTerms || isKnown(text))
+
+    /** Calls [action] with each glossary term and learned word, and its cost. */
+    fun forEachPersonalWord(action: (String, Int) -> Unit) {
+        for (term in glossaryTerms) action(term, GLOSSARY_TERM_COST)
+        for ((word, count) in learnedWords.getCounts(LearnedWords.ANY_WORD)) action(word, LEARNED_WORD_COST - getBonus(count))
+    }
+
+    /** The cost of each word that is likely after [previousWord]. The user's own pairs precede the built-in ones. */
+    fun getNextWordCosts(previousWord: String): Map<String, Int> {
+        if (previousWord.isEmpty()) return emptyMap()
+        val key = casing.toLowerCase(previousWord)
+        val builtInWords = rules.language.nextWords[key]?.split(' ').orEmpty()
+        return builtInWords.withIndex().associate { it.value to NEXT_WORD_COST + it.index } +
+            learnedWords.getCounts(key).mapValues { NEXT_WORD_COST - getBonus(it.value) }
+    }
+
+    fun learn(
+        token: WordToken,
+        increment: Int,
+    ) {
+        val lowerCaseWord = casing.toLowerCase(token.word)
+        val previousWord = casing.toLowerCase(token.previousWord)
+        if (dictionary.isBlocked(lowerCaseWord)) return
+        // Capitals that come from the start of a sentence or from caps lock are not part of the word.
+        val spellings = listOf(lowerCaseWord, casing.capitalize(lowerCaseWord))
+        val word = spellings.find { dictionary.findCost(it) != null && casing.hasCapital(token.word) } ?: token.word
+        learnedWords.record(word, previousWord, increment)
+    }
+
+    fun save() = learnedWords.save()
+
+    private fun splitWords(text: String): List<String> =
+        casing.toLowerCase(text).map { if (isWordCharacter(it)) it else ' ' }.joinToString("").split(' ').filter { it.isNotEmpty() }
+
+    private fun getBonus(count: Int) = BONUS_PER_DOUBLING * (Int.SIZE_BITS - count.countLeadingZeroBits())
+
+    companion object {
+        /** The increment for a word that the user kept against autocorrect; it outlasts several halvings of the counts. */
+        const val CONFIRMED_INCREMENT = 8
+
+        /** A word outside the dictionary that was typed only once may be a typo. */
+        private const val MIN_KNOWN_COUNT = 2
+        private const val GLOSSARY_TERM_COST = 70
+        private const val LEARNED_WORD_COST = 105
+        private const val NEXT_WORD_COST = 36
+        private const val BONUS_PER_DOUBLING = 5
+    }
+}
