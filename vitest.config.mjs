@@ -21,6 +21,10 @@ export default defineConfig({
       },
       {
         extends: true,
+        test: { name: 'keyboard', include: ['e2e/keyboard/**/*.test.mjs'] },
+      },
+      {
+        extends: true,
         test: {
           name: 'browser',
           globalSetup: 'e2e/support/globalSetup.mjs',

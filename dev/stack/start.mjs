@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { createServer } from 'vite';
 
+import { seedTestLogins, TEST_LOGINS, TEST_PASSWORD } from '../testLogins.mjs';
 import { getUrl, HOST, PORTS } from './addresses.mjs';
 import { startEmulators } from './emulators.mjs';
 import { startMailServer } from './mailServer.mjs';
@@ -66,6 +67,7 @@ async function startStack() {
     startMetro(),
     startPreview(),
   ]);
+  await seedTestLogins();
   console.log(`
 Tolka is running${flags.offline ? ' offline, on the fake translator' : ''}. Ctrl-C stops it.
 
@@ -75,6 +77,8 @@ Tolka is running${flags.offline ? ' offline, on the fake translator' : ''}. Ctrl
   Firestore  ${getUrl('firestore')}
   Functions  ${getUrl('functions')}
   Mail inbox ${getUrl('inbox')}/messages
+
+Test logins (password ${TEST_PASSWORD}): ${TEST_LOGINS.map(login => login.email).join(', ')}
 `);
   return stopFunctions;
 }

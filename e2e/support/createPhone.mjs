@@ -78,6 +78,16 @@ export async function createPhone({
     getButton: name => page.getByRole('button', { name, exact: true }),
     tapButton: name => page.getByRole('button', { name, exact: true }).click(),
     tapTab: name => page.getByRole('tab', { name, exact: true }).click(),
+    /** Drags the element that contains `text` to the left by `distance` pixels. */
+    async swipeLeft(text, distance) {
+      const element = page.getByText(text).filter({ visible: true }).first();
+      await element.hover();
+      const { x, y, width } = await element.boundingBox();
+      await page.mouse.move(x + width - 1, y);
+      await page.mouse.down();
+      await page.mouse.move(x + width - distance, y, { steps: 12 });
+      await page.mouse.up();
+    },
     /** Waits until an element that contains `text` is visible, and returns its locator. */
     async findText(text) {
       const locator = page.getByText(text).filter({ visible: true }).first();

@@ -13,7 +13,7 @@ export function Header({ title, isLarge = false, leading, children }) {
     <View style={styles.header}>
       {leading}
       <AppText
-        role="heading"
+        role={title ? 'heading' : undefined}
         variant={isLarge ? 'display' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit

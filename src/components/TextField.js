@@ -15,6 +15,7 @@ export function TextField({
   icon,
   trailing,
   style,
+  inputStyle,
   onFocus,
   onBlur,
   ...props
@@ -49,7 +50,7 @@ export function TextField({
           aria-label={label}
           onFocus={handleFocus}
           onBlur={handleBlur}
-          style={styles.input}
+          style={[styles.input, inputStyle]}
           {...props}
         />
         {trailing && <View style={styles.trailing}>{trailing}</View>}

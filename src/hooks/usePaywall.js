@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -6,20 +6,21 @@ import { selectIsPro } from '../store/session';
 
 /**
  * Returns `openPaywall(limitName)`, where `limitName` is `translations`, `writeTools`, `glossary`
- * or undefined. `onUpgraded` runs when the plan then becomes Pro, to resume the blocked action.
+ * or undefined. `onUpgraded` resumes the blocked action once the user is back with the Pro plan.
  */
 export function usePaywall(onUpgraded) {
   const navigation = useNavigation();
   const isPro = useSelector(selectIsPro);
+  const isFocused = useIsFocused();
   const isBlocked = useRef(false);
   const resumeAction = useEffectEvent(() => onUpgraded?.());
 
   useEffect(() => {
-    if (isPro && isBlocked.current) {
+    if (isPro && isFocused && isBlocked.current) {
       isBlocked.current = false;
       resumeAction();
     }
-  }, [isPro]);
+  }, [isFocused, isPro]);
 
   return useCallback(
     limitName => {

@@ -1,20 +1,20 @@
 import { getLanguage } from '@tolka/common';
 
-const TRADITIONAL_CHINESE_TAG = /-(Hant|TW|HK|MO)\b/;
+const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 const LANGUAGE_ALIASES = { no: 'nb', nn: 'nb', iw: 'he', in: 'id' };
 
-function toLanguageCode(languageTag) {
-  const [primaryTag] = languageTag.split('-');
+/** Returns Tolka's code for a BCP-47 `languageTag` in any letter case, or undefined. */
+export function matchLanguageTag(languageTag) {
+  const [primaryTag, secondTag] = languageTag.toLowerCase().split(/[-_]/);
   if (primaryTag === 'zh') {
-    const isTraditional =
-      !languageTag.includes('Hans') &&
-      TRADITIONAL_CHINESE_TAG.test(languageTag);
-    return isTraditional ? 'zh-Hant' : 'zh-Hans';
+    return TRADITIONAL_CHINESE_SUBTAGS.includes(secondTag)
+      ? 'zh-Hant'
+      : 'zh-Hans';
   }
-  return LANGUAGE_ALIASES[primaryTag] ?? primaryTag;
+  return getLanguage(LANGUAGE_ALIASES[primaryTag] ?? primaryTag)?.code;
 }
 
-/** Returns the code of the first of the device's BCP-47 `languageTags` that Tolka knows, or `en`. */
+/** Returns the code of the first of the device's `languageTags` that Tolka knows, or `en`. */
 export function findDeviceLanguage(languageTags) {
-  return languageTags.map(toLanguageCode).find(getLanguage) ?? 'en';
+  return languageTags.map(matchLanguageTag).find(Boolean) ?? 'en';
 }

@@ -1,4 +1,3 @@
-import { accountFeature } from './account/feature';
 import { billingFeature } from './billing/feature';
 import { draftFeature } from './draft/feature';
 import { extensionsFeature } from './extensions/feature';
@@ -32,15 +31,9 @@ export const FEATURES = [
     persistedSlices: [{ name: 'session' }],
     start: startSession,
   },
-  {
-    reducers: recordReducers,
-    start({ store }) {
-      startRecords({ store });
-    },
-  },
+  { reducers: recordReducers, start: startRecords },
   translationFeature,
   draftFeature,
-  accountFeature,
   syncFeature,
   billingFeature,
   extensionsFeature,

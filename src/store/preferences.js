@@ -91,3 +91,16 @@ export function selectCounterpartLang(state, code) {
     ? selectFrequentLang(state)
     : selectNativeLang(state);
 }
+
+/** Returns the Translate screen's pair, with the counterpart of its target in place of `auto`. */
+export function selectExplicitLanguagePair(state) {
+  const sourceLang = selectSourceLang(state);
+  const targetLang = selectTargetLang(state);
+  return {
+    sourceLang:
+      sourceLang === AUTO_LANGUAGE
+        ? selectCounterpartLang(state, targetLang)
+        : sourceLang,
+    targetLang,
+  };
+}

@@ -1,1 +1,5 @@
-export const settingsRoutes = [];
+import { DefaultLanguagesScreen } from '../../screens/DefaultLanguages/DefaultLanguagesScreen';
+
+export const settingsRoutes = [
+  { name: 'DefaultLanguages', component: DefaultLanguagesScreen },
+];

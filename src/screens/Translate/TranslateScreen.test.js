@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/screenActions';
 import { ApiError } from '../../api/ApiError';
 import {
   saveGlossaryEntry,
@@ -17,11 +18,6 @@ const DECK_ENTRY = {
 
 function typeText(text) {
   fireEvent.changeText(screen.getByLabelText('Text to translate'), text);
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 async function translateText(text) {

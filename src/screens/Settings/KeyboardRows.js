@@ -1,0 +1,7 @@
+export function KeyboardLayoutsRow() {
+  return null;
+}
+
+export function KeyboardSetupRow() {
+  return null;
+}

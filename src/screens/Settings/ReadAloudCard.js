@@ -1,0 +1,3 @@
+export function ReadAloudCard() {
+  return null;
+}
