@@ -14,11 +14,12 @@ internal class CandidateRanker(
     fun rankComposition(reading: String, latinText: String?): List<Conversion> {
         val converter = createConverter(reading)
         val nextWord = converter.secondSegmentWord
-        val conversions = converter.findConversions(if (nextWord == null) MAX_CANDIDATES else SENTENCE_COUNT)
+        val isSentence = nextWord != null && reading.length >= MIN_SENTENCE_LENGTH
+        val conversions = converter.findConversions(if (isSentence) SENTENCE_COUNT else MAX_CANDIDATES)
         val predictions = if (context.canSuggest) converter.findPredictions(PREDICTION_COUNT) else emptyList()
         val whole = promoteLearnedText(reading, (conversions + predictions).sortedBy { it.cost })
         val segments = nextWord?.let { rankSegment(reading.take(it.start), it.leftClass) }.orEmpty()
-        val leadingCount = if (nextWord == null) LEADING_COUNT else LEADING_SENTENCE_COUNT
+        val leadingCount = if (isSentence) LEADING_SENTENCE_COUNT else LEADING_COUNT
         return removeUnsuitable(
             whole.take(1) + findPersonalPredictions(reading) + whole.take(leadingCount) + segments.take(LEADING_COUNT) +
                 createKanaForms(reading) + listOfNotNull(latinText?.let { Conversion(it, reading.length) }) +
@@ -73,6 +74,7 @@ internal class CandidateRanker(
 
     private companion object {
         const val MAX_CANDIDATES = 100
+        const val MIN_SENTENCE_LENGTH = 6
         const val SENTENCE_COUNT = 8
         const val PREDICTION_COUNT = 16
         const val LEADING_WORD_COUNT = 30

@@ -2,7 +2,7 @@ package app.tolka.keyboard.japanese
 
 import app.tolka.keyboard.storage.PrivateStorage
 
-/** The text that the user last chose for each reading. Stored as a version line, then `reading TAB text`, oldest first. */
+/** The text last chosen for each reading. Stored as a version line, then `reading TAB text`, oldest first. */
 internal class ConversionHistory(private val storage: PrivateStorage) {
     private val textByReading = LinkedHashMap<String, String>()
     private var hasChanges = false

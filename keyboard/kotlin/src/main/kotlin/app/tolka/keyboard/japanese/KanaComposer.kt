@@ -59,7 +59,7 @@ internal class KanaComposer(private val resources: JapaneseResources, private va
         if (candidates.isNotEmpty()) selectedIndex = ((selectedIndex ?: -1) + 1) % candidates.size
     }
 
-    /** Moves the end of the focused segment by [offset]. From the whole reading, moving left finds the first segment. */
+    /** Moves the end of the focused segment by [offset]. From the whole reading, left finds the first segment. */
     fun resizeFocus(offset: Int) {
         val length = convertibleReading.length
         val currentLength = focusLength ?: selectedIndex?.let { candidates[it].readingLength } ?: length
