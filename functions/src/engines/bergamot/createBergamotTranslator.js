@@ -8,6 +8,7 @@ import {
   translateInPieces,
 } from '../../translation/pipeline/sentences.js';
 import { EngineUnavailableError } from '../engineErrors.js';
+import { createSentenceCache } from './createSentenceCache.js';
 import { createWorkerPool } from './createWorkerPool.js';
 import { decodeSentence, encodeSentence } from './markup.js';
 import { loadModelFiles } from './modelFiles.js';
@@ -75,7 +76,9 @@ export function createBergamotTranslator({ registryUrl, cacheDirectory }) {
     },
   });
 
-  async function translateSentences(sentences, directions, signal) {
+  const sentenceCache = createSentenceCache();
+
+  async function runModels(sentences, directions, signal) {
     const outputs = [];
     for (let start = 0; start < sentences.length; start += BATCH_SIZE) {
       let batch = sentences.slice(start, start + BATCH_SIZE);
@@ -97,10 +100,12 @@ export function createBergamotTranslator({ registryUrl, cacheDirectory }) {
     }),
     async translate(request, signal) {
       const directions = findDirections(await getRegistry(), request);
+      const translateSentences = sentences =>
+        sentenceCache.translate(directions.join(), sentences, newSentences =>
+          runModels(newSentences, directions, signal),
+        );
       return translateInPieces(request, splitSentences, sentences =>
-        translateWithTerms(sentences, request, encodedSentences =>
-          translateSentences(encodedSentences, directions, signal),
-        ),
+        translateWithTerms(sentences, request, translateSentences),
       );
     },
     /** Ends the worker threads, which otherwise keep the process alive. */

@@ -2,7 +2,6 @@ import { TranslatorBacking } from '@browsermt/bergamot-translator/translator.js'
 
 import { runWithTimeout } from '../../quota/runWithTimeout.js';
 
-const SENTENCE_CACHE_SIZE = 8192;
 const WORKER_TIMEOUT_MS = 30_000;
 // A worker holds one model, so the key under which it is loaded is arbitrary.
 const MODEL_KEY = { from: 'source', to: 'target' };
@@ -19,7 +18,7 @@ class LocalBacking extends TranslatorBacking {
  * its thread ends. Resolves to `{translate(texts), stop()}`, where a text is `{text, html}`.
  */
 export async function startModelWorker({ model, vocabs }) {
-  const backing = new LocalBacking({ cacheSize: SENTENCE_CACHE_SIZE });
+  const backing = new LocalBacking();
   // The library leaves calls pending when its thread fails or ends, so each is tracked here.
   const pendingRejections = new Set();
   function rejectPendingCalls(error) {

@@ -2,8 +2,8 @@
 const PHRASES_BY_LANGUAGE = {
   cs: 'ahoj, děkuji, dobrý den, prosím',
   de: 'hallo, danke, bitte, tschüss, nein, entschuldigung, ausgang, eingang',
-  en: 'hello, hi, hey, thanks, please, yes, sorry, bye, goodbye, help, exit',
-  es: 'hola, gracias, adiós, adios, sí, perdón, ayuda, salida, vale',
+  en: 'hello, hi, hey, thanks, please, yes, sorry, excuse me, bye, goodbye, help, exit',
+  es: 'hola, gracias, adiós, adios, sí, perdón, disculpe, ayuda, salida, vale',
   fi: 'kiitos, moi, anteeksi, kyllä',
   fr: 'bonjour, bonsoir, salut, merci, oui, au revoir, sortie, désolé',
   hu: 'szia, köszönöm, igen',

@@ -6,6 +6,7 @@ import { findDominantScript, getScriptGroup } from './scripts.js';
 
 const MIN_RELIABLE_SCORE = 0.65;
 const CLOSE_SCORE_MARGIN = 0.1;
+const SHORT_TEXT_LENGTH = 24;
 // Shorter text in a supported language is too often taken for an unsupported one.
 const MIN_UNSUPPORTED_TEXT_LENGTH = 40;
 // The detector's codes that stand for other codes, or for languages that it cannot tell apart.
@@ -38,6 +39,18 @@ async function scoreLanguages(text) {
     topCodes: [...scores.keys()].filter(code => scores.get(code) === topScore),
     isReliable: detection.isReliable() && topScore >= MIN_RELIABLE_SCORE,
   };
+}
+
+/** On a few words, the detector calls even a narrow lead over the user's own language reliable. */
+function couldBeOwnLanguage(text, { getScore, topScore }, hints) {
+  return (
+    text.length < SHORT_TEXT_LENGTH &&
+    hints.preferredLangs.some(
+      code =>
+        code !== hints.targetLang &&
+        getScore(code) >= topScore - CLOSE_SCORE_MARGIN,
+    )
+  );
 }
 
 /**
@@ -86,7 +99,8 @@ export async function detectLanguage(
   }
 
   const scores = await scoreLanguages(text.normalize());
-  if (scores.isReliable) {
+  const hints = { preferredLangs, targetLang };
+  if (scores.isReliable && !couldBeOwnLanguage(text, scores, hints)) {
     const code = choosePreferred(scores.topCodes, preferredLangs);
     if (candidates.includes(code)) {
       return { code, isReliable: true };
@@ -97,6 +111,6 @@ export async function detectLanguage(
   }
   const code = VIETNAMESE_LETTER.test(text.normalize())
     ? 'vi'
-    : guessLanguage(candidates, scores, { preferredLangs, targetLang });
+    : guessLanguage(candidates, scores, hints);
   return { code, isReliable: false };
 }

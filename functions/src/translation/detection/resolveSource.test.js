@@ -34,6 +34,8 @@ describe('text', () => {
   test.each([
     ['red bicycle', ['en', 'ja'], 'en'],
     ['taxi', ['ja', 'de'], 'de'],
+    ['Excuse me.', ['en', 'ja'], 'en'],
+    ['Weekend plans', ['en', 'ja'], 'en'],
     ['枝豆', ['en', 'ja'], 'ja'],
     ['Terima kasih banyak', ['ms'], 'ms'],
     ['Obrigado pela ajuda', ['en', 'es'], 'pt'],

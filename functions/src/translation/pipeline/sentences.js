@@ -77,9 +77,15 @@ export async function translateInPieces(
       .map(piece => piece.trim())
       .filter(piece => piece !== ''),
   );
-  const outputs = [...(await translatePieces(piecesByText.flat()))];
+  // A model given only punctuation or a placeholder invents words.
+  const hasLetter = piece => /\p{L}/u.test(piece);
+  const outputs = [
+    ...(await translatePieces(piecesByText.flat().filter(hasLetter))),
+  ];
   return piecesByText.map(pieces => {
-    const textOutputs = outputs.splice(0, pieces.length);
+    const textOutputs = pieces.map(piece =>
+      hasLetter(piece) ? outputs.shift() : piece,
+    );
     // An empty result fails verification, where a result that lacks one piece might pass.
     const isComplete = textOutputs.every(output => output.trim() !== '');
     return isComplete ? joinSentences(textOutputs, targetLang) : '';

@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { splitIntoChunks } from './sentences.js';
+import {
+  splitIntoChunks,
+  splitSentences,
+  translateInPieces,
+} from './sentences.js';
 import { translateTexts } from './translateTexts.js';
 
 const textArbitrary = fc
@@ -29,6 +33,21 @@ test('changes nothing that the engine did not change', async () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+test('sends an engine whole sentences, and none without words', async () => {
+  const outputs = await translateInPieces(
+    {
+      texts: ['Ask Dr. Sato. He knows! {{0}}', 'はい。どうぞ。'],
+      targetLang: 'ja',
+    },
+    splitSentences,
+    async sentences => sentences.map(sentence => `<${sentence}>`),
+  );
+  expect(outputs).toEqual([
+    '<Ask Dr. Sato.><He knows!>{{0}}',
+    '<はい。><どうぞ。>',
+  ]);
 });
 
 test('chunks lose no text and divide no placeholder', () => {

@@ -10,10 +10,13 @@ import {
 import { hasSamePlaceholders, removePlaceholders } from './protectedSpans.js';
 
 // Length ratios between languages stay well inside these bounds once a text is a sentence long.
-const MIN_LENGTH_RATIO = 0.3;
+const MIN_LENGTH_RATIO = 0.2;
 const MAX_LENGTH_RATIO = 4;
 const SENTENCE_LENGTH = 60;
-const MIN_ECHO_WORD_COUNT = 3;
+const MIN_PHRASE_WORD_COUNT = 3;
+const MIN_PHRASE_LENGTH = 24;
+const MAX_NAME_WORD_COUNT = 5;
+const MAX_UNIT_LENGTH = 2;
 // Whole sentences can be spelled alike in the languages of one group.
 const CLOSE_LANGUAGE_GROUPS = [
   ['bs', 'hr', 'sr'],
@@ -25,15 +28,21 @@ const CLOSE_LANGUAGE_GROUPS = [
 const OTHER_CHINESE_VARIANT = { 'zh-Hans': 'zh-Hant', 'zh-Hant': 'zh-Hans' };
 const QUESTION_MARK = /[?？؟;\u037E]|[かの]。?$/;
 
-/** Names, brands and abbreviations such as "OK" have a capital, and may stay as they are. */
-function hasOrdinaryWord(words) {
-  return words.some(word => !/\p{Lu}/u.test(word) && word.length > 1);
+/** Names, brands and abbreviations have capitals, and like units such as "kg" may stay unchanged. */
+function isNameOrUnit(words) {
+  return (
+    words.length <= MAX_NAME_WORD_COUNT &&
+    words.every(
+      word =>
+        /\p{Lu}/u.test(word) || getWeightedLength(word) <= MAX_UNIT_LENGTH,
+    )
+  );
 }
 
 function isUntranslated(sourceText, output, { sourceLang, targetLang }) {
   const words = sourceText.match(/[\p{L}\p{M}]+/gu) ?? [];
   const targetScript = getScriptGroup(targetLang);
-  if (!hasOrdinaryWord(words)) {
+  if (isNameOrUnit(words)) {
     return false;
   }
   if (/\p{L}/u.test(output) && !hasScript(output, targetScript)) {
@@ -45,7 +54,8 @@ function isUntranslated(sourceText, output, { sourceLang, targetLang }) {
     group => group.includes(sourceLang) && group.includes(targetLang),
   );
   const isPhrase =
-    words.length >= MIN_ECHO_WORD_COUNT ||
+    words.length >= MIN_PHRASE_WORD_COUNT ||
+    getWeightedLength(sourceText) >= MIN_PHRASE_LENGTH ||
     findDominantScript(sourceText) !== targetScript ||
     /\p{sc=Hira}/u.test(sourceText);
   return (
