@@ -1,10 +1,13 @@
-import { AppRegistry } from 'react-native';
+import { AppRegistry, TextInput } from 'react-native';
 
 import { navigationRef } from '../../src/navigation/navigationRef';
 import { registerApp } from '../../src/registerApp';
 import * as records from '../../src/store/records';
 import { seedStorage } from '../fakes/seedStorage';
 import { createPreviewServices } from './services/createPreviewServices';
+
+// The bottom sheet's inputs call this, which react-native-web has only under its former name.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // phone.html?options=JSON: the options of createFakeServices, and `storedSlices` for seedStorage.
 const options = JSON.parse(
