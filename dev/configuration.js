@@ -1,10 +1,14 @@
-import { PROJECT_ID } from './stack/addresses.mjs';
+import { getUrl, PROJECT_ID } from './stack/addresses.mjs';
 
 export const DEV_CONFIGURATION = {
   firebase: {
     apiKey: 'demo-api-key',
     projectId: PROJECT_ID,
     appId: 'demo-app',
+  },
+  endpoints: {
+    functionsUrl: `${getUrl('functions')}/${PROJECT_ID}/us-central1`,
+    tokenUrl: `${getUrl('auth')}/securetoken.googleapis.com/v1/token?key=demo-api-key`,
   },
   termsUrl: 'https://tolka.example/terms',
   privacyUrl: 'https://tolka.example/privacy',

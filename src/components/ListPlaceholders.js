@@ -1,12 +1,25 @@
+import SearchXIcon from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
+import { IconTile } from './IconTile';
 import { ListCard } from './ListCard';
 import { SkeletonLines } from './SkeletonLines';
 import { StateView } from './StateView';
 
 const ROW_TITLE_WIDTHS = ['70%', '55%', '80%', '60%', '45%'];
+
+export function NoMatchList({ title, message }) {
+  return (
+    <EmptyList
+      isCompact
+      illustration={<IconTile icon={SearchXIcon} />}
+      title={title}
+      message={message}
+    />
+  );
+}
 
 export function LoadingList() {
   const { t } = useTranslation();

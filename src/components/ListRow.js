@@ -31,7 +31,10 @@ export function ListRow({
     <Icon icon={ChevronRightIcon} color="textSecondary" size={18} />
   );
   return (
-    <Container style={[styles.row, style]} {...props}>
+    <Container
+      style={[styles.row, subtitle && styles.twoLineRow, style]}
+      {...props}
+    >
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <AppText
@@ -95,10 +98,11 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 54,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: 14,
     paddingVertical: 7,
   },
   selected: { backgroundColor: colors.primarySurface },
   texts: { flex: 1 },
-  value: { maxWidth: '40%', marginRight: -spacing.xs },
+  value: { maxWidth: '40%' },
+  twoLineRow: { paddingVertical: 9 },
 }));

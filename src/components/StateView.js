@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   illustration: {
     alignSelf: 'stretch',
     alignItems: 'center',
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   spaced: { marginBottom: spacing.lg },
   message: { maxWidth: 320, marginTop: spacing.xs },

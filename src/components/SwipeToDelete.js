@@ -29,7 +29,10 @@ export function useDeleteAction(onDelete) {
   };
 }
 
-/** A short swipe to the left reveals Delete; a swipe across half the screen deletes at once. */
+/**
+ * A short swipe to the left reveals Delete; a swipe across half the screen deletes at once.
+ * `children(isSwiped)` renders the row, which ignores presses while it is swiped.
+ */
 export function SwipeToDelete({ onDelete, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
@@ -87,7 +90,7 @@ export function SwipeToDelete({ onDelete, children }) {
       )}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[styles.row, rowStyle]}>
-          {children}
+          {children(isRevealed)}
           {isRevealed && (
             <Pressable
               accessible={false}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { FilterChips } from '../../components/Chip';
 import { formatLanguagePair } from '../../components/language/LanguageBadge';
-import { EmptyList } from '../../components/ListPlaceholders';
+import { NoMatchList } from '../../components/ListPlaceholders';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
 import { useLanguageName } from '../../hooks/useLanguageName';
@@ -64,8 +64,7 @@ export function GlossaryList({ entries, onEdit }) {
           renderRecord={entry => <GlossaryRow entry={entry} onEdit={onEdit} />}
         />
       ) : (
-        <EmptyList
-          isCompact
+        <NoMatchList
           title={t('noMatch.title')}
           message={t('noMatch.message')}
         />

@@ -18,49 +18,52 @@ export const GlossaryRow = memo(function GlossaryRow({ entry, onEdit }) {
 
   return (
     <SwipeToDelete onDelete={deleteEntry}>
-      <View style={styles.row}>
-        <Touchable
-          onPress={() => onEdit(entry)}
-          style={styles.texts}
-          {...useDeleteAction(deleteEntry)}
-        >
-          <AppText
-            variant="heading"
-            color={entry.enabled ? 'text' : 'textSecondary'}
-            numberOfLines={2}
-            languageCode={entry.sourceLang}
-            align="left"
+      {isSwiped => (
+        <View style={styles.row}>
+          <Touchable
+            disabled={isSwiped}
+            onPress={() => onEdit(entry)}
+            style={styles.texts}
+            {...useDeleteAction(deleteEntry)}
           >
-            {entry.sourceTerm}
-          </AppText>
-          <AppText
-            variant="bodyMedium"
-            color={entry.enabled ? 'primary' : 'textSecondary'}
-            numberOfLines={2}
-            languageCode={entry.targetLang}
-            align="left"
-          >
-            {entry.targetTerm}
-          </AppText>
-          {entry.note ? (
             <AppText
-              variant="caption"
-              color="textSecondary"
-              numberOfLines={1}
-              style={styles.note}
+              variant="heading"
+              color={entry.enabled ? 'text' : 'textSecondary'}
+              numberOfLines={2}
+              languageCode={entry.sourceLang}
+              align="left"
             >
-              {entry.note}
+              {entry.sourceTerm}
             </AppText>
-          ) : null}
-        </Touchable>
-        <Toggle
-          label={t('useTerm', { term: entry.sourceTerm })}
-          isOn={entry.enabled}
-          onChange={enabled =>
-            dispatch(saveGlossaryEntry({ id: entry.id, enabled }))
-          }
-        />
-      </View>
+            <AppText
+              variant="bodyMedium"
+              color={entry.enabled ? 'primary' : 'textSecondary'}
+              numberOfLines={2}
+              languageCode={entry.targetLang}
+              align="left"
+            >
+              {entry.targetTerm}
+            </AppText>
+            {entry.note ? (
+              <AppText
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.note}
+              >
+                {entry.note}
+              </AppText>
+            ) : null}
+          </Touchable>
+          <Toggle
+            label={t('useTerm', { term: entry.sourceTerm })}
+            isOn={entry.enabled}
+            onChange={enabled =>
+              dispatch(saveGlossaryEntry({ id: entry.id, enabled }))
+            }
+          />
+        </View>
+      )}
     </SwipeToDelete>
   );
 });

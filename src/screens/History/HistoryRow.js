@@ -43,18 +43,21 @@ function RowFrame({ kind, texts, onOpen, onDelete, children }) {
   const { t } = useTranslation('history');
   return (
     <SwipeToDelete onDelete={onDelete}>
-      <View style={styles.row}>
-        <Touchable
-          accessibilityHint={t(`kinds.${kind}`)}
-          onPress={onOpen}
-          style={styles.main}
-          {...useDeleteAction(onDelete)}
-        >
-          <IconTile icon={KIND_ICONS[kind]} />
-          <TextPair {...texts} />
-        </Touchable>
-        {children}
-      </View>
+      {isSwiped => (
+        <View style={styles.row}>
+          <Touchable
+            accessibilityHint={t(`kinds.${kind}`)}
+            disabled={isSwiped}
+            onPress={onOpen}
+            style={styles.main}
+            {...useDeleteAction(onDelete)}
+          >
+            <IconTile icon={KIND_ICONS[kind]} />
+            <TextPair {...texts} />
+          </Touchable>
+          {children}
+        </View>
+      )}
     </SwipeToDelete>
   );
 }

@@ -13,7 +13,11 @@ import { FilterChips } from '../../components/Chip';
 import { ClearHistoryDialog } from '../../components/ClearHistoryDialog';
 import { BackHeader } from '../../components/Header';
 import { HistoryIllustration } from '../../components/illustrations/HistoryIllustration';
-import { EmptyList, LoadingList } from '../../components/ListPlaceholders';
+import {
+  EmptyList,
+  LoadingList,
+  NoMatchList,
+} from '../../components/ListPlaceholders';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { SectionedList } from '../../components/SectionedList';
@@ -91,11 +95,7 @@ function HistoryList({ kind, query }) {
       renderRecord={renderRecord}
     />
   ) : (
-    <EmptyList
-      isCompact
-      title={t('noMatch.title')}
-      message={t('noMatch.message')}
-    />
+    <NoMatchList title={t('noMatch.title')} message={t('noMatch.message')} />
   );
 }
 
