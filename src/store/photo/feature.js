@@ -1,1 +1,6 @@
-export const photoFeature = {};
+import { cameraLanguagesSlice } from './cameraLanguages';
+
+export const photoFeature = {
+  reducers: { cameraLanguages: cameraLanguagesSlice.reducer },
+  persistedSlices: [{ name: 'cameraLanguages' }],
+};

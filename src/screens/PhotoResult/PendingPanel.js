@@ -1,0 +1,84 @@
+import CopyIcon from 'lucide-react-native/icons/copy';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import {
+  needsAnotherPhoto,
+  PhotoFailureCard,
+} from '../../components/photo/PhotoFailureCard';
+import { PhotoProgress } from '../../components/photo/PhotoProgress';
+import { QuotaChip } from '../../components/QuotaChip';
+import { useCopyText } from '../../hooks/useCopyText';
+import { spacing } from '../../theme';
+import { Panel } from './Panel';
+
+/** The progress or failure of `translation`, the result of usePhotoTranslation. */
+export function PendingPanel({
+  translation,
+  languageButtons,
+  onCancel,
+  onClose,
+}) {
+  const { t } = useTranslation('camera');
+  const copyText = useCopyText();
+  const { status, failureReason, blocks, retry, upgrade } = translation;
+
+  return (
+    <Panel
+      style={styles.panel}
+      header={
+        <>
+          {languageButtons}
+          <QuotaChip />
+        </>
+      }
+    >
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {failureReason ? (
+          <PhotoFailureCard
+            reason={failureReason}
+            onRetry={retry}
+            onUpgrade={upgrade}
+          >
+            {blocks && (
+              <Button
+                isCompact
+                variant="outline"
+                icon={CopyIcon}
+                label={t('copy.original')}
+                onPress={() =>
+                  copyText(blocks.map(({ text }) => text).join('\n'))
+                }
+              />
+            )}
+          </PhotoFailureCard>
+        ) : (
+          <PhotoProgress status={status} />
+        )}
+        {!failureReason && (
+          <Button
+            variant="muted"
+            label={t('common:cancel')}
+            onPress={onCancel}
+          />
+        )}
+        {needsAnotherPhoto(failureReason) && (
+          <Button label={t('tryAnotherPhoto')} onPress={onClose} />
+        )}
+      </ScrollView>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { maxHeight: '70%' },
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xs,
+  },
+});
