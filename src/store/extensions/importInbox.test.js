@@ -56,6 +56,9 @@ describe('inbox', () => {
 
   test('stores the photo of a shared image', async () => {
     const app = await startExtensionsApp();
+    app.services.photoFiles.importImage = async ({ uri }) => ({
+      fileName: `copy of ${uri}`,
+    });
     const photo = {
       width: 100,
       height: 50,
@@ -68,10 +71,12 @@ describe('inbox', () => {
 
     await app.activate();
 
-    const [row] = app.select(selectTranslations);
-    expect(row).toMatchObject({ imageWidth: 100, blocks: photo.blocks });
-    expect(await app.services.photoFiles.listFileNames()).toEqual([
-      row.imageUri,
+    expect(app.select(selectTranslations)).toMatchObject([
+      {
+        imageUri: 'copy of file:///menu.jpg',
+        imageWidth: 100,
+        blocks: photo.blocks,
+      },
     ]);
   });
 });
