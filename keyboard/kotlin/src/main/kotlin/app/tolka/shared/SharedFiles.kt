@@ -24,9 +24,9 @@ class SharedFiles(private val directory: File, private val maxCopyByteCount: Int
     }
 
     /** A copy that fails is deleted. */
-    fun createCopy(input: InputStream): File {
+    fun createCopy(input: InputStream, extension: String): File {
         directory.mkdirs()
-        val file = File(directory, UUID.randomUUID().toString())
+        val file = File(directory, "${UUID.randomUUID()}.$extension")
         try {
             file.outputStream().use { copyAtMost(maxCopyByteCount, input, it) }
         } catch (exception: IOException) {

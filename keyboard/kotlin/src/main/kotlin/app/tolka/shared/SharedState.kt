@@ -32,11 +32,13 @@ data class SharedState(
 
     fun getTranslationsUsed(timeMs: Long): Int = getCurrentQuota(timeMs)?.translationsUsed ?: 0
 
+    fun getWriteToolsUsed(timeMs: Long): Int = getCurrentQuota(timeMs)?.writeToolsUsed ?: 0
+
     fun hasTranslationsLeft(timeMs: Long): Boolean =
         isPro(timeMs) || getTranslationsUsed(timeMs) < Limits.FREE_TRANSLATIONS_PER_DAY
 
     fun hasWriteToolsLeft(timeMs: Long): Boolean =
-        isPro(timeMs) || (getCurrentQuota(timeMs)?.writeToolsUsed ?: 0) < Limits.FREE_WRITE_TOOLS_PER_DAY
+        isPro(timeMs) || getWriteToolsUsed(timeMs) < Limits.FREE_WRITE_TOOLS_PER_DAY
 
     private fun getCurrentQuota(timeMs: Long): Quota? = quota?.takeIf { it.day == getDayKey(timeMs) }
 }

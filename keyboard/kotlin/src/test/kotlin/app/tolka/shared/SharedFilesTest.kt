@@ -41,7 +41,7 @@ class SharedFilesTest {
 
     @Test
     fun `deletes a copy by name`() {
-        val file = files.createCopy("1234".byteInputStream())
+        val file = files.createCopy("1234".byteInputStream(), "jpg")
         assertEquals("1234", file.readText())
 
         files.deleteCopy(file.name)
@@ -60,7 +60,7 @@ class SharedFilesTest {
 
     @Test
     fun `leaves no partial copy of a file over the size limit`() {
-        assertThrows(IOException::class.java) { files.createCopy("12345".byteInputStream()) }
+        assertThrows(IOException::class.java) { files.createCopy("12345".byteInputStream(), "jpg") }
 
         assertEquals(0, directory.list()?.size)
     }
