@@ -1,5 +1,6 @@
-// Usage: npm run test:keyboard -- [kotlin|swift] [filter]
-// Runs the native cores' tests. `filter` is a substring of the test class names to run.
+// Usage: npm run test:keyboard -- [kotlin|swift|viewer] [filter]
+// Runs the native cores' tests. `viewer` drives the Kotlin core in a browser.
+// `filter` is a substring of the names of the test classes, or the viewer's test files, to run.
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -47,17 +48,31 @@ async function testSwift(filter) {
   );
 }
 
-const TEST_RUNNERS = { kotlin: testKotlin, swift: testSwift };
+async function testViewer(filter) {
+  await runCommand(
+    'npx',
+    ['vitest', 'run', '--project', 'keyboard', ...(filter ? [filter] : [])],
+    commandOptions,
+  );
+}
 
-const [platform, filter] = process.argv.slice(2);
-if (platform && !Object.hasOwn(TEST_RUNNERS, platform)) {
-  console.error(`platform must be "kotlin" or "swift", not "${platform}"`);
+const TEST_RUNNERS = {
+  kotlin: testKotlin,
+  swift: testSwift,
+  viewer: testViewer,
+};
+
+const [suiteName, filter] = process.argv.slice(2);
+if (suiteName && !Object.hasOwn(TEST_RUNNERS, suiteName)) {
+  console.error(
+    `suite must be one of ${Object.keys(TEST_RUNNERS).join(', ')}, not "${suiteName}"`,
+  );
   process.exit(2);
 }
 
 const stopEmulators = await ensureEmulators();
 try {
-  for (const name of platform ? [platform] : Object.keys(TEST_RUNNERS)) {
+  for (const name of suiteName ? [suiteName] : Object.keys(TEST_RUNNERS)) {
     await TEST_RUNNERS[name](filter);
   }
 } catch (error) {
