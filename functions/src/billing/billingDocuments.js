@@ -29,10 +29,14 @@ export function querySubscriptionByToken(firestore, accountToken) {
     .limit(1);
 }
 
-/** Returns `purchase` bound to `userId`. With a null `userId` the purge eventually deletes it. */
+/**
+ * Returns `purchase` bound to `userId`. With a null `userId` it loses its storeId, and the purge
+ * eventually deletes it.
+ */
 export function assignOwner(purchase, userId, timeMs) {
-  const expiresAt = userId
-    ? null
-    : Timestamp.fromMillis(timeMs + UNOWNED_PURCHASE_LIFETIME_MS);
-  return { ...purchase, userId, expiresAt };
+  if (userId) {
+    return { ...purchase, userId, expiresAt: null };
+  }
+  const expiresAt = Timestamp.fromMillis(timeMs + UNOWNED_PURCHASE_LIFETIME_MS);
+  return { ...purchase, userId: null, storeId: null, expiresAt };
 }

@@ -94,6 +94,22 @@ test('restores the purchase of a deleted account', async () => {
   expect(result.plan).toBe('pro');
 });
 
+test('keeps a purchase restored after a deletion from returning to the guest who bought it', async () => {
+  const { store, buyer, other, transaction, readProFlags } = await subscribe({
+    isGuest: true,
+  });
+  const deleted = await store.createBuyer();
+  await store.verifyTransaction(deleted, transaction);
+  await store.notify(transaction);
+  await deleteUserData(store.dependencies, deleted.uid);
+  await store.verifyTransaction(other, transaction);
+  store.clock.advance(PERIOD_MS);
+
+  await store.notify(store.createTransaction(buyer));
+
+  expect(await readProFlags()).toEqual({ buyer: false, other: true });
+});
+
 test('remembers a refund after the account is deleted', async () => {
   const { store, buyer, other, transaction } = await subscribe();
   await store.notify({ ...transaction, revocationDate: store.clock.now() });

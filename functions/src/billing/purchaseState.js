@@ -32,8 +32,10 @@ export function mergePurchaseStates(stored, incoming) {
   if (incoming.period.startsAtMs < stored.period.startsAtMs) {
     return { period: stored.period, renewal: stored.renewal };
   }
+  // A period has one accountToken, which account deletion removes from the stored copy.
+  const { accountToken } = incoming.period;
   return {
-    period: selectLatest(stored.period, incoming.period),
+    period: { ...selectLatest(stored.period, incoming.period), accountToken },
     renewal: selectLatest(stored.renewal, incoming.renewal),
   };
 }

@@ -52,7 +52,9 @@ async function listDocuments(parent) {
 
 /** Returns the path of each sign-in, login code and document that still refers to the user. */
 async function listRemainingData({ firestore, auth, user }) {
-  const pattern = new RegExp(`${user.uid}|${user.accountToken}|loginCodes/`);
+  const pattern = new RegExp(
+    `${user.uid}|${user.accountToken}|${user.purchaseToken}|loginCodes/`,
+  );
   const documents = await listDocuments(firestore);
   const { users } = await auth.getUsers([{ uid: user.uid }]);
   return [
