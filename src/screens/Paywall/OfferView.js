@@ -12,7 +12,7 @@ import { formatTime } from '../../i18n/formatDate';
 import { Outcome } from '../../store/billing/checkout';
 import { spacing } from '../../theme';
 import { ComparisonTable } from './ComparisonTable';
-import { PaywallLayout, useHasLargeText } from './PaywallLayout';
+import { PaywallLayout, usePaywallDimensions } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { usePlans } from './usePlans';
@@ -43,7 +43,7 @@ export function OfferView({ limitName, checkout }) {
   const { t, i18n } = useTranslation('billing');
   const { billing, clock } = useServices();
   const { plansById, reload } = usePlans();
-  const hasLargeText = useHasLargeText();
+  const { isShort, hasLargeText } = usePaywallDimensions();
   const [chosenPlanId, setChosenPlanId] = useState('yearly');
   const plan =
     plansById && (plansById[chosenPlanId] ?? Object.values(plansById)[0]);
@@ -76,7 +76,7 @@ export function OfferView({ limitName, checkout }) {
       outcome={checkout.outcome}
       footer={footer}
     >
-      <ComparisonTable />
+      {!isShort && <ComparisonTable />}
       {isUnavailable ? (
         <NoticeCard
           icon={StoreIcon}
@@ -94,10 +94,11 @@ export function OfferView({ limitName, checkout }) {
           onSelect={setChosenPlanId}
         />
       )}
+      {isShort && <ComparisonTable />}
     </PaywallLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  unavailable: { marginTop: spacing.md },
+  unavailable: { marginTop: spacing.lg, marginBottom: spacing.xs },
 });

@@ -16,18 +16,28 @@ import { ILLUSTRATION_HEIGHT, ProIllustration } from './ProIllustration';
 const MIN_ILLUSTRATED_HEIGHT = 740;
 const LARGE_FONT_SCALE = 1.3;
 
-export function useHasLargeText() {
-  return useWindowDimensions().fontScale > LARGE_FONT_SCALE;
+export function usePaywallDimensions() {
+  const { height, fontScale } = useWindowDimensions();
+  return {
+    isShort: height < MIN_ILLUSTRATED_HEIGHT,
+    hasLargeText: fontScale > LARGE_FONT_SCALE,
+  };
 }
 
 /**
  * The paywall's page. The notice for `outcome` takes the illustration's slot, so the prices stay
  * where they are. `footer` is pinned, unless large text would let it cover the content.
  */
-export function PaywallLayout({ title, message, outcome, footer, children }) {
+export function PaywallLayout({
+  illustration = <ProIllustration />,
+  title,
+  message,
+  outcome,
+  footer,
+  children,
+}) {
   const scrollView = useRef(null);
-  const isIllustrated = useWindowDimensions().height >= MIN_ILLUSTRATED_HEIGHT;
-  const hasLargeText = useHasLargeText();
+  const { isShort, hasLargeText } = usePaywallDimensions();
   const hasNotice = outcome in NOTICES;
   const footerView = (
     <ScreenFooter style={styles.footer}>{footer}</ScreenFooter>
@@ -41,26 +51,26 @@ export function PaywallLayout({ title, message, outcome, footer, children }) {
 
   return (
     <>
-      <ScrollView ref={scrollView}>
+      <ScrollView ref={scrollView} contentContainerStyle={styles.scrollContent}>
         <View style={styles.content}>
-          <View style={[styles.hero, isIllustrated && styles.illustratedHero]}>
+          <View style={[styles.hero, !isShort && styles.illustratedHero]}>
             {hasNotice && (
               <OutcomeNotice outcome={outcome} style={styles.notice} />
             )}
-            {!hasNotice && isIllustrated && <ProIllustration />}
+            {!hasNotice && !isShort && illustration}
           </View>
           <AppText
             role="heading"
-            variant={isIllustrated ? 'display' : 'title'}
+            variant={isShort ? 'title' : 'display'}
             align="center"
           >
             {title}
           </AppText>
           <AppText
-            variant={isIllustrated ? 'body' : 'secondary'}
+            variant={isShort ? 'secondary' : 'body'}
             color="textSecondary"
             align="center"
-            style={styles.message}
+            style={[styles.message, !isShort && styles.spacedMessage]}
           >
             {message}
           </AppText>
@@ -74,14 +84,18 @@ export function PaywallLayout({ title, message, outcome, footer, children }) {
 }
 
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   content: {
+    flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
   hero: { alignItems: 'center', justifyContent: 'center' },
-  illustratedHero: { minHeight: ILLUSTRATION_HEIGHT },
+  illustratedHero: { minHeight: ILLUSTRATION_HEIGHT, marginBottom: spacing.xs },
   notice: { alignSelf: 'stretch' },
-  message: { marginBottom: spacing.sm, marginTop: -2 },
+  message: { alignSelf: 'center', maxWidth: 330, marginTop: -2 },
+  spacedMessage: { marginBottom: spacing.md },
   footer: { paddingBottom: 0 },
 });

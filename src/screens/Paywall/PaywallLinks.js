@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-evenly',
     marginTop: -spacing.sm,
+    marginHorizontal: -spacing.md,
   },
   link: { minWidth: 44, paddingHorizontal: 2 },
 });

@@ -12,21 +12,21 @@ import { formatMonthlyPrice } from './pricing';
 const SKELETON_LINES = [
   { width: 64, height: 16 },
   { width: 104, height: 22 },
-  { width: 84, height: 12 },
+  { width: 84, height: 10 },
 ];
 
-export function PlanCardSkeleton() {
+export function PlanCardSkeleton({ style }) {
   const styles = useStyles();
   const { t } = useTranslation('billing');
   return (
-    <View style={styles.card}>
+    <View style={[styles.card, style]}>
       <SkeletonLines lines={SKELETON_LINES} label={t('loadingPlans')} />
     </View>
   );
 }
 
 /** A `savingPercent` above 0 adds a badge. */
-export function PlanCard({ plan, savingPercent, isSelected, ...props }) {
+export function PlanCard({ plan, savingPercent, isSelected, style, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation('billing');
   const { planId, displayPrice } = plan;
@@ -34,7 +34,7 @@ export function PlanCard({ plan, savingPercent, isSelected, ...props }) {
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      style={[styles.card, isSelected && styles.selectedCard]}
+      style={[styles.card, isSelected && styles.selectedCard, style]}
       {...props}
     >
       <View style={styles.titleRow}>
@@ -78,17 +78,17 @@ export function PlanCard({ plan, savingPercent, isSelected, ...props }) {
 
 const useStyles = createStyles(({ colors }) => ({
   card: {
-    flex: 1,
     gap: spacing.xs,
-    minHeight: 106,
-    padding: 14,
+    paddingHorizontal: 14,
+    paddingVertical: 17,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   selectedCard: {
-    padding: 13,
+    paddingHorizontal: 13,
+    paddingVertical: 16,
     borderWidth: 2,
     borderColor: colors.primary,
     backgroundColor: colors.primarySurface,

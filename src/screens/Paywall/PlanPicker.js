@@ -15,11 +15,12 @@ export function PlanPicker({
 }) {
   const { t } = useTranslation('billing');
   const style = [styles.plans, !isStacked && styles.row];
+  const cardStyle = !isStacked && styles.column;
   if (!plansById) {
     return (
       <View style={style}>
-        <PlanCardSkeleton />
-        <PlanCardSkeleton />
+        <PlanCardSkeleton style={cardStyle} />
+        <PlanCardSkeleton style={cardStyle} />
       </View>
     );
   }
@@ -35,6 +36,7 @@ export function PlanPicker({
           }
           isSelected={plan.planId === selectedPlanId}
           disabled={disabled}
+          style={cardStyle}
           onPress={() => onSelect(plan.planId)}
         />
       ))}
@@ -43,6 +45,7 @@ export function PlanPicker({
 }
 
 const styles = StyleSheet.create({
-  plans: { gap: spacing.md, marginTop: spacing.md },
+  plans: { gap: spacing.md, marginTop: spacing.lg, marginBottom: spacing.xs },
   row: { flexDirection: 'row' },
+  column: { flex: 1 },
 });

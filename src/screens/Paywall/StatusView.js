@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useServices } from '../../hooks/useServices';
 import { selectSubscription } from '../../store/billing/billing';
 import { manageSubscription } from '../../store/billing/checkout';
+import { PaymentProblemIllustration } from './PaymentProblemIllustration';
 import { PaywallLayout } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 import { SubscriptionDetails } from './SubscriptionDetails';
@@ -20,6 +21,7 @@ export function StatusView({ variant, checkout, onClose }) {
   const storeName = useSelector(selectSubscription).store ?? billing.storeName;
   const canManage = storeName === billing.storeName;
   const isUpgraded = variant === 'upgraded';
+  const hasPaymentProblem = variant === 'gracePeriod' || variant === 'onHold';
   const store = t(`store.${storeName}`);
   const title = t(`status.${variant}.title`);
 
@@ -37,12 +39,15 @@ export function StatusView({ variant, checkout, onClose }) {
           onPress: onClose,
         }
       : {
-          label: t(variant === 'pro' ? 'manageSubscription' : 'updatePayment'),
+          label: t(hasPaymentProblem ? 'updatePayment' : 'manageSubscription'),
           onPress: () => dispatch(manageSubscription()),
         };
 
   return (
     <PaywallLayout
+      illustration={
+        hasPaymentProblem ? <PaymentProblemIllustration /> : undefined
+      }
       title={title}
       message={t(`status.${variant}.message`, { store })}
       outcome={variant === 'onHold' ? checkout.outcome : null}

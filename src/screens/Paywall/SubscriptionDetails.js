@@ -3,6 +3,7 @@ import CalendarIcon from 'lucide-react-native/icons/calendar';
 import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import SparklesIcon from 'lucide-react-native/icons/sparkles';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { ListCard } from '../../components/ListCard';
@@ -10,6 +11,7 @@ import { ListRow } from '../../components/ListRow';
 import { formatDate } from '../../i18n/formatDate';
 import { selectSubscription } from '../../store/billing/billing';
 import { selectIsPro, selectPlanRenewsAtMs } from '../../store/session';
+import { spacing } from '../../theme';
 
 export function SubscriptionDetails() {
   const { t, i18n } = useTranslation('billing');
@@ -17,9 +19,10 @@ export function SubscriptionDetails() {
   const isPro = useSelector(selectIsPro);
   const periodEndMs = useSelector(selectPlanRenewsAtMs);
   return (
-    <ListCard>
+    <ListCard style={styles.card}>
       {planId && (
         <ListRow
+          style={styles.row}
           icon={SparklesIcon}
           title={t('details.plan')}
           value={t(`plan.${planId}.name`)}
@@ -27,6 +30,7 @@ export function SubscriptionDetails() {
       )}
       {isPro && (
         <ListRow
+          style={styles.row}
           icon={CalendarIcon}
           title={t(
             status === SubscriptionStatus.ACTIVE
@@ -38,6 +42,7 @@ export function SubscriptionDetails() {
       )}
       {store && (
         <ListRow
+          style={styles.row}
           icon={CreditCardIcon}
           title={t('details.store')}
           value={t(`details.${store}`)}
@@ -46,3 +51,8 @@ export function SubscriptionDetails() {
     </ListCard>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { marginTop: spacing.sm },
+  row: { paddingRight: spacing.lg + spacing.xs },
+});
