@@ -62,7 +62,13 @@ export async function translate(dependencies, request, caller) {
       : terms.slice(0, FREE_GLOSSARY_ENTRY_COUNT);
     const translation = await translateTexts(
       engines.translator,
-      { texts, sourceLang, targetLang, terms: allowedTerms },
+      {
+        texts,
+        sourceLang,
+        targetLang,
+        terms: allowedTerms,
+        canStoreText: request.canStoreText && !request.isPreview,
+      },
       signal,
     );
     return buildResult(request, source, translation);

@@ -101,8 +101,10 @@ export function createBergamotTranslator({ registryUrl, cacheDirectory }) {
     async translate(request, signal) {
       const directions = findDirections(await getRegistry(), request);
       const translateSentences = sentences =>
-        sentenceCache.translate(directions.join(), sentences, newSentences =>
-          runModels(newSentences, directions, signal),
+        sentenceCache.translate(
+          { route: directions.join(), canStoreText: request.canStoreText },
+          sentences,
+          newSentences => runModels(newSentences, directions, signal),
         );
       return translateInPieces(request, splitSentences, sentences =>
         translateWithTerms(sentences, request, translateSentences),

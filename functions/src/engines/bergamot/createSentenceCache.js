@@ -17,8 +17,11 @@ export function createSentenceCache() {
   });
 
   return {
-    /** Returns an output for each of `sentences`; only new ones reach `translateSentences`. */
-    async translate(route, sentences, translateSentences) {
+    /**
+     * Returns an output for each of `sentences`; only new ones reach `translateSentences`, and
+     * they are kept only if `canStoreText`.
+     */
+    async translate({ route, canStoreText }, sentences, translateSentences) {
       const getKey = sentence => `${route}\n${sentence}`;
       const outputs = new Map(
         sentences.map(sentence => [sentence, cache.get(getKey(sentence))]),
@@ -29,7 +32,9 @@ export function createSentenceCache() {
       const newOutputs = await translateSentences(newSentences);
       newSentences.forEach((sentence, index) => {
         outputs.set(sentence, newOutputs[index]);
-        cache.set(getKey(sentence), newOutputs[index]);
+        if (canStoreText) {
+          cache.set(getKey(sentence), newOutputs[index]);
+        }
       });
       return sentences.map(sentence => outputs.get(sentence));
     },

@@ -72,11 +72,11 @@ async function attemptOptionalRetry(attemptRetry, signal) {
 }
 
 /** Translates `lines`, retries those with a defect once, and keeps the better output of each. */
-async function translateLines(translator, lines, languages, signal) {
+async function translateLines(translator, lines, options, signal) {
   const firstResults = await attemptTranslation(
     translator,
     lines,
-    { ...languages, isRetry: false },
+    { ...options, isRetry: false },
     signal,
   );
   const defectiveLines = firstResults
@@ -89,7 +89,7 @@ async function translateLines(translator, lines, languages, signal) {
     attemptTranslation(
       translator,
       defectiveLines,
-      { ...languages, isRetry: true },
+      { ...options, isRetry: true },
       retrySignal,
     );
   const retries = isUsable(firstResults)
@@ -111,17 +111,16 @@ async function translateLines(translator, lines, languages, signal) {
  * The pipeline around every engine. Returns `{resultTexts, missingTerms}`: one result for each of
  * `texts`, with its layout and protected spans intact, and the `terms` that the engine did not use.
  *
- * `translator.translate({texts, sourceLang, targetLang, terms, isRetry}, signal)` takes single lines
- * with {{N}} placeholders, and resolves to one string for each.
+ * `translator.translate({texts, sourceLang, targetLang, terms, canStoreText, isRetry}, signal)` takes
+ * single lines with {{N}} placeholders, and resolves to one string for each.
  */
 export async function translateTexts(translator, request, signal) {
-  const { texts, sourceLang, targetLang, terms } = request;
-  const languages = { sourceLang, targetLang };
+  const { texts, terms, ...options } = request;
   const layouts = texts.map(splitLayout);
   const lines = collectLines(layouts, terms);
   const results =
     lines.length > 0
-      ? await translateLines(translator, lines, languages, signal)
+      ? await translateLines(translator, lines, options, signal)
       : [];
   const translations = new Map(
     results.map(({ line, output }) => [
