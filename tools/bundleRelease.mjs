@@ -1,7 +1,7 @@
 // Builds the release JavaScript bundle and its Hermes bytecode for both platforms into build/,
 // and fails if one holds dev code, an emulator address or a key, or exceeds the size budget.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const MAX_BYTECODE_SIZE = 8_000_000;
@@ -22,6 +22,7 @@ function buildBundle(platform) {
     [
       'bundle',
       `--platform=${platform}`,
+      `--assets-dest=${path.dirname(bundlePath)}`,
       '--dev=false',
       '--minify=false',
       '--entry-file=index.js',
@@ -33,20 +34,18 @@ function buildBundle(platform) {
   return bundlePath;
 }
 
-function assertProductionOnly(bundlePath) {
+function assertProductionOnly(bundlePath, bytecode) {
   const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
   const devSource = sources
     .map(source => path.relative('.', source))
     .find(source => NON_PRODUCTION_SOURCE.test(source));
-  const forbiddenText = readFileSync(bundlePath, 'utf8').match(
-    FORBIDDEN_TEXT,
-  )?.[0];
+  const forbiddenText = bytecode.toString('latin1').match(FORBIDDEN_TEXT)?.[0];
   if (devSource || forbiddenText) {
     throw new Error(`${bundlePath} contains ${devSource ?? forbiddenText}`);
   }
 }
 
-/** Compiles with the flags of a release build and returns the bytecode's size in bytes. */
+/** Compiles with the flags of a release build and returns the bytecode. */
 function compileBytecode(bundlePath) {
   const bytecodePath = `${bundlePath}.hbc`;
   execFileSync(HERMESC_PATH, [
@@ -58,13 +57,14 @@ function compileBytecode(bundlePath) {
     bytecodePath,
     bundlePath,
   ]);
-  return statSync(bytecodePath).size;
+  return readFileSync(bytecodePath);
 }
 
 for (const platform of ['android', 'ios']) {
   const bundlePath = buildBundle(platform);
-  assertProductionOnly(bundlePath);
-  const bytecodeSize = compileBytecode(bundlePath);
+  const bytecode = compileBytecode(bundlePath);
+  assertProductionOnly(bundlePath, bytecode);
+  const bytecodeSize = bytecode.length;
   console.log(
     `${platform}: ${(bytecodeSize / 1e6).toFixed(2)} MB of Hermes bytecode`,
   );
