@@ -1,5 +1,6 @@
 /*
- * Builds keyboard/data/japanese/dictionary.bin and romaji.json from Debian 13's mozc source package (2.29.5160.102):
+ * Builds dictionary.bin, associations.bin and romaji.json in keyboard/data/japanese
+ * from Debian 13's mozc source package (2.29.5160.102):
  *
  *   apt-get source mozc/trixie
  *   node keyboard/tools/japanese/buildDictionary.mjs mozc-2.29.5160.102+dfsg
@@ -8,6 +9,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { createNumberEntries } from './createNumberEntries.mjs';
 import { createRecords } from './createRecords.mjs';
 import { createRomajiTable } from './createRomajiTable.mjs';
+import { encodeAssociations } from './encodeAssociations.mjs';
 import { encodeDictionary } from './encodeDictionary.mjs';
 import { STORABLE_READING } from './readingCodes.mjs';
 import { readMozcSource } from './readMozcSource.mjs';
@@ -49,6 +51,10 @@ const dictionary = encodeDictionary(
 );
 
 writeFileSync(new URL('dictionary.bin', outputDirectory), dictionary);
+writeFileSync(
+  new URL('associations.bin', outputDirectory),
+  encodeAssociations(entries, source.classNames),
+);
 writeFileSync(
   new URL('romaji.json', outputDirectory),
   `${JSON.stringify(createRomajiTable(source.romajiRules), null, 2)}\n`,

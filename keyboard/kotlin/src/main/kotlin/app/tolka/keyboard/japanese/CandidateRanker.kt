@@ -15,9 +15,10 @@ internal class CandidateRanker(
         val converter = createConverter(reading)
         val nextWord = converter.secondSegmentWord
         val isSentence = nextWord != null && reading.length >= MIN_SENTENCE_LENGTH
-        val conversions = converter.findConversions(if (isSentence) SENTENCE_COUNT else MAX_CANDIDATES)
+        val conversions = listOf(converter.findAssociatedConversion(resources.associations)) +
+            converter.findConversions(if (isSentence) SENTENCE_COUNT else MAX_CANDIDATES)
         val predictions = if (context.canSuggest) converter.findPredictions(PREDICTION_COUNT) else emptyList()
-        val whole = promoteLearnedText(reading, (conversions + predictions).sortedBy { it.cost })
+        val whole = promoteLearnedText(reading, (conversions + predictions).sortedBy { it.cost }.distinctBy { it.text })
         val segments = nextWord?.let { rankSegment(reading.take(it.start), it.leftClass) }.orEmpty()
         val leadingCount = if (isSentence) LEADING_SENTENCE_COUNT else LEADING_COUNT
         return removeUnsuitable(

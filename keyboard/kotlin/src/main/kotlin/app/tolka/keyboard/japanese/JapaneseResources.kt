@@ -9,6 +9,7 @@ import com.google.gson.JsonParser
 /** The tables and learned data of the Japanese input method. */
 internal class JapaneseResources(environment: InputEnvironment) {
     val dictionary = JapaneseDictionary(environment.dataFiles)
+    val associations = WordAssociations(environment.dataFiles)
     val slurFilter = JapaneseSlurFilter(environment.dataFiles)
     val kanaCycles = KanaCycles(environment.dataFiles)
     val history = ConversionHistory(environment.storage)

@@ -4,6 +4,8 @@ import app.tolka.keyboard.storage.DataFiles
 
 internal fun isHiragana(character: Char): Boolean = character in 'ぁ'..'ゖ'
 
+internal fun isKanji(character: Char): Boolean = character in '\u4e00'..'\u9fff'
+
 internal fun convertToKatakana(text: String): String =
     text.map { if (isHiragana(it)) it + ('ァ' - 'ぁ') else it }.joinToString("")
 

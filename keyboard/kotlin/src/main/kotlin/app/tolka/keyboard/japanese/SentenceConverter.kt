@@ -25,6 +25,12 @@ internal class SentenceConverter(
         .take(limit)
         .toList()
 
+    /** Returns the best conversion with the homophones that suit their neighbours. */
+    fun findAssociatedConversion(associations: WordAssociations): Conversion {
+        val chooser = HomophoneChooser(associations, finder, lattice.nodes, bestNode.pathCost)
+        return createConversion(chooser.chooseHomophones(bestNode.getPath()), bestNode.pathCost)
+    }
+
     /**
      * Returns conversions that complete the last word, best first. Only a single word that completes two or more kana
      * can cost less than the best conversion.
