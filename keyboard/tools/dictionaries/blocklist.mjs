@@ -10,13 +10,23 @@ const BLOCKLIST_URL = new URL('blocklist.json', import.meta.url);
  */
 export function applyBlocklist(entries, languageCode) {
   const blocklist = JSON.parse(fs.readFileSync(BLOCKLIST_URL, 'utf8'));
-  const patterns = [...blocklist.all, ...blocklist[languageCode]].join(' ').split(' ');
+  const patterns = [...blocklist.all, ...blocklist[languageCode]]
+    .join(' ')
+    .split(' ');
   const words = new Set(patterns.filter(pattern => !pattern.endsWith('*')));
-  const prefixes = patterns.filter(pattern => pattern.endsWith('*')).map(pattern => pattern.slice(0, -1));
+  const prefixes = patterns
+    .filter(pattern => pattern.endsWith('*'))
+    .map(pattern => pattern.slice(0, -1));
   for (const word of entries.keys()) {
     const key = word.toLocaleLowerCase(languageCode);
-    if (words.has(key) || prefixes.some(prefix => key.startsWith(prefix))) entries.delete(word);
+    if (words.has(key) || prefixes.some(prefix => key.startsWith(prefix))) {
+      entries.delete(word);
+    }
   }
-  for (const word of words) entries.set(word, BLOCKED_WORD);
-  for (const prefix of prefixes) entries.set(prefix, BLOCKED_PREFIX);
+  for (const word of words) {
+    entries.set(word, BLOCKED_WORD);
+  }
+  for (const prefix of prefixes) {
+    entries.set(prefix, BLOCKED_PREFIX);
+  }
 }

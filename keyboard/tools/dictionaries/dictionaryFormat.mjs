@@ -29,7 +29,9 @@ function buildTrie(entries) {
     let node = root;
     for (let index = 0; index < word.length; index++) {
       const letter = word.charCodeAt(index);
-      if (!node.children.has(letter)) node.children.set(letter, createNode(letter));
+      if (!node.children.has(letter)) {
+        node.children.set(letter, createNode(letter));
+      }
       node = node.children.get(letter);
     }
     node.value = value;
@@ -82,7 +84,9 @@ export function decodeDictionary(buffer) {
     for (let index = 0; index < buffer[parentOffset + 7]; index++) {
       const offset = HEADER_SIZE + (firstChild + index) * NODE_SIZE;
       const word = prefix + String.fromCharCode(buffer.readUInt16LE(offset));
-      if (buffer[offset + 2] !== NO_WORD) entries.set(word, buffer[offset + 2]);
+      if (buffer[offset + 2] !== NO_WORD) {
+        entries.set(word, buffer[offset + 2]);
+      }
       visitChildren(offset, word);
     }
   };

@@ -18,6 +18,9 @@ export function getTrigramProbabilities(words) {
   return new Map(
     [...counts]
       .filter(([key, count]) => key.length === 3 && count >= MIN_TRIGRAM_COUNT)
-      .map(([trigram, count]) => [trigram, count / counts.get(trigram.slice(0, 2))]),
+      .map(([trigram, count]) => [
+        trigram,
+        count / counts.get(trigram.slice(0, 2)),
+      ]),
   );
 }

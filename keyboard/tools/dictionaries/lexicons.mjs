@@ -1,12 +1,27 @@
 import fs from 'node:fs';
-import { checkSpelling, readScowlLevels, readTesseractWords } from './sources.mjs';
+import {
+  checkSpelling,
+  readScowlLevels,
+  readTesseractWords,
+} from './sources.mjs';
 
-const VIETNAMESE_RULES_URL = new URL('../../data/vietnamese.json', import.meta.url);
+const VIETNAMESE_RULES_URL = new URL(
+  '../../data/vietnamese.json',
+  import.meta.url,
+);
 
 /** Shorter unranked words are mostly abbreviations, and would hide typos of common words. */
 const MIN_UNRANKED_LENGTH = 4;
 const MAX_RANKED_SCOWL_LEVEL = 70;
-const SCOWL_LEVEL_COSTS = { 10: 115, 20: 130, 35: 150, 40: 160, 50: 165, 55: 175, 60: 175 };
+const SCOWL_LEVEL_COSTS = {
+  10: 115,
+  20: 130,
+  35: 150,
+  40: 160,
+  50: 165,
+  55: 175,
+  60: 175,
+};
 /** By the number of casings (lower, title, upper) in which Tesseract lists a word: common words occur in all. */
 const CASING_COUNT_COSTS = { 1: 170, 2: 160, 3: 145 };
 
@@ -18,9 +33,16 @@ function readWebVocabularyCosts(language) {
   const casingCounts = new Map();
   for (const word of readTesseractWords(language.tesseract)) {
     const key = word.toLocaleLowerCase(language.code);
-    if (language.wordPattern.test(key)) casingCounts.set(key, (casingCounts.get(key) ?? 0) + 1);
+    if (language.wordPattern.test(key)) {
+      casingCounts.set(key, (casingCounts.get(key) ?? 0) + 1);
+    }
   }
-  return new Map([...casingCounts].map(([key, count]) => [key, CASING_COUNT_COSTS[Math.min(count, 3)]]));
+  return new Map(
+    [...casingCounts].map(([key, count]) => [
+      key,
+      CASING_COUNT_COSTS[Math.min(count, 3)],
+    ]),
+  );
 }
 
 function createScowlLexicon(language) {
@@ -28,10 +50,15 @@ function createScowlLexicon(language) {
   const spellings = new Map();
   const unrankedCosts = new Map();
   // The most common casing wins. A lower-case word wins a tie, and also beats a name while it is in everyday use.
-  const getPriority = ([word, level]) => (word === word.toLowerCase() && level <= 50 ? 0 : level);
-  for (const [word, level] of [...levels].sort((a, b) => getPriority(a) - getPriority(b))) {
+  const getPriority = ([word, level]) =>
+    word === word.toLowerCase() && level <= 50 ? 0 : level;
+  for (const [word, level] of [...levels].sort(
+    (a, b) => getPriority(a) - getPriority(b),
+  )) {
     const key = word.toLowerCase();
-    if (spellings.has(key) || !language.wordPattern.test(key)) continue;
+    if (spellings.has(key) || !language.wordPattern.test(key)) {
+      continue;
+    }
     spellings.set(key, word);
     if (key.length >= MIN_UNRANKED_LENGTH && level in SCOWL_LEVEL_COSTS) {
       unrankedCosts.set(key, SCOWL_LEVEL_COSTS[level]);
@@ -41,17 +68,27 @@ function createScowlLexicon(language) {
 }
 
 function createHunspellLexicon(language, rankedKeys) {
-  const webCosts = [...readWebVocabularyCosts(language)].filter(([key]) => key.length >= MIN_UNRANKED_LENGTH);
+  const webCosts = [...readWebVocabularyCosts(language)].filter(
+    ([key]) => key.length >= MIN_UNRANKED_LENGTH,
+  );
   const keys = [...new Set([...rankedKeys, ...webCosts.map(([key]) => key)])];
   const lowerCaseWords = checkSpelling(keys, language.hunspell);
   // Outside German, a word that is valid only with a capital is a name, and rare names would crowd out corrections.
-  const titleCaseKeys = (language.casedList ? keys : rankedKeys).filter(key => !lowerCaseWords.has(key));
-  const titleCaseWords = checkSpelling(titleCaseKeys.map(key => capitalize(key, language.code)), language.hunspell);
+  const titleCaseKeys = (language.casedList ? keys : rankedKeys).filter(
+    key => !lowerCaseWords.has(key),
+  );
+  const titleCaseWords = checkSpelling(
+    titleCaseKeys.map(key => capitalize(key, language.code)),
+    language.hunspell,
+  );
   const spellings = new Map();
   for (const key of keys) {
     const titleCaseWord = capitalize(key, language.code);
-    if (lowerCaseWords.has(key)) spellings.set(key, key);
-    else if (titleCaseWords.has(titleCaseWord)) spellings.set(key, titleCaseWord);
+    if (lowerCaseWords.has(key)) {
+      spellings.set(key, key);
+    } else if (titleCaseWords.has(titleCaseWord)) {
+      spellings.set(key, titleCaseWord);
+    }
   }
   return { spellings, unrankedCosts: new Map(webCosts) };
 }
@@ -59,15 +96,21 @@ function createHunspellLexicon(language, rankedKeys) {
 /** Keeps the words that consist of an onset and a rime, and respells them with modern tone placement. */
 function createVietnameseLexicon(language, rankedKeys) {
   const rules = JSON.parse(fs.readFileSync(VIETNAMESE_RULES_URL, 'utf8'));
-  const toneMarks = new RegExp(`[${Object.values(rules.toneMarks).join('')}]`, 'g');
+  const toneMarks = new RegExp(
+    `[${Object.values(rules.toneMarks).join('')}]`,
+    'g',
+  );
   const rimes = rules.rimes.join(' ').split(' ');
   const syllables = new Set(
     ['', ...rules.onsets.split(' ')].flatMap(onset => {
       const isFrontOnly = rules.frontOnsets.includes(onset);
       const isBackOnly = rules.backOnsets.includes(onset);
-      const agrees = rime => (rules.frontVowels.includes(rime[0]) ? !isBackOnly : !isFrontOnly);
+      const agrees = rime =>
+        rules.frontVowels.includes(rime[0]) ? !isBackOnly : !isFrontOnly;
       // The last letter of gi and qu doubles as the first letter of the rime: gìn, giếng, quỳnh.
-      return rimes.filter(agrees).map(rime => (onset + rime).replace('gii', 'gi').replace('quu', 'qu'));
+      return rimes
+        .filter(agrees)
+        .map(rime => (onset + rime).replace('gii', 'gi').replace('quu', 'qu'));
     }),
   );
   const unrankedCosts = readWebVocabularyCosts(language);
@@ -76,11 +119,26 @@ function createVietnameseLexicon(language, rankedKeys) {
     const decomposed = key.normalize('NFD');
     const toneless = decomposed.replace(toneMarks, '').normalize('NFC');
     const tones = decomposed.match(toneMarks) ?? [''];
-    const hasStopFinal = rules.stopFinals.some(final => toneless.endsWith(final));
-    const hasStopTone = rules.stopTones.some(tone => rules.toneMarks[tone] === tones[0]);
-    if (!syllables.has(toneless) || tones.length > 1 || (hasStopFinal && !hasStopTone)) continue;
-    const hasOpenGlide = rules.openGlideRimes.some(rime => toneless.endsWith(rime));
-    spellings.set(key, hasOpenGlide ? (toneless + tones[0]).normalize('NFC') : key);
+    const hasStopFinal = rules.stopFinals.some(final =>
+      toneless.endsWith(final),
+    );
+    const hasStopTone = rules.stopTones.some(
+      tone => rules.toneMarks[tone] === tones[0],
+    );
+    if (
+      !syllables.has(toneless) ||
+      tones.length > 1 ||
+      (hasStopFinal && !hasStopTone)
+    ) {
+      continue;
+    }
+    const hasOpenGlide = rules.openGlideRimes.some(rime =>
+      toneless.endsWith(rime),
+    );
+    spellings.set(
+      key,
+      hasOpenGlide ? (toneless + tones[0]).normalize('NFC') : key,
+    );
   }
   return { spellings, unrankedCosts };
 }

@@ -6,15 +6,8 @@ package app.tolka.keyboard.suggestions
  *
  * @param touches the touch of each letter of `typedWord`, or an empty list.
  */
-internal class Alignment(
-    typedWord: String,
-    private val touches: List<KeyPosition?>,
-    private val model: ErrorModel,
-) {
-    private class CandidateLetter(
-        val letter: Letter,
-        val substitutionCosts: IntArray,
-    )
+internal class Alignment(typedWord: String, private val touches: List<KeyPosition?>, private val model: ErrorModel) {
+    private class CandidateLetter(val letter: Letter, val substitutionCosts: IntArray)
 
     private val costs = model.costs
     private val typed = typedWord.map(model::getLetter)
@@ -36,10 +29,7 @@ internal class Alignment(
     }
 
     /** Sets the candidate's letter number [depth] (from 1). Returns a lower bound of every match cost below it. */
-    fun extend(
-        depth: Int,
-        character: Char,
-    ): Int {
+    fun extend(depth: Int, character: Char): Int {
         val current = candidateLetters.getOrPut(character) { describeCandidateLetter(character) }
         val previous = path[depth - 1]
         path[depth] = current
@@ -58,7 +48,9 @@ internal class Alignment(
                 // The next letter may complete a transposition, which skips this row.
                 lowerBound = minOf(lowerBound, table[rowAbove + index - 1] + costs.transposition)
             }
-            if (index > 0 && typedBases[index - 1] == current.letter.base && typedBases[index] == previous?.letter?.base) {
+            if (index > 0 && typedBases[index - 1] == current.letter.base &&
+                typedBases[index] == previous?.letter?.base
+            ) {
                 cost = minOf(cost, table[rowAbove - width + index - 1] + costs.transposition)
             }
             table[row + index + 1] = cost
@@ -74,23 +66,26 @@ internal class Alignment(
     fun getMatchCost(depth: Int): Int = minOf(getEditCost(depth), completionCosts[depth])
 
     /** Returns the match of [word], or null when it exceeds [maxEditCost] or [MAX_DEPTH]. */
-    fun matchWord(
-        word: String,
-        wordCost: Int,
-    ): Match? {
+    fun matchWord(word: String, wordCost: Int): Match? {
         if (word.length > MAX_DEPTH || word.indices.any { extend(it + 1, word[it]) > maxEditCost }) return null
         return createMatch(word, wordCost).takeIf { getMatchCost(word.length) <= maxEditCost }
     }
 
     /** Returns the match of [word], whose letters are the current candidate. */
-    fun createMatch(
-        word: String,
-        wordCost: Int,
-    ) = Match(word, wordCost + getMatchCost(word.length), wordCost + getEditCost(word.length), getEditCost(word.length))
+    fun createMatch(word: String, wordCost: Int) =
+        Match(word, wordCost + getMatchCost(word.length), wordCost + getEditCost(word.length), getEditCost(word.length))
 
     private fun describeCandidateLetter(character: Char): CandidateLetter {
         val letter = model.getLetter(character)
-        val substitutionCosts = IntArray(typed.size) { model.getSubstitutionCost(typed[it], letter, touches.getOrNull(it), it == 0) }
+        val substitutionCosts =
+            IntArray(typed.size) {
+                model.getSubstitutionCost(
+                    typed[it],
+                    letter,
+                    touches.getOrNull(it),
+                    it == 0,
+                )
+            }
         return CandidateLetter(letter, substitutionCosts)
     }
 
@@ -109,12 +104,8 @@ internal class Alignment(
  * @property correctionScore ranks it as a correction only, given that the typed word is complete.
  * @property editCost the part of [correctionScore] that is due to typing errors.
  */
-internal data class Match(
-    val word: String,
-    val score: Int,
-    val correctionScore: Int,
-    val editCost: Int,
-) : Comparable<Match> {
+internal data class Match(val word: String, val score: Int, val correctionScore: Int, val editCost: Int) :
+    Comparable<Match> {
     override fun compareTo(other: Match): Int =
         compareValuesBy(this, other, Match::score, Match::word, Match::correctionScore)
 }

@@ -4,9 +4,7 @@ import app.tolka.keyboard.input.InputEnvironment
 import app.tolka.keyboard.input.InputMethod
 
 /** Typing in a language whose keys are its letters. */
-class AlphabeticInputMethod(
-    environment: InputEnvironment,
-) : InputMethod by createSession(environment)
+class AlphabeticInputMethod(environment: InputEnvironment) : InputMethod by createSession(environment)
 
 private fun createSession(environment: InputEnvironment): InputMethod {
     val vocabulary = Vocabulary(environment)

@@ -1,10 +1,7 @@
 package app.tolka.keyboard.suggestions
 
 /** A depth-first branch-and-bound search for the dictionary words that best explain a typed word. */
-internal class DictionarySearch(
-    private val dictionary: WordDictionary,
-    private val alignment: Alignment,
-) {
+internal class DictionarySearch(private val dictionary: WordDictionary, private val alignment: Alignment) {
     private val letters = CharArray(Alignment.MAX_DEPTH)
     private val matches = mutableListOf<Match>()
     private var maxScore = WordDictionary.MAX_WORD_COST + alignment.maxEditCost
@@ -15,11 +12,7 @@ internal class DictionarySearch(
         return matches.filter { it.score <= maxScore }
     }
 
-    private fun visitChildren(
-        parent: Int,
-        depth: Int,
-        parentBound: Int,
-    ) {
+    private fun visitChildren(parent: Int, depth: Int, parentBound: Int) {
         val firstChild = dictionary.getFirstChild(parent)
         for (node in firstChild until firstChild + dictionary.getChildCount(parent)) {
             val lowestCost = dictionary.getLowestValue(node)
@@ -32,17 +25,19 @@ internal class DictionarySearch(
         }
     }
 
-    private fun collectWord(
-        wordCost: Int,
-        length: Int,
-    ) {
+    private fun collectWord(wordCost: Int, length: Int) {
         val matchCost = alignment.getMatchCost(length)
         if (wordCost > WordDictionary.MAX_WORD_COST || matchCost > alignment.maxEditCost) return
         if (wordCost + matchCost > maxScore) return
         matches.add(alignment.createMatch(String(letters, 0, length), wordCost))
         matches.sort()
         if (matches.size > MAX_MATCH_COUNT) matches.removeAt(MAX_MATCH_COUNT)
-        maxScore = minOf(maxScore, matches[0].score + MAX_SCORE_SPREAD, matches.getOrNull(MAX_MATCH_COUNT - 1)?.score ?: maxScore)
+        maxScore =
+            minOf(
+                maxScore,
+                matches[0].score + MAX_SCORE_SPREAD,
+                matches.getOrNull(MAX_MATCH_COUNT - 1)?.score ?: maxScore,
+            )
     }
 
     private companion object {

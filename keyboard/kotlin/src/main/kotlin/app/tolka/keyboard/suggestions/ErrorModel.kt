@@ -5,9 +5,7 @@ import java.text.Normalizer
 import kotlin.math.roundToInt
 
 /** A [KeyPoint] in hundredths of a key, so that both cores compute identical costs. */
-internal class KeyPosition(
-    point: KeyPoint,
-) {
+internal class KeyPosition(point: KeyPoint) {
     private val x = (point.x * SCALE).roundToInt()
     private val y = (point.y * SCALE).roundToInt()
 
@@ -42,12 +40,7 @@ internal class ErrorModel(
     fun getLetter(character: Char): Letter = letters.getOrPut(character) { describeLetter(character) }
 
     /** The cost of typing [typed] for [intended], when the finger landed on [touch] or else on the key's centre. */
-    fun getSubstitutionCost(
-        typed: Letter,
-        intended: Letter,
-        touch: KeyPosition?,
-        isFirstLetter: Boolean,
-    ): Int {
+    fun getSubstitutionCost(typed: Letter, intended: Letter, touch: KeyPosition?, isFirstLetter: Boolean): Int {
         val capitalCost = if (intended.isCapital && !typed.isCapital) costs.missingCapital else 0
         val accentCost = getAccentCost(typed, intended)
         if (typed.base == intended.base) return capitalCost + accentCost
@@ -61,55 +54,36 @@ internal class ErrorModel(
         return capitalCost + minOf(accentCost, costs.missingAccent) + letterCost
     }
 
-    fun getOmissionCost(
-        omitted: Letter,
-        previous: Letter?,
-    ): Int =
-        when {
-            previous == null -> costs.omission + costs.firstLetter
-            omitted.base == APOSTROPHE -> costs.missingApostrophe
-            omitted.lowerCase == previous.lowerCase -> costs.doubleOmission
-            omitted.isVowel -> costs.vowelOmission
-            else -> costs.omission
-        }
+    fun getOmissionCost(omitted: Letter, previous: Letter?): Int = when {
+        previous == null -> costs.omission + costs.firstLetter
+        omitted.base == APOSTROPHE -> costs.missingApostrophe
+        omitted.lowerCase == previous.lowerCase -> costs.doubleOmission
+        omitted.isVowel -> costs.vowelOmission
+        else -> costs.omission
+    }
 
-    fun getInsertionCost(
-        inserted: Letter,
-        previous: Letter?,
-        next: Letter?,
-    ): Int =
-        when {
-            inserted.lowerCase == previous?.lowerCase -> costs.doubleInsertion
-            isAdjacent(inserted, previous) || isAdjacent(inserted, next) -> costs.adjacentInsertion
-            inserted.isVowel -> costs.vowelInsertion
-            else -> costs.insertion
-        } + if (previous == null) costs.firstLetter else 0
+    fun getInsertionCost(inserted: Letter, previous: Letter?, next: Letter?): Int = when {
+        inserted.lowerCase == previous?.lowerCase -> costs.doubleInsertion
+        isAdjacent(inserted, previous) || isAdjacent(inserted, next) -> costs.adjacentInsertion
+        inserted.isVowel -> costs.vowelInsertion
+        else -> costs.insertion
+    } + if (previous == null) costs.firstLetter else 0
 
-    private fun getAccentCost(
-        typed: Letter,
-        intended: Letter,
-    ): Int =
-        when {
-            typed.accents == intended.accents -> 0
-            typed.accents.all { it in intended.accents } -> costs.missingAccent
-            else -> costs.wrongAccent
-        }
+    private fun getAccentCost(typed: Letter, intended: Letter): Int = when {
+        typed.accents == intended.accents -> 0
+        typed.accents.all { it in intended.accents } -> costs.missingAccent
+        else -> costs.wrongAccent
+    }
 
-    private fun getKeyCost(
-        typed: Letter,
-        intended: Letter,
-        touch: KeyPosition?,
-    ): Int? {
+    private fun getKeyCost(typed: Letter, intended: Letter, touch: KeyPosition?): Int? {
         if (typed.key == null || intended.key == null) return null
         val position = touch ?: typed.key
         val excess = position.getSquaredDistance(intended.key) - position.getSquaredDistance(typed.key)
         return costs.nearbyKey + costs.keyDistance * maxOf(excess, 0) / KeyPosition.SQUARED_KEY_WIDTH
     }
 
-    private fun isAdjacent(
-        letter: Letter,
-        other: Letter?,
-    ): Boolean = letter.key != null && other?.key != null && letter.key.getSquaredDistance(other.key) <= MAX_ADJACENT_DISTANCE
+    private fun isAdjacent(letter: Letter, other: Letter?): Boolean =
+        letter.key != null && other?.key != null && letter.key.getSquaredDistance(other.key) <= MAX_ADJACENT_DISTANCE
 
     private fun describeLetter(character: Char): Letter {
         val lowerCase = casing.toLowerCase(character.toString()).take(1)

@@ -6,10 +6,7 @@ import app.tolka.keyboard.storage.PrivateStorage
  * How often the user has typed each word, alone and after each previous word.
  * Stored as a version line followed by lines of `previousWord<TAB>word<TAB>count`.
  */
-internal class LearnedWords(
-    private val storage: PrivateStorage,
-    languageCode: String,
-) {
+internal class LearnedWords(private val storage: PrivateStorage, languageCode: String) {
     private val fileName = "words-$languageCode.tsv"
     private val counts = HashMap<String, HashMap<String, Int>>()
     private var entryCount = 0
@@ -27,11 +24,7 @@ internal class LearnedWords(
     fun getCounts(previousWord: String): Map<String, Int> = counts[previousWord].orEmpty()
 
     /** Adds [increment], which is negative to retract a use, to the counts of [word]. */
-    fun record(
-        word: String,
-        previousWord: String,
-        increment: Int,
-    ) {
+    fun record(word: String, previousWord: String, increment: Int) {
         addCount(ANY_WORD, word, increment)
         if (previousWord != ANY_WORD) addCount(previousWord, word, increment.coerceAtMost(1))
         while (entryCount > MAX_ENTRY_COUNT) halveCounts()
@@ -45,11 +38,7 @@ internal class LearnedWords(
         hasChanges = false
     }
 
-    private fun addCount(
-        previousWord: String,
-        word: String,
-        increment: Int,
-    ) {
+    private fun addCount(previousWord: String, word: String, increment: Int) {
         val words = counts.getOrPut(previousWord) { HashMap() }
         val count = (words[word] ?: 0) + increment
         entryCount -= words.size

@@ -79,10 +79,7 @@ internal class LanguageRules(
     val nextWords: Map<String, String>,
 )
 
-internal class SpellingRules(
-    dataFiles: DataFiles,
-    languageCode: String,
-) {
+internal class SpellingRules(dataFiles: DataFiles, languageCode: String) {
     val common: CommonRules = Gson().fromJson(dataFiles.readText("spelling/common.json"), CommonRules::class.java)
     val language: LanguageRules =
         Gson().fromJson(dataFiles.readText("spelling/$languageCode.json"), LanguageRules::class.java)

@@ -3,9 +3,7 @@ package app.tolka.keyboard.suggestions
 import app.tolka.keyboard.input.InputEnvironment
 
 /** Every source of words for one language: its dictionary, the user's learned words and their glossary. */
-internal class Vocabulary(
-    environment: InputEnvironment,
-) {
+internal class Vocabulary(environment: InputEnvironment) {
     val rules = SpellingRules(environment.dataFiles, environment.languageCode)
     val casing = Casing(environment.languageCode)
     val dictionary = WordDictionary(environment.dataFiles, environment.languageCode)
@@ -27,7 +25,10 @@ internal class Vocabulary(
         val learnedCounts = learnedWords.getCounts(LearnedWords.ANY_WORD)
         return lowerCaseWord in glossaryWords ||
             dictionary.isBlocked(lowerCaseWord) ||
-            listOf(word, lowerCaseWord).any { dictionary.findCost(it) != null || (learnedCounts[it] ?: 0) >= MIN_KNOWN_COUNT } ||
+            listOf(word, lowerCaseWord).any {
+                dictionary.findCost(it) != null ||
+                    (learnedCounts[it] ?: 0) >= MIN_KNOWN_COUNT
+            } ||
             (APOSTROPHE in word && isKnown(word.substringBefore(APOSTROPHE)))
     }
 
@@ -38,7 +39,12 @@ internal class Vocabulary(
     /** Calls [action] with each glossary term and learned word, and its cost. */
     fun forEachPersonalWord(action: (String, Int) -> Unit) {
         for (term in glossaryTerms) action(term, GLOSSARY_TERM_COST)
-        for ((word, count) in learnedWords.getCounts(LearnedWords.ANY_WORD)) action(word, LEARNED_WORD_COST - getBonus(count))
+        for ((word, count) in learnedWords.getCounts(LearnedWords.ANY_WORD)) {
+            action(
+                word,
+                LEARNED_WORD_COST - getBonus(count),
+            )
+        }
     }
 
     /** The cost of each word that is likely after [previousWord]. The user's own pairs precede the built-in ones. */
@@ -50,10 +56,7 @@ internal class Vocabulary(
             learnedWords.getCounts(key).mapValues { NEXT_WORD_COST - getBonus(it.value) }
     }
 
-    fun learn(
-        token: WordToken,
-        increment: Int,
-    ) {
+    fun learn(token: WordToken, increment: Int) {
         val lowerCaseWord = casing.toLowerCase(token.word)
         val previousWord = casing.toLowerCase(token.previousWord)
         if (dictionary.isBlocked(lowerCaseWord)) return
@@ -65,8 +68,9 @@ internal class Vocabulary(
 
     fun save() = learnedWords.save()
 
-    private fun splitWords(text: String): List<String> =
-        casing.toLowerCase(text).map { if (isWordCharacter(it)) it else ' ' }.joinToString("").split(' ').filter { it.isNotEmpty() }
+    private fun splitWords(text: String): List<String> = casing.toLowerCase(text).map {
+        if (isWordCharacter(it)) it else ' '
+    }.joinToString("").split(' ').filter { it.isNotEmpty() }
 
     private fun getBonus(count: Int) = BONUS_PER_DOUBLING * (Int.SIZE_BITS - count.countLeadingZeroBits())
 

@@ -4,10 +4,7 @@ import app.tolka.keyboard.storage.DataFiles
 import java.nio.ByteOrder
 
 /** A memory-mapped trie of words and costs. keyboard/tools/dictionaries/dictionaryFormat.mjs defines the format. */
-internal class WordDictionary(
-    dataFiles: DataFiles,
-    name: String,
-) {
+internal class WordDictionary(dataFiles: DataFiles, name: String) {
     private val buffer =
         checkNotNull(dataFiles.map("dictionaries/$name.bin")) { "dictionary $name is missing" }
             .order(ByteOrder.LITTLE_ENDIAN)
@@ -38,7 +35,8 @@ internal class WordDictionary(
         var node = ROOT
         for (letter in word) {
             val firstChild = getFirstChild(node)
-            node = (firstChild until firstChild + getChildCount(node)).find { getLetter(it) == letter } ?: return NO_WORD
+            node =
+                (firstChild until firstChild + getChildCount(node)).find { getLetter(it) == letter } ?: return NO_WORD
             if (getValue(node) == BLOCKED_PREFIX) break
         }
         return getValue(node)

@@ -14,11 +14,7 @@ internal class WordSession(
     private val suggest: (WordToken, List<KeyPosition?>) -> Suggestions,
 ) : InputMethod {
     /** [edit] restores the typed word of [token], which autocorrect replaced with [correction]. */
-    private class Undo(
-        val token: WordToken,
-        val correction: String,
-        val edit: TextEdit,
-    )
+    private class Undo(val token: WordToken, val correction: String, val edit: TextEdit)
 
     private var context = InputContext()
     private var candidates = emptyList<Candidate>()
@@ -40,10 +36,7 @@ internal class WordSession(
         touches.clear()
     }
 
-    override fun handle(
-        event: InputEvent,
-        textBeforeCursor: String,
-    ): InputResult {
+    override fun handle(event: InputEvent, textBeforeCursor: String): InputResult {
         val pendingUndo = undo?.takeIf { textBeforeCursor.endsWith(it.edit.deletedText) }
         val followsAutomaticSpace = hasAutomaticSpace && textBeforeCursor.endsWith(' ')
         undo = null
@@ -64,7 +57,13 @@ internal class WordSession(
         val suggestions = if (isAtWordEnd || token.word.isEmpty()) getSuggestions(token) else Suggestions()
         val correction = getCorrection(suggestions)
         val words =
-            if (correction == null) suggestions.words else suggestions.words.take(Speller.MAX_SUGGESTION_COUNT - 1) + token.word
+            if (correction ==
+                null
+            ) {
+                suggestions.words
+            } else {
+                suggestions.words.take(Speller.MAX_SUGGESTION_COUNT - 1) + token.word
+            }
         candidates = words.distinct().map { Candidate(it, isHighlighted = it == correction) }
         return Composition(if (isAtWordEnd) token.word else "", candidates)
     }
@@ -88,9 +87,15 @@ internal class WordSession(
     ): InputResult {
         when {
             event.text.all(::isWordCharacter) -> recordLetter(event.touch?.let(::KeyPosition))
+
             followsAutomaticSpace && event.text in vocabulary.rules.language.attachedPunctuation ->
                 return InputResult(TextEdit(deletedText = " "), isConsumed = false)
-            event.text in vocabulary.rules.common.correctingPunctuation -> return finishWord(textBeforeCursor, event.text)
+
+            event.text in vocabulary.rules.common.correctingPunctuation -> return finishWord(
+                textBeforeCursor,
+                event.text,
+            )
+
             event.text != "." -> touches.clear()
         }
         return InputResult.UNHANDLED
@@ -106,10 +111,7 @@ internal class WordSession(
         return InputResult(pendingUndo.edit)
     }
 
-    private fun selectCandidate(
-        index: Int,
-        textBeforeCursor: String,
-    ): InputResult {
+    private fun selectCandidate(index: Int, textBeforeCursor: String): InputResult {
         val word = candidates.getOrNull(index)?.text ?: return InputResult()
         val token = parseToken(textBeforeCursor)
         val isRejection = word == token.word && candidates.any { it.isHighlighted }
@@ -120,10 +122,7 @@ internal class WordSession(
     }
 
     /** Corrects and learns the word before the cursor or before trailing full stops. The keyboard adds [separator]. */
-    private fun finishWord(
-        textBeforeCursor: String,
-        separator: String,
-    ): InputResult {
+    private fun finishWord(textBeforeCursor: String, separator: String): InputResult {
         if (touches.isEmpty()) return InputResult.UNHANDLED
         val fullStops = textBeforeCursor.takeLastWhile { it == '.' }
         val token = parseToken(textBeforeCursor.dropLast(fullStops.length))
@@ -140,12 +139,12 @@ internal class WordSession(
         return suggest(token, if (touches.size == token.word.length) touches else emptyList())
     }
 
-    private fun getCorrection(suggestions: Suggestions) = suggestions.correction?.takeIf { context.canAutocorrect && touches.isNotEmpty() }
+    private fun getCorrection(suggestions: Suggestions) = suggestions.correction?.takeIf {
+        context.canAutocorrect &&
+            touches.isNotEmpty()
+    }
 
-    private fun learn(
-        token: WordToken,
-        increment: Int,
-    ) {
+    private fun learn(token: WordToken, increment: Int) {
         val isWord = token.word.isNotEmpty() && token.word.all(::isWordCharacter)
         if (context.canLearn && token.isProse && isWord) vocabulary.learn(token, increment)
     }

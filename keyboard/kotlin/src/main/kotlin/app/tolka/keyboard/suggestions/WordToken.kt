@@ -32,10 +32,7 @@ internal data class WordToken(
         private const val SENTENCE_TERMINATORS = ".!?؟\n"
 
         /** A leading apostrophe, or one of [elisions] with its apostrophe, belongs to the prefix. */
-        fun parse(
-            text: String,
-            elisions: List<String>,
-        ): WordToken {
+        fun parse(text: String, elisions: List<String>): WordToken {
             val run = text.takeLastWhile(::isWordCharacter).trimStart(APOSTROPHE)
             val isElided = run.substringBefore(APOSTROPHE, "").lowercase() in elisions
             val word = if (isElided) run.substringAfter(APOSTROPHE) else run

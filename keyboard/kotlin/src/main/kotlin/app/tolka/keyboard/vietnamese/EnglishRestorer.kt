@@ -17,10 +17,7 @@ internal class EnglishRestorer(
     fun isBlocked(text: String): Boolean = english.isBlocked(text.lowercase())
 
     /** Whether the keys of [word] should replace [text], its composed form. */
-    fun shouldRestore(
-        word: ComposingWord,
-        text: String,
-    ): Boolean {
+    fun shouldRestore(word: ComposingWord, text: String): Boolean {
         val isLetterName = word.literalText == null && word.syllable.letters.length == 1
         if (word.keys == text || isLetterName || isVietnamese(word, text)) return false
         val cost = findCost(word.keys) ?: return vocabulary.isKnown(word.keys)
@@ -29,11 +26,12 @@ internal class EnglishRestorer(
     }
 
     /** No Vietnamese word starts with w, so there the shortcut for ư yields to English: `was` is not ứa. */
-    private fun isVietnamese(
-        word: ComposingWord,
-        text: String,
-    ): Boolean {
-        if (word.literalText != null || (word.keys.startsWith("w", ignoreCase = true) && isEnglish(word.keys))) return false
+    private fun isVietnamese(word: ComposingWord, text: String): Boolean {
+        if (word.literalText != null ||
+            (word.keys.startsWith("w", ignoreCase = true) && isEnglish(word.keys))
+        ) {
+            return false
+        }
         return orthography.isValid(word.syllable) || !orthography.hasVowel(word.syllable) || vocabulary.isKnown(text)
     }
 

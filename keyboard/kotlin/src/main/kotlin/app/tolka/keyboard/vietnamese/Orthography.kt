@@ -11,23 +11,19 @@ internal data class Syllable(
     val capitalIndexes: Set<Int> = emptySet(),
     val tone: String? = null,
 ) {
-    fun appendLetter(
-        letter: Char,
-        isCapital: Boolean,
-    ) = copy(letters = letters + letter, capitalIndexes = if (isCapital) capitalIndexes + letters.length else capitalIndexes)
+    fun appendLetter(letter: Char, isCapital: Boolean) = copy(
+        letters = letters + letter,
+        capitalIndexes = if (isCapital) capitalIndexes + letters.length else capitalIndexes,
+    )
 
     fun appendKey(key: Char) = appendLetter(key.lowercaseChar(), key.isUpperCase())
 
-    fun replaceLetter(
-        index: Int,
-        letter: Char,
-    ) = copy(letters = letters.replaceRange(index, index + 1, letter.toString()))
+    fun replaceLetter(index: Int, letter: Char) =
+        copy(letters = letters.replaceRange(index, index + 1, letter.toString()))
 }
 
 /** Vietnamese spelling: which syllables exist, and where their tone mark goes. */
-internal class Orthography(
-    val rules: VietnameseRules,
-) {
+internal class Orthography(val rules: VietnameseRules) {
     private val onsets = rules.onsets.split(' ').toSet() + ""
     private val rimes = rules.rimes.flatMap { it.split(' ') }.toSet()
     private val partialRimes = rimes.flatMap(::listPartialForms).toSet()
@@ -49,10 +45,7 @@ internal class Orthography(
         return onsetAgrees && (rules.stopFinals.none(rime::endsWith) || syllable.tone in rules.stopTones)
     }
 
-    fun render(
-        syllable: Syllable,
-        usesTraditionalPlacement: Boolean,
-    ): String {
+    fun render(syllable: Syllable, usesTraditionalPlacement: Boolean): String {
         val (onset, rime) = split(syllable)
         val text = StringBuilder()
         (onset + rime).forEachIndexed { index, letter ->
@@ -67,7 +60,10 @@ internal class Orthography(
 
     /** Returns the syllable that [word] spells, or null when it has more than one tone mark. */
     fun parse(word: String): Syllable? {
-        val (toneMarks, toneless) = Normalizer.normalize(word, Normalizer.Form.NFD).partition { it in rules.toneMarks.values }
+        val (toneMarks, toneless) = Normalizer.normalize(word, Normalizer.Form.NFD).partition {
+            it in
+                rules.toneMarks.values
+        }
         if (toneMarks.length > 1) return null
         val tone = rules.toneMarks.entries.find { it.value in toneMarks }?.key
         return Normalizer.normalize(toneless, Normalizer.Form.NFC).fold(Syllable(tone = tone), Syllable::appendKey)
@@ -78,7 +74,8 @@ internal class Orthography(
     /** Returns the onset and the rime. One horn on uo stands for both once another letter follows. */
     private fun split(syllable: Syllable): Pair<String, String> {
         val letters = syllable.letters
-        val hasGlideOnset = letters.startsWith("qu") || (letters.startsWith("gi") && letters.length > 2 && isVowel(letters[2]))
+        val hasGlideOnset =
+            letters.startsWith("qu") || (letters.startsWith("gi") && letters.length > 2 && isVowel(letters[2]))
         val onset = if (hasGlideOnset) letters.take(2) else letters.takeWhile { !isVowel(it) }
         val rime = letters.drop(onset.length)
         val hasSingleHorn = rime.length > 2 && (rime.startsWith("uơ") || rime.startsWith("ưo"))
@@ -86,17 +83,11 @@ internal class Orthography(
     }
 
     /** The last letter of gi and qu may double as the first letter of the rime: giếng, quỳnh. */
-    private fun isRimeIn(
-        forms: Set<String>,
-        onset: String,
-        rime: String,
-    ) = rime in forms || ((onset == "gi" || onset == "qu") && onset.last() + rime in forms)
+    private fun isRimeIn(forms: Set<String>, onset: String, rime: String) =
+        rime in forms || ((onset == "gi" || onset == "qu") && onset.last() + rime in forms)
 
     /** Returns the length of the part of [rime] that ends with the vowel that carries the tone. */
-    private fun findToneEnd(
-        rime: String,
-        usesTraditionalPlacement: Boolean,
-    ): Int {
+    private fun findToneEnd(rime: String, usesTraditionalPlacement: Boolean): Int {
         val nucleus = rime.takeWhile(::isVowel)
         val markedIndex = nucleus.indexOfLast { it in rules.baseLetters }
         return when {
@@ -108,8 +99,9 @@ internal class Orthography(
     }
 
     /** Every prefix of [rime] with any subset of its marks. */
-    private fun listPartialForms(rime: String): List<String> =
-        rime
-            .scan(setOf("")) { forms, letter -> forms.flatMap { listOf(it + letter, it + rules.getBaseLetter(letter)) }.toSet() }
-            .flatten()
+    private fun listPartialForms(rime: String): List<String> = rime
+        .scan(setOf("")) { forms, letter ->
+            forms.flatMap { listOf(it + letter, it + rules.getBaseLetter(letter)) }.toSet()
+        }
+        .flatten()
 }

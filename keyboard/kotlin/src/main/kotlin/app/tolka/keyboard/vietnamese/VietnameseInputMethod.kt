@@ -14,9 +14,7 @@ import app.tolka.keyboard.suggestions.WordSession
 import app.tolka.keyboard.suggestions.WordToken
 
 /** Telex and VNI composition, with the candidates, autocorrect and learning of a [WordSession]. */
-class VietnameseInputMethod(
-    environment: InputEnvironment,
-) : InputMethod {
+class VietnameseInputMethod(environment: InputEnvironment) : InputMethod {
     private val orthography = Orthography(VietnameseRules.load(environment.dataFiles))
     private val vocabulary = Vocabulary(environment)
     private val speller = Speller(vocabulary, environment.keyCenters)
@@ -31,10 +29,7 @@ class VietnameseInputMethod(
         session.reset(context)
     }
 
-    override fun handle(
-        event: InputEvent,
-        textBeforeCursor: String,
-    ): InputResult {
+    override fun handle(event: InputEvent, textBeforeCursor: String): InputResult {
         val word = getWord(textBeforeCursor)
         val text = composer.getText(word)
         val key = (event as? InputEvent.Text)?.text?.singleOrNull()
@@ -70,14 +65,15 @@ class VietnameseInputMethod(
     }
 
     /** Passes [event] to the session as if [edit] had been applied, and returns both edits as one. */
-    private fun handleAfterEdit(
-        event: InputEvent,
-        textBeforeCursor: String,
-        edit: TextEdit,
-    ): InputResult {
+    private fun handleAfterEdit(event: InputEvent, textBeforeCursor: String, edit: TextEdit): InputResult {
         val editedText = textBeforeCursor.removeSuffix(edit.deletedText) + edit.insertedText
         val result = session.handle(event, editedText)
-        return result.copy(edit = TextEdit(textBeforeCursor, editedText.removeSuffix(result.edit.deletedText) + result.edit.insertedText))
+        return result.copy(
+            edit = TextEdit(
+                textBeforeCursor,
+                editedText.removeSuffix(result.edit.deletedText) + result.edit.insertedText,
+            ),
+        )
     }
 
     private fun suggest(token: WordToken): Suggestions {
@@ -94,15 +90,16 @@ class VietnameseInputMethod(
         }
         // A known word that is no syllable, such as the loanword alô, is composed only here.
         val isConfident = suggestions.correction != null || (words.firstOrNull() == reading && reading != token.word)
-        return Suggestions(words, words.firstOrNull()?.takeIf { isConfident && isMisspelled(word, token.word, reading) })
+        return Suggestions(
+            words,
+            words.firstOrNull()?.takeIf {
+                isConfident && isMisspelled(word, token.word, reading)
+            },
+        )
     }
 
     /** Unaccented typing is a choice and an undone mark is deliberate: they get candidates but no correction. */
-    private fun isMisspelled(
-        word: ComposingWord,
-        text: String,
-        reading: String,
-    ): Boolean {
+    private fun isMisspelled(word: ComposingWord, text: String, reading: String): Boolean {
         val hasMarks = reading.any { it.code >= ASCII_LIMIT }
         val isIntended = orthography.isValid(word.syllable) || vocabulary.isKnown(text)
         return hasMarks && word.keys == word.plainKeys && word.syllable.letters.length > 1 && !isIntended
