@@ -37,6 +37,7 @@ export function SignedInView({ email }) {
         <ListRow
           icon={LogOutIcon}
           title={t('signOut.action')}
+          trailing={null}
           onPress={() => setIsConfirmingSignOut(true)}
         />
         <ListRow

@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { useServices } from '../../hooks/useServices';
+import { spacing } from '../../theme';
 
 export const RESEND_DELAY_MS = 30_000;
 
@@ -23,18 +26,26 @@ export function ResendButton({ sentAtMs, isLoading, onPress }) {
     }
   }, [clock, isWaiting]);
 
-  return (
+  return isWaiting ? (
+    <AppText
+      variant="label"
+      color="textSecondary"
+      align="center"
+      style={styles.countdown}
+    >
+      {t('code.resendIn', { seconds: remainingSeconds })}
+    </AppText>
+  ) : (
     <Button
       isCompact
       variant="text"
-      label={
-        isWaiting
-          ? t('code.resendIn', { seconds: remainingSeconds })
-          : t('code.resend')
-      }
-      disabled={isWaiting}
+      label={t('code.resend')}
       isLoading={isLoading}
       onPress={onPress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: spacing.md, fontVariant: ['tabular-nums'] },
+});

@@ -9,6 +9,7 @@ export {
   eraseRecords,
   flushRecords,
 } from './persistRecords';
+export { deletePhotos } from './photos';
 export * from './selectors';
 export { StorageProblem } from './storageFormat';
 export * from './translations';

@@ -3,15 +3,21 @@ import { deleteRecords, restoreRecords, saveRecords } from './changeRecords';
 import { Collection } from './collections';
 import { selectTranslationById } from './selectors';
 
-/** Creates or updates the row with `row.id` and returns it. Omitted fields keep their values. */
-export function saveTranslation(row) {
+/** Creates or updates each of `rows` by its id and returns them. Omitted fields keep their values. */
+export function saveTranslations(rows) {
   return (dispatch, getState) => {
     const isSessionOnly = !selectIsHistoryEnabled(getState());
-    const [record] = dispatch(
-      saveRecords(Collection.TRANSLATIONS, [{ ...row, isSessionOnly }]),
+    return dispatch(
+      saveRecords(
+        Collection.TRANSLATIONS,
+        rows.map(row => ({ ...row, isSessionOnly })),
+      ),
     );
-    return record;
   };
+}
+
+export function saveTranslation(row) {
+  return dispatch => dispatch(saveTranslations([row]))[0];
 }
 
 export function setTranslationFavourite({ id, favourite }) {

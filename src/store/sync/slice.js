@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { personalDataCleared } from '../account/personalDataCleared';
+import { setAccount } from '../session';
 
 const NEVER_SYNCED = {
   isRunning: false,
@@ -51,7 +51,7 @@ export const syncSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(personalDataCleared, state => ({
+    builder.addCase(setAccount, state => ({
       ...state,
       ...NEVER_SYNCED,
     })),
