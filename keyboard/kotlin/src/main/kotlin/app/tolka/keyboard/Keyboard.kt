@@ -25,7 +25,10 @@ class KeyboardServices(
     val api: TolkaApi,
 )
 
-/** The whole keyboard. A shell forwards events to it, and paints [renderModel] when [KeyboardHost.requestRender] is called. */
+/**
+ * The whole keyboard. A shell forwards events to it, and paints [renderModel] when [KeyboardHost.requestRender] is
+ * called.
+ */
 class Keyboard(private val host: KeyboardHost, services: KeyboardServices, display: Display) {
     internal val session = Session(host, services, EventLoop(host, ::finishEvent))
     private val touchTracker = TouchTracker(this)

@@ -21,6 +21,8 @@ internal enum class Panel { KEYS, LAYOUTS, CANDIDATES, LANGUAGES, EMOJI, REPLIES
 
 private const val MULTI_TAP_INTERVAL_MS = 800
 
+private class MultiTap(val key: Key, val index: Int, val event: InputEvent)
+
 /** The state of the keyboard, and what its keys do. */
 internal class Session(val host: KeyboardHost, services: KeyboardServices, val eventLoop: EventLoop) {
     val data = KeyboardData(services.dataFiles)
@@ -35,6 +37,7 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
     val replacer = Replacer(editor)
     val preview = PreviewController(this)
     val assist = AssistController(this)
+    private var multiTap: MultiTap? = null
     var panel = Panel.KEYS
         private set
 
@@ -151,10 +154,6 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
             KeyFunction.MORE_SYMBOLS -> layouts.page = Page.MORE_SYMBOLS
         }
     }
-
-    private class MultiTap(val key: Key, val index: Int, val event: InputEvent)
-
-    private var multiTap: MultiTap? = null
 
     /** Returns the multi-tap that another tap would continue. */
     private fun getMultiTap(): MultiTap? = multiTap?.takeIf {

@@ -8,7 +8,6 @@ import app.tolka.shared.SharedStore
 
 /** The keyboard's copy of what it shares with the app, so that a key press reads no file. */
 internal class Settings(val store: SharedStore, private val data: KeyboardData, private val host: KeyboardHost) {
-    private var storedPrefs: KeyboardPrefs? = null
     private var locale = ""
     private var strings = emptyMap<String, String>()
 
@@ -31,10 +30,7 @@ internal class Settings(val store: SharedStore, private val data: KeyboardData, 
     }.distinct()
 
     fun reload() {
-        // Without Full access the store is read-only, and the keyboard's own changes last until the app makes one.
-        val latestPrefs = store.readPrefs()
-        if (latestPrefs != storedPrefs || host.hasFullAccess) prefs = latestPrefs
-        storedPrefs = latestPrefs
+        prefs = store.readPrefs()
         reloadState()
     }
 
@@ -49,8 +45,7 @@ internal class Settings(val store: SharedStore, private val data: KeyboardData, 
     }
 
     fun updatePrefs(change: (KeyboardPrefs) -> KeyboardPrefs) {
-        prefs = change(prefs)
-        store.updatePrefs(change)
+        prefs = store.updatePrefs(change)
     }
 
     /** Returns the string [key], with {0}, {1} and so on replaced by [arguments]. */

@@ -43,10 +43,16 @@ class KeyboardDriver(
     var keyboard = openKeyboard()
         private set
 
+    /** Runs the delivery of each touch, which lets a benchmark time it. */
+    var wrapTouch: (() -> Unit) -> Unit = { it() }
+
     val fieldText: String get() = textField.text
     val composition: Composition get() = keyboard.session.editor.composition
 
-    /** Taps or flicks the key of each character, with shift where needed. A character that is on no key is sent directly. */
+    /**
+     * Taps or flicks the key of each character, with shift where needed. A character that is on no key is sent
+     * directly.
+     */
     fun type(text: String) = text.codePoints().forEach { typeCharacter(Character.toString(it)) }
 
     /** [target] is a key's text or function, or the id of a button. */
@@ -111,7 +117,8 @@ class KeyboardDriver(
 
     private fun touch(phase: TouchPhase, target: String, point: Point) {
         pointsByTarget[target] = point
-        keyboard.handleTouch(phase, pointsByTarget.keys.indexOf(target), point)
+        val pointerId = pointsByTarget.keys.indexOf(target)
+        wrapTouch { keyboard.handleTouch(phase, pointerId, point) }
     }
 
     private fun typeCharacter(character: String) {

@@ -4,6 +4,7 @@ import kotlin.system.exitProcess
 
 private val commands: Map<String, (List<String>) -> Unit> =
     mapOf(
+        "benchmark" to ::runBenchmarkCommand,
         "evaluate" to ::runEvaluateCommand,
         "viewer" to ::runViewerCommand,
     )

@@ -16,7 +16,8 @@ private class TouchMessage(val phase: String, val pointerId: Int, val x: Double,
 
 /**
  * Serves dev/keyboard: reads one JSON message a line from stdin, and writes one frame a line to stdout.
- * A message is `{open: scenario, credentials?}`, `{touch}` or a test vector step. Without credentials the server is scripted.
+ * A message is `{open: scenario, credentials?}`, `{touch}` or a test vector step. Without credentials the server is
+ * scripted.
  */
 fun runViewerCommand(arguments: List<String>) {
     require(arguments.isEmpty()) { "viewer takes no arguments, but got $arguments" }

@@ -2,7 +2,7 @@ package app.tolka.keyboard.editing
 
 import app.tolka.keyboard.input.TextEdit
 
-// Twice MAX_PREVIEW_LENGTH code points and more, so that a text that fills the buffer is known to be too long to translate.
+// Over twice MAX_PREVIEW_LENGTH, so that a text that fills the buffer is known to be too long to translate.
 private const val BUFFER_LENGTH = 2048
 private const val GRAPHEME_SEARCH_LENGTH = 128
 private val GRAPHEME_PATTERN = Regex("\\X")
@@ -43,7 +43,8 @@ internal class FieldBuffer(private val textField: TextField) {
 
     /** Whether the field, as far as it can be read, still ends with [suffix] at the cursor. */
     fun verifySuffix(suffix: String): Boolean =
-        text.endsWith(suffix) && !textField.hasSelection && matches(textField.readTextBeforeCursor(BUFFER_LENGTH))
+        text.endsWith(suffix) && (suffix.isEmpty() || !textField.hasSelection) &&
+            matches(textField.readTextBeforeCursor(BUFFER_LENGTH))
 
     fun apply(edit: TextEdit) {
         if (edit.deletedText == edit.insertedText) return

@@ -6,7 +6,9 @@ import app.tolka.keyboard.input.TextEdit
 interface TextField {
     val hasSelection: Boolean
 
-    /** Returns the text before the cursor or selection. It may stop short of [maxLength] and of the start of the field. */
+    /**
+     * Returns the text before the cursor or selection. It may stop short of [maxLength] and of the start of the field.
+     */
     fun readTextBeforeCursor(maxLength: Int): String
 
     fun readTextAfterCursor(maxLength: Int): String

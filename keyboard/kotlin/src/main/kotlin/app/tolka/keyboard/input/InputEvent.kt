@@ -4,13 +4,18 @@ package app.tolka.keyboard.input
 data class KeyPoint(val x: Double, val y: Double)
 
 sealed interface InputEvent {
-    /** A character key, already cased. [touch] is null for alternates, flicks and screen readers. Default: inserts [text]. */
+    /**
+     * A character key, already cased. [touch] is null for alternates, flicks and screen readers. Default: inserts
+     * [text].
+     */
     data class Text(val text: String, val touch: KeyPoint? = null) : InputEvent
 
     /** A repeated tap on a 12-key key. Default: replaces the last typed character with [text]. */
     data class MultiTap(val text: String) : InputEvent
 
-    /** Default: moves the cursor by one grapheme in the direction of [offset] (-1 or 1), then resets the input method. */
+    /**
+     * Default: moves the cursor by one grapheme in the direction of [offset] (-1 or 1), then resets the input method.
+     */
     data class MoveCursor(val offset: Int) : InputEvent
 
     /** [index] refers to the candidates of the latest [Composition]. No default. */

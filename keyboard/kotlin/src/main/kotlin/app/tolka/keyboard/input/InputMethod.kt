@@ -3,10 +3,13 @@ package app.tolka.keyboard.input
 /**
  * Turns the key presses of one layout into field edits and candidates.
  *
- * Composing text is ordinary text at the end of `textBeforeCursor`, which holds at most the last few hundred characters.
+ * Composing text is ordinary text at the end of `textBeforeCursor`, which holds at most the last few hundred
+ * characters.
  */
 interface InputMethod {
-    /** Drops the composition. Called before the first event and after every change that did not pass through [handle]. */
+    /**
+     * Drops the composition. Called before the first event and after every change that did not pass through [handle].
+     */
     fun reset(context: InputContext) {}
 
     fun handle(event: InputEvent, textBeforeCursor: String): InputResult = InputResult.UNHANDLED
@@ -34,7 +37,8 @@ data class Candidate(val text: String, val isHighlighted: Boolean = false)
 /**
  * @property text the suffix of the text before the cursor that is still being composed.
  * @property candidates best first.
- * @property needsConfirmation whether enter confirms [text]; the candidates then fill the toolbar and translation waits.
+ * @property needsConfirmation whether enter confirms [text]; the candidates then fill the toolbar and translation
+ * waits.
  */
 data class Composition(
     val text: String = "",

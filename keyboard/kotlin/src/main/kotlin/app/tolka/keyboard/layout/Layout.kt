@@ -1,7 +1,8 @@
 package app.tolka.keyboard.layout
 
 /**
- * A file of keyboard/data/layouts. Every list is one string of space-separated items; `{name}` in a row is a [KeyFunction].
+ * A file of keyboard/data/layouts. Every list is one string of space-separated items; `{name}` in a row is a
+ * [KeyFunction].
  *
  * @property isGrid whether [rows] are a complete grid of equal keys, which gets no standard bottom row.
  * @property needsLatinPage whether addresses and passwords need the English letters in place of [rows].

@@ -17,7 +17,7 @@ data class Box(
     val isElevated: Boolean = false,
 ) : Shape
 
-/** Text in the system font, centred vertically in [frame], wrapped to [TextStyle.maxLineCount] lines and then ellipsized. */
+/** Text centred vertically in [frame], wrapped to [TextStyle.maxLineCount] lines and then ellipsized. */
 data class Label(val text: String, val frame: Rect, val style: TextStyle) : Shape
 
 /** [isCentered] false aligns the text to the start of its own writing direction. */

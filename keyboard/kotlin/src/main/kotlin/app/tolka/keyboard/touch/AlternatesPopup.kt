@@ -10,7 +10,10 @@ private const val MIN_CELL_WIDTH = 36.0
 private const val CELL_HEIGHT = 44.0
 internal const val POPUP_PADDING = 4.0
 
-/** The long-press choices of a key. The first is above the key, and the others extend towards the middle of the keyboard. */
+/**
+ * The long-press choices of a key. The first is above the key, and the others extend towards the middle of the
+ * keyboard.
+ */
 internal class AlternatesPopup(val choices: List<String>, keyFrame: Rect, bounds: Rect) {
     private val rowCount = (choices.size + MAX_COLUMN_COUNT - 1) / MAX_COLUMN_COUNT
     private val columnCount = (choices.size + rowCount - 1) / rowCount

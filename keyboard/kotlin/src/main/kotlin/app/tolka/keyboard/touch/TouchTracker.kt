@@ -163,7 +163,9 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         }
     }
 
-    /** A finger that leaves a character key takes the character key under it; one that leaves anything else abandons it. */
+    /**
+     * A finger that leaves a character key takes the character key under it; one that leaves anything else abandons it.
+     */
     private fun slide(press: Press, point: Point) {
         val control = press.control ?: return
         if (point in control.hitFrame.inset(-TOUCH_SLOP, -TOUCH_SLOP)) return

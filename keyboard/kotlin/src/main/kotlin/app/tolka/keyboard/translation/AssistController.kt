@@ -16,7 +16,9 @@ internal val WRITE_STYLES = listOf(POLISH_STYLE, "formal", "friendly", "concise"
 /** [meaning] is [text] in the user's own language, where that differs. */
 internal class AssistResult(val text: String, val meaning: String? = null)
 
-/** The requests that the user makes with a tap: replies to a copied message, its translation, and rewrites of the field. */
+/**
+ * The requests that the user makes with a tap: replies to a copied message, its translation, and rewrites of the field.
+ */
 internal class AssistController(private val session: Session) {
     private val settings = session.settings
     private val gateway = session.gateway

@@ -59,19 +59,10 @@ internal class Gateway(
     /** [tone] is required by the mode "tone" only. */
     fun rewrite(text: String, mode: String, tone: String?, callback: (ApiResult<WriteResponse>) -> Unit): Cancellable? =
         send(callback) {
-            val protectedTerms = settings.glossaryTerms.filter { term -> text.lowercase().contains(term.lowercase()) }
-            api.writeTool(
-                WriteRequest(
-                    mode,
-                    text,
-                    AUTO_LANGUAGE,
-                    tone,
-                    protectedTerms,
-                    settings.nativeLang,
-                    settings.canStoreText,
-                ),
-                it,
-            )
+            val terms = settings.glossaryTerms.filter { term -> text.lowercase().contains(term.lowercase()) }
+            val request =
+                WriteRequest(mode, text, AUTO_LANGUAGE, tone, terms, settings.nativeLang, settings.canStoreText)
+            api.writeTool(request, it)
         }
 
     /** Queues the translation for History and returns the id of its row. */

@@ -18,7 +18,10 @@ internal class Replacer(private val editor: Editor) {
     /** The inserted text, while it can be undone. */
     val undoableText: String? get() = replacement?.takeIf { it.revision == buffer.revision }?.edit?.insertedText
 
-    /** Returns false when the field no longer holds the deleted text. [isTranslated] keeps the result out of later previews. */
+    /**
+     * Returns false when the field no longer holds the deleted text. [isTranslated] keeps the result out of later
+     * previews.
+     */
     fun replace(edit: TextEdit, isTranslated: Boolean, onUndo: () -> Unit = {}): Boolean {
         val previousDraftLength = buffer.draftLength
         if (!editor.replace(edit)) return false

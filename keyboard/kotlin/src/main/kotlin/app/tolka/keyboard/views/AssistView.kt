@@ -11,7 +11,6 @@ import app.tolka.keyboard.render.estimateLineCount
 import app.tolka.keyboard.render.estimateTextWidth
 import app.tolka.keyboard.translation.WRITE_STYLES
 import app.tolka.shared.Limits
-import app.tolka.shared.getDayKey
 
 private const val HEADER_HEIGHT = 22.0
 private const val NOTICE_HEIGHT = 60.0
@@ -86,7 +85,7 @@ private fun Painter.drawAssistFooter(frame: Rect) {
         }
         drawTrailingPill(copyPill, frame)
     } else if (!state.isPro(timeMs)) {
-        val usedCount = state.quota?.takeIf { it.day == getDayKey(timeMs) }?.writeToolsUsed ?: 0
+        val usedCount = state.getWriteToolsUsed(timeMs)
         val text = settings.getString("writeToolUsage", "$usedCount", "${Limits.FREE_WRITE_TOOLS_PER_DAY}")
         drawStaticText(
             "usage",

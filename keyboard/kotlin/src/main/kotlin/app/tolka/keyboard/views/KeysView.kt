@@ -58,7 +58,7 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
     val background = when {
         scene.isPressed(id) -> palette.pressedKey
         isAccented && !isDimmed -> palette.primary
-        key.function == null || key.function == KeyFunction.SPACE || key.function == KeyFunction.KANA_MODIFIER -> palette.key
+        key.function in listOf(null, KeyFunction.SPACE, KeyFunction.KANA_MODIFIER) -> palette.key
         else -> palette.functionKey
     }
     val color = when {
@@ -80,21 +80,8 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
 
         else -> {
             val size = if (key.function == null && face.text.length == 1) CHARACTER_SIZE else FUNCTION_LABEL_SIZE
-            val fittingSize = frame.width * 0.95 / estimateTextWidth(face.text, 1.0)
-            drawText(
-                face.text,
-                frame,
-                TextStyle(
-                    if (face.text.length ==
-                        1
-                    ) {
-                        minOf(size, frame.width * 0.8)
-                    } else {
-                        minOf(size, fittingSize)
-                    },
-                    color,
-                ),
-            )
+            val fittingSize = frame.width * if (face.text.length == 1) 0.8 else 0.95 / estimateTextWidth(face.text, 1.0)
+            drawText(face.text, frame, TextStyle(minOf(size, fittingSize), color))
         }
     }
     scene.add(Control(id, face.label, frame, hitFrame, key, isSelected))

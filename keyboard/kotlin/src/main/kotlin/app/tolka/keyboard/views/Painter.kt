@@ -24,7 +24,9 @@ private const val PILL_ICON_SIZE = 16.0
 private const val PILL_ICON_GAP = 5.0
 private const val PILL_MARGIN = 3.0
 
-/** A rounded button with [text], an [icon] or both. [label] is spoken. A selected pill is filled with the accent colour. */
+/**
+ * A rounded button with [text], an [icon] or both. [label] is spoken. A selected pill is filled with the accent colour.
+ */
 internal class Pill(
     val id: String,
     val text: String = "",
@@ -147,7 +149,9 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         }
     }
 
-    /** Draws the button that returns to the keys at the bottom of a panel's [frame], and returns the space beside it. */
+    /**
+     * Draws the button that returns to the keys at the bottom of a panel's [frame], and returns the space beside it.
+     */
     fun drawPanelFooter(frame: Rect): Rect {
         val footer = frame.takeBottom(TOUCH_TARGET).inset(GUTTER / 2, 0.0)
         val hitFrame = footer.takeLeft(86.0)

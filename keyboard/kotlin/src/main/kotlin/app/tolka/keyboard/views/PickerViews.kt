@@ -10,6 +10,7 @@ import app.tolka.keyboard.render.Point
 import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.TextStyle
 
+private const val LEFT_TO_RIGHT_MARK = "\u200E"
 private val LANGUAGE_CELL = Point(150.0, 50.0)
 private val EMOJI_CELL = Point(44.0, 44.0)
 private val CATEGORY_ICONS = mapOf(RECENTS_CATEGORY to "clock", "smileys" to "emoji")
@@ -47,7 +48,7 @@ internal fun Painter.drawLanguagePicker(frame: Rect) {
         val names = card.trim(TOUCH_TARGET, 5.0, 4.0, 5.0)
         drawText(language.name, names.takeTop(19.0), TextStyle(14.0, palette.text, isBold = true, isCentered = false))
         drawText(
-            language.nativeName,
+            LEFT_TO_RIGHT_MARK + language.nativeName,
             names.trim(top = 19.0),
             TextStyle(11.5, palette.textSecondary, isCentered = false),
         )

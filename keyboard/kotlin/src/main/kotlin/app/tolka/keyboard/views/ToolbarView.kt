@@ -19,7 +19,7 @@ private val PANEL_TITLES = mapOf(
 
 internal fun Painter.drawToolbar(frame: Rect) {
     if (!session.editor.traits.canSend) return drawPrivateToolbar(frame)
-    var rest = frame.trim(left = GUTTER / 2)
+    var rest = frame.inset(GUTTER / 2, 0.0)
     val toggle =
         Pill(
             "translate",
