@@ -18,7 +18,9 @@ function readKeys(collection, keys) {
     const problems = {};
     for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
       const values = await storage.getMany(chunk);
-      for (const key of chunk.filter(chunkKey => values[chunkKey] !== null)) {
+      for (const key of chunk.filter(
+        chunkKey => typeof values[chunkKey] === 'string',
+      )) {
         const { record, problem } = decodeRecord(key, values[key]);
         if (problem) {
           problems[key] = problem;
