@@ -1,3 +1,80 @@
-export function WriteToolsButton() {
-  return null;
+import WandSparklesIcon from 'lucide-react-native/icons/wand-sparkles';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
+
+import { usePaywall } from '../../hooks/usePaywall';
+import { showToast } from '../../store/toast';
+import { spacing } from '../../theme';
+import { Button } from '../Button';
+import { useWriting } from './useWriting';
+import { WriteToolsSheet } from './WriteToolsSheet';
+
+/** Opens the write tools for `result`. `onReplace(changes)` receives what Replace, or its Undo, changes. */
+export function WriteToolsButton({ result, onReplace }) {
+  const { t } = useTranslation('write');
+  const dispatch = useDispatch();
+  const writing = useWriting(result);
+  const [isOpen, setIsOpen] = useState(false);
+  const openPaywall = usePaywall(openSheet);
+  const latestProps = useRef(null);
+
+  useEffect(() => {
+    latestProps.current = { result, onReplace };
+    return () => {
+      latestProps.current = null;
+    };
+  });
+
+  function openSheet() {
+    setIsOpen(true);
+    writing.selectTool(writing.tool);
+  }
+
+  function replaceText(resultText) {
+    const previousFields = {
+      resultText: result.resultText,
+      romanization: result.romanization ?? null,
+    };
+    function undo() {
+      // Another translation may have taken this one's place while the toast was showing.
+      if (latestProps.current?.result.resultText === resultText) {
+        latestProps.current.onReplace(previousFields);
+      }
+    }
+    setIsOpen(false);
+    onReplace({ resultText, romanization: null });
+    dispatch(showToast({ messageKey: 'write:replaced', onUndo: undo }));
+  }
+
+  function upgrade() {
+    setIsOpen(false);
+    openPaywall('writeTools');
+  }
+
+  return (
+    <>
+      <Button
+        isCompact
+        variant="tonal"
+        icon={WandSparklesIcon}
+        label={t('modes.polish')}
+        onPress={openSheet}
+        style={styles.button}
+      />
+      {isOpen && (
+        <WriteToolsSheet
+          writing={writing}
+          onReplace={replaceText}
+          onUpgrade={upgrade}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
 }
+
+const styles = StyleSheet.create({
+  button: { gap: 6, paddingHorizontal: spacing.md },
+});

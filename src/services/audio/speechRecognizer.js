@@ -1,0 +1,95 @@
+import Voice from '@react-native-voice/voice';
+
+// After this long without a final result, the last partial result stands.
+const FINAL_RESULT_TIMEOUT_MS = 1200;
+const MAX_VOLUME = 10;
+
+// Numbers up to 13 are Android's SpeechRecognizer.ERROR_*; the larger ones and the names are iOS's.
+const SILENCE_CODES = ['6', '7', '203', '1110'];
+const FAILURES_BY_CODE = {
+  1: 'RECOGNITION_OFFLINE',
+  2: 'RECOGNITION_OFFLINE',
+  3: 'INTERRUPTED',
+  12: 'RECOGNITION_UNSUPPORTED',
+  13: 'RECOGNITION_UNSUPPORTED',
+  audio: 'INTERRUPTED',
+  unsupported_locale: 'RECOGNITION_UNSUPPORTED',
+};
+
+function getFailure({ code, message }) {
+  // iOS reports the recognizer's own errors as "NUMBER/description".
+  const errorCode = code === 'recognition_fail' ? message.split('/')[0] : code;
+  return SILENCE_CODES.includes(errorCode)
+    ? undefined
+    : (FAILURES_BY_CODE[errorCode] ?? 'RECOGNITION_FAILED');
+}
+
+function recognize(platform, { locale, onPartialText, onLevel }) {
+  let text = '';
+  let hasEnded = false;
+  let finalResultTimer;
+  let resolveResult;
+  const result = new Promise(resolve => {
+    resolveResult = resolve;
+  });
+
+  async function end(failure) {
+    if (!hasEnded) {
+      hasEnded = true;
+      clearTimeout(finalResultTimer);
+      // destroy() also removes the listeners, which start() would otherwise not replace.
+      await Promise.allSettled([Voice.destroy()]);
+      resolveResult({ text, failure });
+    }
+  }
+
+  function updateText({ value }) {
+    if (!hasEnded && value?.[0]) {
+      text = value[0];
+      onPartialText(text);
+    }
+  }
+
+  async function start() {
+    if (!(await Voice.isAvailable())) {
+      await end('RECOGNITION_UNSUPPORTED');
+    } else if (!hasEnded) {
+      await Voice.start(locale, { REQUEST_PERMISSIONS_AUTO: false });
+    }
+  }
+
+  // Android sends the end of speech and then one final result; iOS sends results and then the end.
+  const isAndroid = platform === 'android';
+  Voice.onSpeechPartialResults = updateText;
+  Voice.onSpeechResults = event => {
+    updateText(event);
+    if (isAndroid) {
+      end();
+    }
+  };
+  Voice.onSpeechEnd = () => isAndroid || end();
+  Voice.onSpeechError = ({ error }) => end(getFailure(error));
+  Voice.onSpeechVolumeChanged = ({ value }) => onLevel(value / MAX_VOLUME);
+  start().catch(() => end('RECOGNITION_FAILED'));
+
+  return {
+    result,
+    stop() {
+      if (!hasEnded) {
+        finalResultTimer ??= setTimeout(() => end(), FINAL_RESULT_TIMEOUT_MS);
+        Voice.stop().catch(() => end());
+      }
+    },
+    cancel: () => end(),
+  };
+}
+
+export function createSpeechRecognizer(platform) {
+  return {
+    /**
+     * Recognizes one segment of speech, which the phone may end at a pause. Returns
+     * `{result, stop, cancel}`; `result` resolves to `{text, failure}` and never rejects.
+     */
+    recognize: options => recognize(platform, options),
+  };
+}

@@ -1,0 +1,175 @@
+import { MAX_RECORDING_MS } from '@tolka/common';
+import { v4 as createUuid } from 'uuid';
+
+import { FailureReason } from '../../api/ApiError';
+import { callServer } from '../callServer';
+import { setMicrophoneOpen } from '../readAloud/playback';
+import { selectCapabilities } from '../session';
+import { SpeechProblem, startDictation } from './dictation';
+
+const MAX_TAP_DURATION_MS = 350;
+
+/**
+ * One screen's microphone. Its state is `{capture, problem}`:
+ * - `capture` is null, or `{languageCode, startedAtMs, settledText, partialText, isLocked,
+ *   isCancelling, isRecording, isFinishing}`.
+ * - `problem` is null, or `{reason, retry}`; `retry` exists while an untranscribed recording does.
+ *
+ * `onSpeech` receives `{text, languageCode, draftId, isDraftCounted, isInterrupted}`.
+ */
+export class Microphone {
+  state = { capture: null, problem: null };
+  listeners = new Set();
+
+  constructor({ store, services, onSpeech, onLevel }) {
+    Object.assign(this, { store, services, onSpeech, onLevel });
+  }
+
+  getState = () => this.state;
+
+  subscribe = listener => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  setState(changes) {
+    this.state = { ...this.state, ...changes };
+    this.listeners.forEach(listener => listener());
+  }
+
+  updateCapture = changes => {
+    if (this.state.capture) {
+      this.setState({ capture: { ...this.state.capture, ...changes } });
+    }
+  };
+
+  isListening() {
+    return Boolean(this.state.capture) && !this.state.capture.isFinishing;
+  }
+
+  async listen({ languageCode, isLocked }) {
+    const { store, services } = this;
+    const { transcriptionLanguages } = selectCapabilities(store.getState());
+    store.dispatch(setMicrophoneOpen(true));
+    services.haptics.tap();
+    this.endReason = null;
+    this.setState({
+      problem: null,
+      capture: {
+        languageCode,
+        isLocked,
+        startedAtMs: services.clock.now(),
+        settledText: '',
+        partialText: '',
+      },
+    });
+    this.dictation = startDictation(services, {
+      languageCode,
+      canTranscribe: transcriptionLanguages.includes(languageCode),
+      onChange: this.updateCapture,
+      onLevel: this.onLevel,
+    });
+    const limitTimer = setTimeout(this.finish, MAX_RECORDING_MS);
+
+    const outcome = await this.dictation.result;
+    clearTimeout(limitTimer);
+    this.onLevel(0);
+    if (this.endReason === 'cancelled') {
+      this.setState({ capture: null });
+    } else {
+      this.deliver(languageCode, outcome);
+    }
+    store.dispatch(setMicrophoneOpen(false));
+  }
+
+  deliver(languageCode, { text, recording, failure }) {
+    const isInterrupted =
+      this.endReason === 'interrupted' || (Boolean(failure) && !this.endReason);
+    const speech = { languageCode, draftId: createUuid() };
+    if (text) {
+      this.setState({ capture: null });
+      this.onSpeech({ ...speech, text, isInterrupted });
+    } else if (!recording) {
+      const defaultReason = isInterrupted
+        ? SpeechProblem.INTERRUPTED
+        : SpeechProblem.NOTHING_HEARD;
+      this.showProblem(failure ?? defaultReason);
+    } else if (isInterrupted) {
+      this.showProblem(SpeechProblem.INTERRUPTED, () =>
+        this.transcribe(speech, recording),
+      );
+    } else {
+      this.transcribe(speech, recording);
+    }
+  }
+
+  async transcribe(speech, recording) {
+    this.setState({
+      problem: null,
+      capture: {
+        languageCode: speech.languageCode,
+        isRecording: true,
+        isFinishing: true,
+      },
+    });
+    try {
+      const { text } = await this.store.dispatch(
+        callServer('transcribe', { ...speech, ...recording }),
+      );
+      this.setState({ capture: null });
+      this.onSpeech({ ...speech, text, isDraftCounted: true });
+    } catch ({ reason }) {
+      if (reason === FailureReason.NO_TEXT) {
+        this.showProblem(SpeechProblem.NOTHING_HEARD);
+      } else {
+        this.showProblem(reason, () => this.transcribe(speech, recording));
+      }
+    }
+  }
+
+  showProblem(reason, retry) {
+    this.setState({ capture: null, problem: { reason, retry } });
+  }
+
+  dismissProblem = () => this.setState({ problem: null });
+
+  /** Ends a press: a slide away cancels, a tap locks the microphone on, and a hold finishes. */
+  release = () => {
+    if (!this.isListening() || this.state.capture.isLocked) {
+      return;
+    }
+    const { isCancelling, startedAtMs, settledText, partialText } =
+      this.state.capture;
+    const durationMs = this.services.clock.now() - startedAtMs;
+    if (isCancelling) {
+      this.cancel();
+    } else if (
+      durationMs < MAX_TAP_DURATION_MS &&
+      !settledText &&
+      !partialText
+    ) {
+      this.updateCapture({ isLocked: true });
+    } else {
+      this.finish();
+    }
+  };
+
+  end(reason) {
+    if (this.isListening()) {
+      this.endReason = reason;
+      this.updateCapture({ isFinishing: true, isCancelling: false });
+      if (reason === 'finished') {
+        this.dictation.stop();
+      } else {
+        this.dictation.cancel();
+      }
+    }
+  }
+
+  finish = () => this.end('finished');
+
+  cancel = () => this.end('cancelled');
+
+  /** Stops listening, and keeps what was said without translating it. */
+  interrupt = () => this.end('interrupted');
+}
