@@ -4,6 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { AccountControls } from './controls/AccountControls';
 import { BillingControls } from './controls/BillingControls';
 import { CameraControls } from './controls/CameraControls';
+import { DeviceControls } from './controls/DeviceControls';
 import { Action, Section, Select } from './controls/inputs';
 import { KeyboardControls } from './controls/KeyboardControls';
 import { PermissionControls } from './controls/PermissionControls';
@@ -17,6 +18,7 @@ const HANDLE_POLL_INTERVAL_MS = 100;
 // Each receives `{phone, restart}`: the running app's `window.tolka`, and `restart(options)`.
 const CONTROLS = [
   ServerControls,
+  DeviceControls,
   PermissionControls,
   CameraControls,
   ShareControls,

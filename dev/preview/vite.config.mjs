@@ -40,7 +40,8 @@ export default defineConfig(({ mode }) => ({
     extensions: EXTENSIONS,
   },
   optimizeDeps: {
-    include: ['react/jsx-runtime', 'react/jsx-dev-runtime'],
+    entries: ['index.html', 'phone.html'],
+    include: ['react/jsx-runtime', 'react/jsx-dev-runtime', 'react-dom/client'],
     rolldownOptions: {
       ...DEPENDENCY_OPTIONS,
       resolve: { extensions: EXTENSIONS },

@@ -10,6 +10,7 @@ const TO_JAPANESE = withLanguages('auto', 'ja');
 async function addRecords(phone) {
   await phone.saveRecords('saveTranslation', createSampleTranslations());
   await phone.saveRecords('saveGlossaryEntry', SAMPLE_GLOSSARY);
+  await phone.dispatch({ type: 'onboarding/dismissSetupCard' });
   await phone.setUsage({ translationsUsed: 6 });
 }
 

@@ -1,1 +1,6 @@
-export const onboardingFeature = {};
+import { onboardingSlice } from './onboarding';
+
+export const onboardingFeature = {
+  reducers: { onboarding: onboardingSlice.reducer },
+  persistedSlices: [{ name: 'onboarding' }],
+};
