@@ -76,6 +76,9 @@ function createFakeDocuments() {
         }
       );
     },
+    async deleteSharedFiles() {
+      documents.sharedFiles = [];
+    },
     async shareTextFile(file) {
       documents.sharedFiles.push(file);
     },

@@ -6,6 +6,8 @@ import {
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 
+const EXPORT_DIRECTORY = `${Dirs.CacheDir}/exports`;
+
 async function pickFile() {
   try {
     const [file] = await pick();
@@ -49,12 +51,22 @@ export const documents = {
 
   /** Offers `text` to the share sheet as a UTF-8 file. */
   async shareTextFile({ fileName, mimeType, text }) {
-    const path = `${Dirs.CacheDir}/${fileName}`;
+    const path = `${EXPORT_DIRECTORY}/${fileName}`;
+    if (!(await FileSystem.exists(EXPORT_DIRECTORY))) {
+      await FileSystem.mkdir(EXPORT_DIRECTORY);
+    }
     await FileSystem.writeFile(path, text);
     await Share.open({
       url: `file://${path}`,
       type: mimeType,
       failOnCancel: false,
     });
+  },
+
+  /** The receiving app may read a file after the share sheet closes, so none is deleted sooner. */
+  async deleteSharedFiles() {
+    if (await FileSystem.exists(EXPORT_DIRECTORY)) {
+      await FileSystem.unlink(EXPORT_DIRECTORY);
+    }
   },
 };

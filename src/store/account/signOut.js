@@ -5,9 +5,10 @@ import { personalDataCleared } from './personalDataCleared';
 
 /** Removes this person's data from the phone and the keyboard. Nothing is deleted on the server. */
 function clearPersonalData() {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { documents, storage }) => {
     dispatch(personalDataCleared());
     await dispatch(eraseRecords());
+    await documents.deleteSharedFiles();
     await storage.removeItem(GUEST_MERGE_KEY);
   };
 }
