@@ -59,6 +59,10 @@ internal class Alignment(typedWord: String, private val touches: List<KeyPositio
         return lowerBound
     }
 
+    /** Errors spread over a word, so a prefix gets part of the budget. This prunes the dense top levels of a trie. */
+    fun getMaxPrefixCost(depth: Int): Int =
+        minOf(maxEditCost, maxOf(MIN_PREFIX_BUDGET, BASE_PREFIX_BUDGET + EDIT_BUDGET_PER_LETTER * depth))
+
     /** The cost of typing the whole word for the first [depth] letters of the candidate. */
     fun getEditCost(depth: Int): Int = table[depth * width + typed.size]
 
@@ -67,13 +71,19 @@ internal class Alignment(typedWord: String, private val touches: List<KeyPositio
 
     /** Returns the match of [word], or null when it exceeds [maxEditCost] or [MAX_DEPTH]. */
     fun matchWord(word: String, wordCost: Int): Match? {
-        if (word.length > MAX_DEPTH || word.indices.any { extend(it + 1, word[it]) > maxEditCost }) return null
+        if (word.length > MAX_DEPTH ||
+            word.indices.any { extend(it + 1, word[it]) > getMaxPrefixCost(it + 1) }
+        ) {
+            return null
+        }
         return createMatch(word, wordCost).takeIf { getMatchCost(word.length) <= maxEditCost }
     }
 
     /** Returns the match of [word], whose letters are the current candidate. */
-    fun createMatch(word: String, wordCost: Int) =
-        Match(word, wordCost + getMatchCost(word.length), wordCost + getEditCost(word.length), getEditCost(word.length))
+    fun createMatch(word: String, wordCost: Int): Match {
+        val editCost = getEditCost(word.length)
+        return Match(word, wordCost + editCost, editCost, score = wordCost + getMatchCost(word.length))
+    }
 
     private fun describeCandidateLetter(character: Char): CandidateLetter {
         val letter = model.getLetter(character)
@@ -93,19 +103,10 @@ internal class Alignment(typedWord: String, private val touches: List<KeyPositio
         /** The length limit of a glossary term. */
         const val MAX_DEPTH = 100
         private const val BASE_EDIT_BUDGET = 60
-        private const val EDIT_BUDGET_PER_LETTER = 15
-        private const val MAX_EDIT_BUDGET = 180
+        private const val EDIT_BUDGET_PER_LETTER = 18
+        private const val MAX_EDIT_BUDGET = 220
+        private const val BASE_PREFIX_BUDGET = 35
+        private const val MIN_PREFIX_BUDGET = 105
         private const val UNREACHABLE = 100_000
     }
-}
-
-/**
- * @property score ranks [word] as a completion or a correction; lower is better.
- * @property correctionScore ranks it as a correction only, given that the typed word is complete.
- * @property editCost the part of [correctionScore] that is due to typing errors.
- */
-internal data class Match(val word: String, val score: Int, val correctionScore: Int, val editCost: Int) :
-    Comparable<Match> {
-    override fun compareTo(other: Match): Int =
-        compareValuesBy(this, other, Match::score, Match::word, Match::correctionScore)
 }

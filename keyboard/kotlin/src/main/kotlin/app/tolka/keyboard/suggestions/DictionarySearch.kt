@@ -13,13 +13,14 @@ internal class DictionarySearch(private val dictionary: WordDictionary, private 
     }
 
     private fun visitChildren(parent: Int, depth: Int, parentBound: Int) {
+        val maxPrefixCost = alignment.getMaxPrefixCost(depth)
         val firstChild = dictionary.getFirstChild(parent)
         for (node in firstChild until firstChild + dictionary.getChildCount(parent)) {
             val lowestCost = dictionary.getLowestValue(node)
             if (lowestCost > WordDictionary.MAX_WORD_COST || lowestCost + parentBound > maxScore) return
             letters[depth - 1] = dictionary.getLetter(node)
             val bound = alignment.extend(depth, letters[depth - 1])
-            if (bound > alignment.maxEditCost || lowestCost + bound > maxScore) continue
+            if (bound > maxPrefixCost || lowestCost + bound > maxScore) continue
             collectWord(dictionary.getValue(node), depth)
             visitChildren(node, depth + 1, bound)
         }
@@ -43,7 +44,7 @@ internal class DictionarySearch(private val dictionary: WordDictionary, private 
     private companion object {
         const val MAX_MATCH_COUNT = 4
 
-        /** Words this much less likely than the best match are not worth a place among the candidates. */
-        const val MAX_SCORE_SPREAD = 100
+        /** Words this much less likely than the best match are not useful as candidates. */
+        const val MAX_SCORE_SPREAD = 90
     }
 }

@@ -11,6 +11,7 @@ internal class EditCosts(
     val wrongAccent: Int,
     val missingApostrophe: Int,
     val missingSpace: Int,
+    val respelling: Int,
     val substitution: Int,
     val vowelSubstitution: Int,
     val similarSubstitution: Int,
@@ -66,6 +67,7 @@ internal class CommonRules(
  * @property unknownWordCost the base cost of a word that the dictionary lacks.
  * @property maxCostedLength the length from which unknown words stop getting less likely; low where inflections abound.
  * @property similarLetters groups of letters that writers confuse.
+ * @property respellings the space-separated groups of letters that a typed group may stand for.
  * @property attachedPunctuation marks that follow a word without a space.
  * @property elisions words that join the next word with an apostrophe, such as the French l and qu.
  * @property nextWords space-separated likely followers of a lower-case word, most likely first.
@@ -74,6 +76,7 @@ internal class LanguageRules(
     val unknownWordCost: Int,
     val maxCostedLength: Int,
     val similarLetters: List<String>,
+    val respellings: Map<String, String>,
     val attachedPunctuation: String,
     val elisions: List<String>,
     val nextWords: Map<String, String>,

@@ -19,6 +19,10 @@ internal class Vocabulary(environment: InputEnvironment) {
             field = terms
         }
 
+    /** Returns the dictionary's spelling of [lowerCaseWord], which may be capitalized, and its cost. */
+    fun findEntry(lowerCaseWord: String): Pair<String, Int>? = listOf(lowerCaseWord, casing.capitalize(lowerCaseWord))
+        .firstNotNullOfOrNull { word -> dictionary.findCost(word)?.let { word to it } }
+
     /** Whether [word] is spelled as intended. A possessive or a suffix after an apostrophe counts with its stem. */
     fun isKnown(word: String): Boolean {
         val lowerCaseWord = casing.toLowerCase(word)
@@ -61,9 +65,8 @@ internal class Vocabulary(environment: InputEnvironment) {
         val previousWord = casing.toLowerCase(token.previousWord)
         if (dictionary.isBlocked(lowerCaseWord)) return
         // Capitals that come from the start of a sentence or from caps lock are not part of the word.
-        val spellings = listOf(lowerCaseWord, casing.capitalize(lowerCaseWord))
-        val word = spellings.find { dictionary.findCost(it) != null && casing.hasCapital(token.word) } ?: token.word
-        learnedWords.record(word, previousWord, increment)
+        val entry = if (casing.hasCapital(token.word)) findEntry(lowerCaseWord) else null
+        learnedWords.record(entry?.first ?: token.word, previousWord, increment)
     }
 
     fun save() = learnedWords.save()
