@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle } from 'react-native-svg';
 import { useSelector } from 'react-redux';
 
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { usePaywall } from '../hooks/usePaywall';
 import { selectIsPro, selectQuota } from '../store/session';
 import { createStyles, radius, useTheme } from '../theme';
@@ -36,6 +37,7 @@ export function QuotaChip() {
   const styles = useStyles();
   const { t } = useTranslation();
   const openPaywall = usePaywall();
+  const isNarrow = useIsNarrowLayout();
   const isPro = useSelector(selectIsPro);
   const limit = FREE_TRANSLATIONS_PER_DAY;
   const used = useSelector(state =>
@@ -60,7 +62,7 @@ export function QuotaChip() {
         maxFontSizeMultiplier={1.3}
         style={styles.count}
       >
-        {t('quota.today', { used, limit })}
+        {isNarrow ? `${used}/${limit}` : t('quota.today', { used, limit })}
       </AppText>
     </Touchable>
   );

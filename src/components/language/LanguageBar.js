@@ -2,9 +2,10 @@ import { AUTO_LANGUAGE, getLanguage } from '@tolka/common';
 import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { selectNativeLang } from '../../store/preferences';
 import { size, spacing } from '../../theme';
@@ -16,9 +17,6 @@ import { LanguageBadge } from './LanguageBadge';
 import { LanguagePairPicker } from './LanguagePairPicker';
 import { SwapButton } from './SwapButton';
 
-// Below this width, in font-scaled points, the names need the badges' room.
-const MIN_WIDTH_FOR_BADGES = 360;
-
 function LanguageButton({
   code,
   isDetected = false,
@@ -28,7 +26,7 @@ function LanguageButton({
   const { t } = useTranslation();
   const getLanguageName = useLanguageName();
   const nativeLang = useSelector(selectNativeLang);
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowLayout();
   const name =
     code === AUTO_LANGUAGE ? t('language.detect') : getLanguageName(code);
 
@@ -53,9 +51,7 @@ function LanguageButton({
       onPress={onPress}
       style={[styles.side, isTarget && styles.reversed]}
     >
-      {width / fontScale >= MIN_WIDTH_FOR_BADGES && (
-        <LanguageBadge code={code} size={32} />
-      )}
+      {!isNarrow && <LanguageBadge code={code} size={32} />}
       <View style={[styles.names, isTarget && styles.alignedRight]}>
         <AppText
           variant="heading"

@@ -14,6 +14,7 @@ import { IconButton } from '../../components/IconButton';
 import {
   editDraft,
   markPaywallShown,
+  selectDraftFailure,
   selectDraftResult,
   selectDraftText,
 } from '../../store/draft/draft';
@@ -27,7 +28,9 @@ const InputActions = memo(function InputActions({ hasText, isTooLong }) {
   const { t } = useTranslation('translate');
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
-  const hasResult = useSelector(state => selectDraftResult(state) !== null);
+  const hasOutcome = useSelector(state =>
+    Boolean(selectDraftResult(state) ?? selectDraftFailure(state)),
+  );
 
   // Unlike typing, a tap at the daily limit opens the paywall every time.
   function requestTranslation(thunk) {
@@ -59,7 +62,7 @@ const InputActions = memo(function InputActions({ hasText, isTooLong }) {
     <>
       <Button
         isCompact
-        variant={hasResult ? 'muted' : 'primary'}
+        variant={hasOutcome ? 'muted' : 'primary'}
         disabled={isTooLong}
         label={t('translate')}
         onPress={() => requestTranslation(translateDraft)}
