@@ -11,7 +11,7 @@ private class CustomAction(val label: String, val perform: () -> Unit)
 internal fun createAccessibilityNode(control: Control, session: Session) = AccessibilityNode(
     id = control.id,
     label = control.label,
-    frame = control.hitFrame,
+    frame = control.frame,
     role = when {
         control.key != null -> NodeRole.KEY
         control.onTap != null -> NodeRole.BUTTON

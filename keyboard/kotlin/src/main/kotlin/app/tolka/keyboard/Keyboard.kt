@@ -90,11 +90,8 @@ class Keyboard(private val host: KeyboardHost, services: KeyboardServices, displ
     }
 
     private fun finishEvent() {
-        if (session.panel == Panel.CANDIDATES &&
-            !session.editor.composition.needsConfirmation
-        ) {
-            session.showPanel(Panel.KEYS)
-        }
+        val isConverting = session.editor.composition.needsConfirmation
+        if (session.panel == Panel.CANDIDATES && !isConverting) session.showPanel(Panel.KEYS)
         session.preview.update()
         cachedScene = null
         host.requestRender()

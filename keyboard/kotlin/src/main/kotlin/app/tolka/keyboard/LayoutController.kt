@@ -10,7 +10,7 @@ import app.tolka.keyboard.input.KeyPoint
 import app.tolka.keyboard.japanese.JapaneseInputMethod
 import app.tolka.keyboard.korean.KoreanInputMethod
 import app.tolka.keyboard.layout.KeyPage
-import app.tolka.keyboard.layout.LATIN_LETTERS_LABEL
+import app.tolka.keyboard.layout.LATIN_LABEL
 import app.tolka.keyboard.layout.Layout
 import app.tolka.keyboard.layout.Page
 import app.tolka.keyboard.layout.getKeyCenters
@@ -40,13 +40,13 @@ internal class LayoutController(
     var usesLatin = false
         private set
 
-    val usesVni: Boolean get() = layout.inputMethod == "vietnamese" &&
-        settings.prefs.vietnameseMethod == VietnameseMethod.VNI
+    val usesVni: Boolean
+        get() = layout.inputMethod == "vietnamese" && settings.prefs.vietnameseMethod == VietnameseMethod.VNI
 
     /** The space bar's label. */
     val title: String
         get() = when {
-            usesLatin -> LATIN_LETTERS_LABEL
+            usesLatin -> LATIN_LABEL
             layout.inputMethod == "vietnamese" -> "${layout.name} · ${if (usesVni) "VNI" else "Telex"}"
             else -> layout.name
         }

@@ -112,72 +112,48 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
         if (panel == Panel.LAYOUTS || panel == Panel.KEYS) showPanel(Panel.KEYS)
         when (key.function) {
             null -> typeCharacter(key, touchOffset)
-
             KeyFunction.SHIFT -> editor.shift.press(eventLoop.timeMs)
-
             KeyFunction.BACKSPACE -> editor.send(InputEvent.Backspace)
-
             KeyFunction.SPACE -> typeSpace()
-
             KeyFunction.ENTER -> editor.send(InputEvent.Enter)
-
             KeyFunction.CONVERT -> editor.send(InputEvent.Convert)
-
             KeyFunction.KANA_MODIFIER -> editor.send(InputEvent.KanaModifier)
-
             KeyFunction.CURSOR_LEFT -> editor.send(InputEvent.MoveCursor(-1))
-
-            KeyFunction.CURSOR_RIGHT -> if (getMultiTap() ==
-                null
-            ) {
-                editor.send(InputEvent.MoveCursor(1))
-            } else {
-                multiTap = null
-            }
-
-            KeyFunction.GLOBE -> if (layouts.enabledLayouts.size >
-                1
-            ) {
-                layouts.selectNext()
-            } else {
-                host.switchToNextKeyboard()
-            }
-
+            KeyFunction.CURSOR_RIGHT -> moveCursorRight()
+            KeyFunction.GLOBE -> switchLayout()
             KeyFunction.EMOJI -> showPanel(Panel.EMOJI)
-
             KeyFunction.LATIN -> layouts.toggleLatin()
-
             KeyFunction.LETTERS -> layouts.page = Page.LETTERS
-
             KeyFunction.SYMBOLS -> layouts.page = Page.SYMBOLS
-
             KeyFunction.MORE_SYMBOLS -> layouts.page = Page.MORE_SYMBOLS
         }
     }
 
+    private fun switchLayout() {
+        if (layouts.enabledLayouts.size > 1) layouts.selectNext() else host.switchToNextKeyboard()
+    }
+
+    /** During a multi-tap, the right arrow only ends it. */
+    private fun moveCursorRight() {
+        if (getMultiTap() == null) editor.send(InputEvent.MoveCursor(1))
+        multiTap = null
+    }
+
     /** Returns the multi-tap that another tap would continue. */
-    private fun getMultiTap(): MultiTap? = multiTap?.takeIf {
-        it.event === editor.previousEvent &&
-            eventLoop.timeMs - editor.previousEventTimeMs <= MULTI_TAP_INTERVAL_MS
+    private fun getMultiTap(): MultiTap? {
+        val isRecent = eventLoop.timeMs - editor.previousEventTimeMs <= MULTI_TAP_INTERVAL_MS
+        return multiTap?.takeIf { isRecent && it.event == editor.previousEvent }
     }
 
     private fun typeCharacter(key: Key, touchOffset: KeyPoint?) {
         if (key.isEmoji) return typeChoice(key, key.text)
         val cycleIndex = getMultiTap()?.takeIf { it.key == key }?.let { (it.index + 1) % key.multiTapCycle.size }
-        val center = layouts.keyCenters[key.text]
-        val touch = if (center != null &&
-            touchOffset != null
-        ) {
-            KeyPoint(center.x + touchOffset.x, center.y + touchOffset.y)
-        } else {
-            null
+        val touch = layouts.keyCenters[key.text]?.let { center ->
+            touchOffset?.let { KeyPoint(center.x + it.x, center.y + it.y) }
         }
-        val event = if (cycleIndex ==
-            null
-        ) {
-            InputEvent.Text(editor.applyShift(key.text), touch)
-        } else {
-            InputEvent.MultiTap(key.multiTapCycle[cycleIndex])
+        val event = when (cycleIndex) {
+            null -> InputEvent.Text(editor.applyShift(key.text), touch)
+            else -> InputEvent.MultiTap(key.multiTapCycle[cycleIndex])
         }
         editor.send(event)
         multiTap = if (key.multiTapCycle.isEmpty()) null else MultiTap(key, cycleIndex ?: 0, event)

@@ -8,7 +8,7 @@ import app.tolka.shared.SharedStore
 
 /** The keyboard's copy of what it shares with the app, so that a key press reads no file. */
 internal class Settings(val store: SharedStore, private val data: KeyboardData, private val host: KeyboardHost) {
-    private var locale = ""
+    private var locale: String? = null
     private var strings = emptyMap<String, String>()
 
     var prefs = KeyboardPrefs()
@@ -52,11 +52,6 @@ internal class Settings(val store: SharedStore, private val data: KeyboardData, 
     fun getString(key: String, vararg arguments: String): String =
         arguments.foldIndexed(strings.getValue(key)) { index, text, argument -> text.replace("{$index}", argument) }
 
-    fun getLanguageName(code: String): String = if (code ==
-        AUTO_LANGUAGE
-    ) {
-        getString("detectLanguage")
-    } else {
-        state?.getLanguage(code)?.name ?: code
-    }
+    fun getLanguageName(code: String): String =
+        if (code == AUTO_LANGUAGE) getString("detectLanguage") else state?.getLanguage(code)?.name ?: code
 }

@@ -37,12 +37,12 @@ class VectorTest(private val name: String, private val vector: JsonObject) {
     companion object {
         @JvmStatic
         @Parameterized.Parameters(name = "{0}")
-        fun listVectors(): List<Array<Any>> = File(keyboardDirectory, "test-vectors").listFiles().orEmpty().filter {
-            it.extension ==
-                "json"
-        }.sorted().flatMap { file ->
-            JsonParser.parseString(file.readText()).asJsonObject["vectors"].asJsonArray.map {
-                arrayOf("${file.nameWithoutExtension}: ${it.asJsonObject["name"].asString}", it.asJsonObject)
+        fun listVectors(): List<Array<Any>> {
+            val files = File(keyboardDirectory, "test-vectors").listFiles { file -> file.extension == "json" }
+            return files.orEmpty().sorted().flatMap { file ->
+                JsonParser.parseString(file.readText()).asJsonObject["vectors"].asJsonArray.map {
+                    arrayOf("${file.nameWithoutExtension}: ${it.asJsonObject["name"].asString}", it.asJsonObject)
+                }
             }
         }
     }

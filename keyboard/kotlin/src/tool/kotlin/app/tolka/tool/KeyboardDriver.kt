@@ -17,6 +17,9 @@ private const val KEY_INTERVAL_MS = 100L
 private const val MULTI_TAP_PAUSE_MS = 1000L
 private const val FLICK_LENGTH = 40.0
 
+private fun createMethodPrefs(usesVni: Boolean) =
+    JsonObject().apply { addProperty("vietnameseMethod", if (usesVni) "vni" else "telex") }
+
 /** The whole keyboard over a [SimulatedField], operated through touches as a user would. */
 class KeyboardDriver(
     private val scenario: Scenario,
@@ -24,14 +27,7 @@ class KeyboardDriver(
     val api: TolkaApi = ScriptedApi(),
 ) {
     constructor(layoutId: String, usesVni: Boolean = false) :
-        this(
-            Scenario(
-                layoutId,
-                JsonObject().apply {
-                    addProperty("vietnameseMethod", if (usesVni) "vni" else "telex")
-                },
-            ),
-        )
+        this(Scenario(layoutId, createMethodPrefs(usesVni)))
 
     private val pointsByTarget = mutableMapOf<String, Point>()
     val learnedDocuments = MemoryStorage()
@@ -63,7 +59,7 @@ class KeyboardDriver(
     }
 
     fun touchDown(target: String) {
-        val frame = findControl(target).let { checkNotNull(it.frame.intersect(it.hitFrame)) }
+        val frame = findControl(target).let { checkNotNull(it.keyFrame.intersect(it.frame)) }
         touch(TouchPhase.DOWN, target, Point(frame.centerX, frame.centerY))
     }
 

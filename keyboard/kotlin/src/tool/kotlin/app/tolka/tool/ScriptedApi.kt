@@ -40,16 +40,8 @@ class ScriptedApi : TolkaApi {
     ): Cancellable {
         requests += gson.toJsonTree(request).asJsonObject.apply { addProperty("function", function) }
         responders += { response ->
-            val error = response["error"]?.let { ApiError.valueOf(it.asString) }
-            callback(
-                if (error ==
-                    null
-                ) {
-                    ApiResult.Success(gson.fromJson(response, Value::class.java))
-                } else {
-                    ApiResult.Failure(error)
-                },
-            )
+            val failure = response["error"]?.let { ApiResult.Failure(ApiError.valueOf(it.asString)) }
+            callback(failure ?: ApiResult.Success(gson.fromJson(response, Value::class.java)))
         }
         val index = responders.lastIndex
         return Cancellable { responders[index] = null }

@@ -64,23 +64,12 @@ private class Viewer {
     }
 
     private fun open(scenario: Scenario, credentials: JsonObject?) {
-        val store = scenario.createStore(
-            MemoryStorage().apply {
-                credentials?.let { publish(SharedStore.CREDENTIALS, it) }
-            },
-        )
-        driver =
-            KeyboardDriver(
-                scenario,
-                store,
-                if (credentials ==
-                    null
-                ) {
-                    ScriptedApi()
-                } else {
-                    HttpTolkaApi(store, mainQueue::add)
-                },
-            )
+        if (credentials == null) {
+            driver = KeyboardDriver(scenario)
+        } else {
+            val store = scenario.createStore(MemoryStorage().apply { publish(SharedStore.CREDENTIALS, credentials) })
+            driver = KeyboardDriver(scenario, store, HttpTolkaApi(store, mainQueue::add))
+        }
     }
 
     private fun writeFrame(error: String?) {

@@ -59,9 +59,8 @@ internal class Editor(private val host: KeyboardHost) {
     fun applyShift(text: String): String = if (shift.isActive) layout.applyShift(text) else text
 
     fun send(event: InputEvent) {
-        if (buffer.hasSelection &&
-            (event is InputEvent.Text || event == InputEvent.Space || event == InputEvent.Backspace)
-        ) {
+        val deletesSelection = event is InputEvent.Text || event == InputEvent.Space || event == InputEvent.Backspace
+        if (buffer.hasSelection && deletesSelection) {
             buffer.deleteSelection()
             if (event == InputEvent.Backspace) return reset()
         }
@@ -117,13 +116,7 @@ internal class Editor(private val host: KeyboardHost) {
 
             InputEvent.Convert -> typeText(" ")
 
-            InputEvent.Enter -> if (traits.action ==
-                FieldAction.NEWLINE
-            ) {
-                typeText("\n")
-            } else {
-                host.textField.performAction()
-            }
+            InputEvent.Enter -> typeEnter()
 
             is InputEvent.SelectCandidate, InputEvent.KanaModifier, InputEvent.Commit -> Unit
         }
@@ -135,20 +128,15 @@ internal class Editor(private val host: KeyboardHost) {
         buffer.apply(TextEdit(if (removesSpace) " " else "", text))
     }
 
+    private fun typeEnter() {
+        if (traits.action == FieldAction.NEWLINE) typeText("\n") else host.textField.performAction()
+    }
+
     private fun typeSpace() {
-        val isDoubleSpace =
-            previousEvent == InputEvent.Space && host.getTimeMs() - previousEventTimeMs <= DOUBLE_SPACE_INTERVAL_MS
-        val followsWord =
-            buffer.text.endsWith(' ') && buffer.text.getOrNull(buffer.text.length - 2)?.isLetterOrDigit() == true
-        val fullStop = layout.symbolReplacements["."] ?: ". "
-        buffer.apply(
-            if (isDoubleSpace && followsWord &&
-                traits.type == FieldType.TEXT
-            ) {
-                TextEdit(" ", fullStop)
-            } else {
-                TextEdit(insertedText = " ")
-            },
-        )
+        val isRecent = host.getTimeMs() - previousEventTimeMs <= DOUBLE_SPACE_INTERVAL_MS
+        val isDoubleSpace = previousEvent == InputEvent.Space && isRecent && traits.type == FieldType.TEXT
+        val followsWord = buffer.text.endsWith(' ') && buffer.text.dropLast(1).lastOrNull()?.isLetterOrDigit() == true
+        val fullStop = TextEdit(" ", layout.symbolReplacements["."] ?: ". ")
+        buffer.apply(if (isDoubleSpace && followsWord) fullStop else TextEdit(insertedText = " "))
     }
 }

@@ -53,11 +53,8 @@ internal class FieldBuffer(private val textField: TextField) {
         textField.applyEdit(TextEdit(edit.deletedText.drop(keptLength), edit.insertedText.drop(keptLength)))
         text = (text.dropLast(edit.deletedText.length) + edit.insertedText).takeLast(BUFFER_LENGTH)
         hasSelection = false
-        draftLength =
-            draftLength?.takeIf { text.isNotEmpty() }?.let {
-                maxOf(0, it - edit.deletedText.length) +
-                    edit.insertedText.length
-            }
+        if (text.isEmpty()) draftLength = null
+        draftLength = draftLength?.let { maxOf(0, it - edit.deletedText.length) + edit.insertedText.length }
     }
 
     fun deleteSelection() {
@@ -73,13 +70,7 @@ internal class FieldBuffer(private val textField: TextField) {
 
     /** Moves by one grapheme in the direction of [offset]. */
     fun moveCursor(offset: Int) {
-        val grapheme = if (offset <
-            0
-        ) {
-            getLastGrapheme()
-        } else {
-            GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
-        }
+        val grapheme = if (offset < 0) getLastGrapheme() else readNextGrapheme()
         textField.moveCursor(offset * maxOf(1, grapheme.length))
         draftLength = null
         revision++
@@ -93,12 +84,10 @@ internal class FieldBuffer(private val textField: TextField) {
     fun getLastGrapheme(): String =
         GRAPHEME_PATTERN.findAll(text.takeLast(GRAPHEME_SEARCH_LENGTH)).lastOrNull()?.value.orEmpty()
 
+    private fun readNextGrapheme(): String =
+        GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
+
     /** Either side may see less of the field than the other. */
-    private fun matches(fieldText: String): Boolean = if (fieldText.isEmpty() ||
-        text.isEmpty()
-    ) {
-        fieldText == text
-    } else {
-        text.endsWith(fieldText) || fieldText.endsWith(text)
-    }
+    private fun matches(fieldText: String): Boolean =
+        fieldText.isEmpty() == text.isEmpty() && (text.endsWith(fieldText) || fieldText.endsWith(text))
 }

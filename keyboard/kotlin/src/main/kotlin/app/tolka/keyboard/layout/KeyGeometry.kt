@@ -24,13 +24,8 @@ internal fun placeKeys(rows: List<List<Key>>, area: Rect, isGrid: Boolean): List
     val rowHeight = area.height / rows.size
     return rows.flatMapIndexed { rowIndex, row ->
         val rowFrame = Rect(area.x, area.y + rowIndex * rowHeight, area.width, rowHeight)
-        val cells = if (!isGrid &&
-            rowIndex == rows.lastIndex
-        ) {
-            placeBottomRow(row, rowFrame)
-        } else {
-            placeRow(row, rowFrame, columnWidth)
-        }
+        val isBottomRow = !isGrid && rowIndex == rows.lastIndex
+        val cells = if (isBottomRow) placeBottomRow(row, rowFrame) else placeRow(row, rowFrame, columnWidth)
         cells.mapIndexed { index, cell ->
             val left = if (index == 0) rowFrame.x else (cells[index - 1].right + cell.x) / 2
             val right = if (index == cells.lastIndex) rowFrame.right else (cell.right + cells[index + 1].x) / 2
@@ -45,13 +40,8 @@ private fun placeRow(row: List<Key>, frame: Rect, columnWidth: Double): List<Rec
     val functionKeyWidth = minOf(columnWidth + margin, columnWidth * MAX_FUNCTION_KEY_COLUMNS)
     return row.mapIndexed { index, key ->
         when {
-            key.function != null && index == 0 -> frame.copy(width = functionKeyWidth)
-
-            key.function != null && index == row.lastIndex -> frame.copy(
-                x = frame.right - functionKeyWidth,
-                width = functionKeyWidth,
-            )
-
+            key.function != null && index == 0 -> frame.takeLeft(functionKeyWidth)
+            key.function != null && index == row.lastIndex -> frame.takeRight(functionKeyWidth)
             else -> frame.copy(x = frame.x + margin + index * columnWidth, width = columnWidth)
         }
     }
@@ -61,11 +51,8 @@ private fun placeRow(row: List<Key>, frame: Rect, columnWidth: Double): List<Rec
 private fun placeBottomRow(row: List<Key>, frame: Rect): List<Rect> {
     val columns = row.map { if (it.function == KeyFunction.SPACE) 0.0 else BOTTOM_ROW_COLUMNS[it.function] ?: 1.0 }
     val spaceColumns = BOTTOM_ROW_COLUMN_COUNT - columns.sum()
-    var x = frame.x
-    return columns.map {
-        val width = (if (it == 0.0) spaceColumns else it) * frame.width / BOTTOM_ROW_COLUMN_COUNT
-        frame.copy(x = x, width = width).also { x += width }
-    }
+    val widths = columns.map { (if (it == 0.0) spaceColumns else it) * frame.width / BOTTOM_ROW_COLUMN_COUNT }
+    return frame.sliceColumns(widths)
 }
 
 /** Returns the centre of each character key of the letter page of [layout], in key widths and row heights. */

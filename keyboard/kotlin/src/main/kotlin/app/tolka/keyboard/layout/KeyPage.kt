@@ -2,7 +2,16 @@ package app.tolka.keyboard.layout
 
 import app.tolka.keyboard.editing.FieldType
 
-internal enum class Page { LETTERS, SYMBOLS, MORE_SYMBOLS, NUMBER, PHONE }
+internal enum class Page {
+    LETTERS,
+    SYMBOLS,
+    MORE_SYMBOLS,
+    NUMBER,
+    PHONE,
+    ;
+
+    val isNumberPad: Boolean get() = this == NUMBER || this == PHONE
+}
 
 /**
  * Everything that decides which keys are shown.
@@ -18,8 +27,8 @@ internal data class KeyPage(
     val hasDigitRow: Boolean = false,
 ) {
     private val keyLayout = latinLayout ?: layout
-    private val isNumberPad = page == Page.NUMBER || page == Page.PHONE
-    val isGrid = isNumberPad || (page == Page.LETTERS && keyLayout.isGrid)
+    private val isAddress = fieldType == FieldType.EMAIL || fieldType == FieldType.URL
+    val isGrid = page.isNumberPad || (page == Page.LETTERS && keyLayout.isGrid)
 
     fun buildRows(pages: SharedPages): List<List<Key>> {
         val rows =
@@ -32,13 +41,12 @@ internal data class KeyPage(
             }
         val bottomRows = if (isGrid) emptyList() else listOf(getBottomRow())
         return (rows.map(::splitItems) + bottomRows).mapIndexed { rowIndex, tokens ->
-            val isShared = !isNumberPad && (page != Page.LETTERS || rowIndex == rows.size)
+            val isShared = !page.isNumberPad && (page != Page.LETTERS || rowIndex == rows.size)
             tokens.map { createKey(if (isShared) keyLayout.symbolReplacements[it] ?: it else it, pages) }
         }
     }
 
     private fun getBottomRow(): List<String> {
-        val isAddress = fieldType == FieldType.EMAIL || fieldType == FieldType.URL
         val hasScriptKey = layout.needsLatinPage && fieldType.usesInputMethod && (isAddress || latinLayout != null)
         val punctuation =
             when {
@@ -60,40 +68,18 @@ internal data class KeyPage(
 
     private fun createKey(token: String, pages: SharedPages): Key {
         val function = if (token.length > 1) KeyFunction.entries.find { token == "{${it.id}}" } else null
-        if (function !=
-            null
-        ) {
-            return Key(if (function == KeyFunction.GLOBE && !hasGlobeKey) KeyFunction.EMOJI else function)
-        }
-        val isDomainDot = token == "." && (fieldType == FieldType.EMAIL || fieldType == FieldType.URL)
-        val alternates = splitItems(
-            if (isDomainDot) {
-                pages.domainAlternates
-            } else {
-                keyLayout.alternates[token]
-                    ?: pages.alternates[token]
-            },
+        if (function == KeyFunction.GLOBE && !hasGlobeKey) return Key(KeyFunction.EMOJI)
+        if (function != null) return Key(function)
+        val ownAlternates = if (token == "." && isAddress) pages.domainAlternates else keyLayout.alternates[token]
+        val alternates = splitItems(ownAlternates ?: pages.alternates[token])
+        if (page == Page.PHONE && token != "+") return Key(token, hint = pages.phoneHints[token])
+        if (page == Page.NUMBER) return Key(token)
+        if (page != Page.LETTERS || !isGrid) return Key(token, alternates = alternates)
+        return Key(
+            text = token,
+            label = layout.labels[token],
+            flicks = splitItems(layout.flicks[token]),
+            multiTapCycle = splitItems(layout.multiTapCycles[token]),
         )
-        return when {
-            page == Page.PHONE -> Key(
-                token,
-                hint = pages.phoneHints[token],
-                alternates = alternates.takeIf {
-                    token ==
-                        "+"
-                }.orEmpty(),
-            )
-
-            page == Page.NUMBER -> Key(token)
-
-            isGrid -> Key(
-                token,
-                label = layout.labels[token],
-                flicks = splitItems(layout.flicks[token]),
-                multiTapCycle = splitItems(layout.multiTapCycles[token]),
-            )
-
-            else -> Key(token, alternates = alternates)
-        }
     }
 }

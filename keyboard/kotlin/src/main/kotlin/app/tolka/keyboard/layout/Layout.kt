@@ -19,7 +19,7 @@ internal data class Layout(
     val rows: List<String> = emptyList(),
     val isGrid: Boolean = false,
     val needsLatinPage: Boolean = false,
-    val lettersLabel: String = LATIN_LETTERS_LABEL,
+    val lettersLabel: String = LATIN_LABEL,
     val labels: Map<String, String> = emptyMap(),
     val alternates: Map<String, String> = emptyMap(),
     val shifted: Map<String, String> = emptyMap(),
@@ -46,6 +46,6 @@ internal class SharedPages(
     val phoneHints: Map<String, String>,
 )
 
-internal const val LATIN_LETTERS_LABEL = "ABC"
+internal const val LATIN_LABEL = "ABC"
 
 internal fun splitItems(items: String?): List<String> = items?.split(' ').orEmpty()

@@ -34,10 +34,13 @@ data class Rect(val x: Double, val y: Double, val width: Double, val height: Dou
     internal fun intersect(other: Rect): Rect? {
         val left = maxOf(x, other.x)
         val top = maxOf(y, other.y)
-        return Rect(left, top, minOf(right, other.right) - left, minOf(bottom, other.bottom) - top).takeIf {
-            it.width >
-                0 &&
-                it.height > 0
-        }
+        val overlap = Rect(left, top, minOf(right, other.right) - left, minOf(bottom, other.bottom) - top)
+        return overlap.takeIf { it.width > 0 && it.height > 0 }
     }
+
+    internal fun translate(offsetX: Double, offsetY: Double) = copy(x = x + offsetX, y = y + offsetY)
+
+    /** Returns adjacent columns of [widths], starting at the left edge. */
+    internal fun sliceColumns(widths: List<Double>): List<Rect> =
+        widths.runningFold(takeLeft(0.0)) { previous, width -> copy(x = previous.right, width = width) }.drop(1)
 }

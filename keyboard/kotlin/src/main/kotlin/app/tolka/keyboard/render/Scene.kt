@@ -13,13 +13,18 @@ internal class ScrollArea(
     val maxOffset: Double get() = maxOf(0.0, contentLength - visibleLength)
 }
 
-/** A key, a button (with [onTap]) or static text: what touches and screen readers reach. */
+/**
+ * A key, a button (with [onTap]) or static text: what touches and screen readers reach.
+ *
+ * @property frame where the control can be hit.
+ * @property keyFrame where [key] is drawn, which popups are placed against.
+ */
 internal data class Control(
     val id: String,
     val label: String,
     val frame: Rect,
-    val hitFrame: Rect = frame,
     val key: Key? = null,
+    val keyFrame: Rect = frame,
     val isSelected: Boolean = false,
     val scrollArea: ScrollArea? = null,
     val onTap: (() -> Unit)? = null,
@@ -52,14 +57,8 @@ internal class Scene(
     /** Inside a scroll area, only the visible part of [control] can be hit. */
     fun add(control: Control) {
         val area = currentScrollArea
-        controls +=
-            if (area ==
-                null
-            ) {
-                control
-            } else {
-                control.copy(hitFrame = control.hitFrame.intersect(area.frame) ?: return, scrollArea = area)
-            }
+        val visibleFrame = if (area == null) control.frame else control.frame.intersect(area.frame)
+        if (visibleFrame != null) controls += control.copy(frame = visibleFrame, scrollArea = area)
     }
 
     /** Calls [drawContent] with the frame of the whole content at [offset], and clips what it draws to [area]. */
@@ -68,27 +67,19 @@ internal class Scene(
         scrollAreas += area
         startLayer(frame)
         currentScrollArea = area
-        drawContent(
-            if (area.isHorizontal) {
-                frame.copy(x = frame.x - offset, width = area.contentLength)
-            } else {
-                frame.copy(
-                    y =
-                    frame.y - offset,
-                    height = area.contentLength,
-                )
-            },
-        )
+        if (area.isHorizontal) {
+            drawContent(frame.copy(x = frame.x - offset, width = area.contentLength))
+        } else {
+            drawContent(frame.copy(y = frame.y - offset, height = area.contentLength))
+        }
         currentScrollArea = null
         startLayer(bounds)
     }
 
     fun findControl(id: String): Control? = controls.find { it.id == id }
 
-    fun findControl(point: Point): Control? = controls.findLast {
-        point in it.hitFrame &&
-            (it.key != null || it.onTap != null)
-    }
+    fun findControl(point: Point): Control? =
+        controls.findLast { point in it.frame && (it.key != null || it.onTap != null) }
 
     private fun startLayer(clip: Rect) {
         shapes = mutableListOf()

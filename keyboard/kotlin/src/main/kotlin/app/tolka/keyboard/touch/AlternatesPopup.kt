@@ -3,7 +3,6 @@ package app.tolka.keyboard.touch
 import app.tolka.keyboard.render.Point
 import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.estimateTextWidth
-import kotlin.math.floor
 
 private const val MAX_COLUMN_COUNT = 8
 private const val MIN_CELL_WIDTH = 36.0
@@ -47,13 +46,9 @@ internal class AlternatesPopup(val choices: List<String>, keyFrame: Rect, bounds
     }
 
     fun select(point: Point) {
-        val column = floor(
-            (if (extendsLeft) frame.right - point.x else point.x - frame.x) / cellWidth,
-        ).toInt().coerceIn(
-            0,
-            columnCount - 1,
-        )
-        val row = floor((frame.bottom - point.y) / CELL_HEIGHT).toInt().coerceIn(0, rowCount - 1)
+        val distance = if (extendsLeft) frame.right - point.x else point.x - frame.x
+        val column = (distance / cellWidth).toInt().coerceIn(0, columnCount - 1)
+        val row = ((frame.bottom - point.y) / CELL_HEIGHT).toInt().coerceIn(0, rowCount - 1)
         selectedIndex = minOf(row * columnCount + column, choices.lastIndex)
     }
 }

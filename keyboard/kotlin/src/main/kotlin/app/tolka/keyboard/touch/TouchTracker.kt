@@ -101,7 +101,7 @@ internal class TouchTracker(private val keyboard: Keyboard) {
 
                 key.alternates.isNotEmpty() ->
                     press.alternates =
-                        AlternatesPopup(key.alternates, control.frame, keyboard.scene.bounds)
+                        AlternatesPopup(key.alternates, control.keyFrame, keyboard.scene.bounds)
 
                 key.function == KeyFunction.GLOBE -> {
                     press.mode = PressMode.FINISHED
@@ -113,17 +113,14 @@ internal class TouchTracker(private val keyboard: Keyboard) {
 
     private fun move(press: Press, point: Point) {
         val distance = hypot(point.x - press.start.x, point.y - press.start.y)
+        val isDragging = press.mode == PressMode.SCROLL || distance > TOUCH_SLOP
         val key = press.key
         when {
             press.mode == PressMode.FINISHED -> Unit
 
-            press.alternates != null -> if (distance > TOUCH_SLOP) press.alternates?.select(point)
+            press.alternates != null -> if (isDragging) press.alternates?.select(point)
 
-            press.scrollArea != null -> if (press.mode == PressMode.SCROLL ||
-                distance > TOUCH_SLOP
-            ) {
-                scroll(press, press.scrollArea, point)
-            }
+            press.scrollArea != null -> if (isDragging) scroll(press, press.scrollArea, point)
 
             key?.function == KeyFunction.SPACE -> dragCursor(press, point)
 
@@ -168,7 +165,7 @@ internal class TouchTracker(private val keyboard: Keyboard) {
      */
     private fun slide(press: Press, point: Point) {
         val control = press.control ?: return
-        if (point in control.hitFrame.inset(-TOUCH_SLOP, -TOUCH_SLOP)) return
+        if (point in control.frame.inset(-TOUCH_SLOP, -TOUCH_SLOP)) return
         if (control.key == null || control.key.function != null) {
             press.timer?.cancel()
             press.control = null
@@ -183,9 +180,8 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         val mode = press.mode
         press.mode = PressMode.FINISHED
         press.timer?.cancel()
-        if (mode == PressMode.SCROLL && press.scrollArea != null &&
-            eventLoop.timeMs - press.timeMs <= MAX_FLING_PAUSE_MS
-        ) {
+        val isMoving = eventLoop.timeMs - press.timeMs <= MAX_FLING_PAUSE_MS
+        if (mode == PressMode.SCROLL && press.scrollArea != null && isMoving) {
             session.scroller.fling(press.scrollArea, press.scrollVelocity)
         }
         val control = press.control?.takeIf { mode == PressMode.TAP } ?: return
@@ -195,14 +191,8 @@ internal class TouchTracker(private val keyboard: Keyboard) {
             press.alternates?.let { it.choices[it.selectedIndex] }
                 ?: press.flickDirection?.let { key.flicks[it.ordinal] }
         if (choice != null) return session.typeChoice(key, choice)
-        val cell = control.hitFrame
-        val point = if (press.start in cell) press.start else press.point
-        session.pressKey(
-            key,
-            KeyPoint(
-                (point.x - control.frame.centerX) / control.frame.width,
-                (point.y - cell.centerY) / cell.height,
-            ),
-        )
+        val point = if (press.start in control.frame) press.start else press.point
+        val offsetX = (point.x - control.keyFrame.centerX) / control.keyFrame.width
+        session.pressKey(key, KeyPoint(offsetX, (point.y - control.frame.centerY) / control.frame.height))
     }
 }

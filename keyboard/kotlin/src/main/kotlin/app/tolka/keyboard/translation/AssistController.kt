@@ -82,6 +82,14 @@ internal class AssistController(private val session: Session) {
         session.showPanel(Panel.KEYS)
     }
 
+    fun copy(result: AssistResult) {
+        session.host.writeClipboardText(result.text)
+        session.host.announce(settings.getString("copiedResult"))
+        session.showPanel(Panel.KEYS)
+    }
+
+    fun retry() = if (session.panel == Panel.WRITE_TOOLS) rewriteDraft(style) else session.showPanel(session.panel)
+
     private fun getWriteToolNotice(): Notice? = gateway.blockingNotice
         ?: Notice.LIMIT_REACHED.takeIf { settings.state?.hasWriteToolsLeft(session.eventLoop.timeMs) == false }
 

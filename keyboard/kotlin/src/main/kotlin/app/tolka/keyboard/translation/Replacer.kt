@@ -16,7 +16,10 @@ internal class Replacer(private val editor: Editor) {
     private var replacement: Replacement? = null
 
     /** The inserted text, while it can be undone. */
-    val undoableText: String? get() = replacement?.takeIf { it.revision == buffer.revision }?.edit?.insertedText
+    val undoableText: String?
+        get() = replacement?.takeIf {
+            it.revision == buffer.revision
+        }?.edit?.insertedText?.takeIf(buffer.text::endsWith)
 
     /**
      * Returns false when the field no longer holds the deleted text. [isTranslated] keeps the result out of later

@@ -4,11 +4,13 @@ import app.tolka.keyboard.Panel
 import app.tolka.keyboard.render.Box
 import app.tolka.keyboard.render.Control
 import app.tolka.keyboard.render.LINE_HEIGHT_RATIO
+import app.tolka.keyboard.render.Label
 import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.ScrollArea
 import app.tolka.keyboard.render.TextStyle
 import app.tolka.keyboard.render.estimateLineCount
 import app.tolka.keyboard.render.estimateTextWidth
+import app.tolka.keyboard.translation.AssistResult
 import app.tolka.keyboard.translation.WRITE_STYLES
 import app.tolka.shared.Limits
 
@@ -23,54 +25,34 @@ private const val REPLY_COUNT = 3
 /** Draws reply suggestions, a rewrite or the translation of a copied message. */
 internal fun Painter.drawAssistPanel(frame: Rect) {
     val assist = session.assist
-    val isWriteTools = session.panel == Panel.WRITE_TOOLS
-    val header = frame.takeTop(
-        if (isWriteTools) {
-            TOUCH_TARGET
-        } else if (assist.copiedText ==
-            null
-        ) {
-            CARD_GAP
-        } else {
-            HEADER_HEIGHT
-        },
-    )
-    if (isWriteTools) {
-        drawPillRow(
-            "styles",
-            WRITE_STYLES.map {
-                Pill(it, settings.getString(it), isSelected = it == assist.style) { assist.rewriteDraft(it) }
-            },
-            header,
-        )
-    }
-    assist.copiedText?.let {
-        drawHint(
-            "clipboard",
-            settings.getString("copied", it.replace('\n', ' ')),
-            header.inset(GUTTER, 0.0).trim(bottom = 4.0),
-        )
-    }
-
-    val content = frame.trim(GUTTER, header.height, GUTTER, TOUCH_TARGET)
+    val content = frame.trim(left = GUTTER, top = drawAssistHeader(frame), right = GUTTER, bottom = TOUCH_TARGET)
     val notice = assist.notice
-    when {
-        notice != null -> drawNotice(notice, content.takeTop(NOTICE_HEIGHT)) {
-            if (isWriteTools) assist.rewriteDraft(assist.style) else session.showPanel(session.panel)
-        }
-
-        assist.isLoading -> drawSkeleton(content)
-
-        assist.results.isEmpty() -> drawStaticText(
-            "hint",
-            settings.getString("chooseWriteTool"),
-            content.inset(24.0, 0.0),
-            TextStyle(14.0, palette.textSecondary, maxLineCount = 3),
-        )
-
-        else -> drawResults(content)
+    if (notice != null) {
+        drawNotice(notice, content.takeTop(NOTICE_HEIGHT), assist::retry)
+    } else if (assist.isLoading) {
+        drawSkeleton(content)
+    } else if (assist.results.isEmpty()) {
+        val style = TextStyle(14.0, palette.textSecondary, maxLineCount = 3)
+        drawStaticText("hint", settings.getString("chooseWriteTool"), content.inset(24.0, 0.0), style)
+    } else {
+        drawResults(content)
     }
     drawAssistFooter(drawPanelFooter(frame))
+}
+
+/** Draws the styles or the copied text at the top of [frame], and returns their height. */
+private fun Painter.drawAssistHeader(frame: Rect): Double {
+    val assist = session.assist
+    if (session.panel == Panel.WRITE_TOOLS) {
+        val pills = WRITE_STYLES.map { style ->
+            Pill(style, settings.getString(style), isSelected = style == assist.style) { assist.rewriteDraft(style) }
+        }
+        drawPillRow("styles", pills, frame.takeTop(TOUCH_TARGET))
+        return TOUCH_TARGET
+    }
+    val text = settings.getString("copied", assist.copiedText?.replace('\n', ' ') ?: return CARD_GAP)
+    drawHint("clipboard", text, frame.takeTop(HEADER_HEIGHT - CARD_GAP).inset(GUTTER, 0.0))
+    return HEADER_HEIGHT
 }
 
 private fun Painter.drawAssistFooter(frame: Rect) {
@@ -78,21 +60,12 @@ private fun Painter.drawAssistFooter(frame: Rect) {
     val timeMs = session.eventLoop.timeMs
     if (session.panel == Panel.COPIED_TEXT) {
         val result = session.assist.results.firstOrNull() ?: return
-        val copyPill = Pill("copy", settings.getString("copy"), "copy") {
-            session.host.writeClipboardText(result.text)
-            session.host.announce(settings.getString("copiedResult"))
-            session.showPanel(Panel.KEYS)
-        }
-        drawTrailingPill(copyPill, frame)
+        drawTrailingPill(Pill("copy", settings.getString("copy"), "copy") { session.assist.copy(result) }, frame)
     } else if (!state.isPro(timeMs)) {
         val usedCount = state.getWriteToolsUsed(timeMs)
         val text = settings.getString("writeToolUsage", "$usedCount", "${Limits.FREE_WRITE_TOOLS_PER_DAY}")
-        drawStaticText(
-            "usage",
-            text,
-            frame.takeRight(estimateTextWidth(text, 12.0) + 8),
-            TextStyle(12.0, palette.textSecondary),
-        )
+        val style = TextStyle(12.0, palette.textSecondary)
+        drawStaticText("usage", text, frame.takeRight(estimateTextWidth(text, style.size) + 8), style)
     }
 }
 
@@ -110,63 +83,41 @@ private fun Painter.drawSkeleton(frame: Rect) {
 
 private fun Painter.drawResults(frame: Rect) {
     val results = session.assist.results
-    val canApply = session.panel != Panel.COPIED_TEXT
-    val textWidth = frame.width - 12 - if (canApply) TOUCH_TARGET else 12.0
-    val textSize = if (canApply) RESULT_SIZE else 18.0
-    fun getTextHeight(text: String?, size: Double) =
-        text?.let { estimateLineCount(it, size, textWidth) * size * LINE_HEIGHT_RATIO } ?: 0.0
-    val minHeight = minOf(NOTICE_HEIGHT, frame.height / results.size).coerceAtLeast(TOUCH_TARGET + CARD_GAP)
-    val heights = results.map {
-        maxOf(
-            minHeight,
-            getTextHeight(it.text, textSize) + getTextHeight(it.meaning, MEANING_SIZE) + 2 * CARD_PADDING + CARD_GAP,
-        )
+    val minHeight = (frame.height / results.size).coerceIn(TOUCH_TARGET + CARD_GAP, NOTICE_HEIGHT)
+    val heights = results.map { result ->
+        val textHeight = createResultLabels(result, frame.width).last().frame.bottom
+        maxOf(minHeight, textHeight + 2 * CARD_PADDING + CARD_GAP)
     }
-
     drawScrollArea(ScrollArea("results", frame, heights.sum())) { content ->
         results.forEachIndexed { index, result ->
-            val id = "result:$index"
             val card = content.copy(y = content.y + heights.take(index).sum(), height = heights[index] - CARD_GAP)
-            scene.draw(
-                Box(card, if (scene.isPressed(id)) palette.pressedKey else palette.key, CARD_RADIUS, palette.border),
-            )
-            val textHeight = getTextHeight(result.text, textSize)
-            val meaningHeight = getTextHeight(result.meaning, MEANING_SIZE)
-            val textFrame = Rect(card.x + 12, card.centerY - (textHeight + meaningHeight) / 2, textWidth, textHeight)
-            drawText(
-                result.text,
-                textFrame,
-                TextStyle(
-                    textSize,
-                    palette.text,
-                    isBold = true,
-                    isCentered = false,
-                    maxLineCount = estimateLineCount(result.text, textSize, textWidth),
-                ),
-            )
-            result.meaning?.let {
-                val style =
-                    TextStyle(
-                        MEANING_SIZE,
-                        palette.textSecondary,
-                        isCentered = false,
-                        maxLineCount = estimateLineCount(it, MEANING_SIZE, textWidth),
-                    )
-                drawText(it, textFrame.copy(y = textFrame.bottom, height = meaningHeight), style)
-            }
-            if (!canApply) return@forEachIndexed scene.add(Control(id, result.text, card))
-            scene.drawIcon("insert", card.takeRight(TOUCH_TARGET).centerSquare(18.0), palette.primary)
-            val label = settings.getString(
-                if (session.panel ==
-                    Panel.REPLIES
-                ) {
-                    "insert"
-                } else {
-                    "replaceWith"
-                },
-                listOfNotNull(result.text, result.meaning).joinToString(" – "),
-            )
-            scene.add(Control(id, label, card) { session.assist.apply(result) })
+            drawResult(result, "result:$index", card)
         }
     }
+}
+
+private fun Painter.drawResult(result: AssistResult, id: String, card: Rect) {
+    scene.draw(Box(card, getBackground(id), CARD_RADIUS, palette.border))
+    val labels = createResultLabels(result, card.width)
+    val top = card.centerY - labels.last().frame.bottom / 2
+    labels.forEach { drawText(it.text, it.frame.translate(card.x + 12, top), it.style) }
+    if (session.panel == Panel.COPIED_TEXT) return scene.add(Control(id, result.text, card))
+    scene.drawIcon("insert", card.takeRight(TOUCH_TARGET).centerSquare(18.0), palette.primary)
+    val labelKey = if (session.panel == Panel.REPLIES) "insert" else "replaceWith"
+    val label = settings.getString(labelKey, labels.joinToString(" – ") { it.text })
+    scene.add(Control(id, label, card) { session.assist.apply(result) })
+}
+
+/** Returns the text and its meaning, stacked from the origin. */
+private fun Painter.createResultLabels(result: AssistResult, cardWidth: Double): List<Label> {
+    val canApply = session.panel != Panel.COPIED_TEXT
+    val width = cardWidth - 12 - if (canApply) TOUCH_TARGET else 12.0
+    fun createLabel(text: String, y: Double, size: Double, color: Int): Label {
+        val lineCount = estimateLineCount(text, size, width)
+        val style = TextStyle(size, color, isBold = color == palette.text, isCentered = false, maxLineCount = lineCount)
+        return Label(text, Rect(0.0, y, width, lineCount * size * LINE_HEIGHT_RATIO), style)
+    }
+    val textLabel = createLabel(result.text, 0.0, if (canApply) RESULT_SIZE else 18.0, palette.text)
+    val meaning = result.meaning ?: return listOf(textLabel)
+    return listOf(textLabel, createLabel(meaning, textLabel.frame.bottom, MEANING_SIZE, palette.textSecondary))
 }

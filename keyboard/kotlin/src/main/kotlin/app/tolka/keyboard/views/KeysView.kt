@@ -3,8 +3,7 @@ package app.tolka.keyboard.views
 import app.tolka.keyboard.editing.FieldAction
 import app.tolka.keyboard.layout.Key
 import app.tolka.keyboard.layout.KeyFunction
-import app.tolka.keyboard.layout.LATIN_LETTERS_LABEL
-import app.tolka.keyboard.layout.Page
+import app.tolka.keyboard.layout.LATIN_LABEL
 import app.tolka.keyboard.layout.placeKeys
 import app.tolka.keyboard.render.Box
 import app.tolka.keyboard.render.Control
@@ -35,12 +34,7 @@ internal fun Painter.drawKeys(frame: Rect, isDimmed: Boolean) {
         val isRightmost = placed.hitFrame.right >= frame.right - KEY_GAP
         val hitFrame = placed.hitFrame.trim(
             left = if (isLeftmost) -KEY_GAP / 2 else 0.0,
-            right = if (isRightmost) {
-                -KEY_GAP /
-                    2
-            } else {
-                0.0
-            },
+            right = if (isRightmost) -KEY_GAP / 2 else 0.0,
         )
         drawKey(placed.key, placed.cell.inset(KEY_GAP / 2, verticalInset), hitFrame, isDimmed)
     }
@@ -51,13 +45,11 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
     val id = "key:${key.text}:${(scene.bounds.bottom - hitFrame.bottom).toInt()}"
     val editor = session.editor
     val face = getKeyFace(key)
-    val isAccented =
-        key.function == KeyFunction.ENTER &&
-            (editor.traits.action != FieldAction.NEWLINE || editor.composition.needsConfirmation)
+    val hasAction = editor.traits.action != FieldAction.NEWLINE || editor.composition.needsConfirmation
     val isSelected = key.function == KeyFunction.SHIFT && editor.shift.isActive
     val background = when {
         scene.isPressed(id) -> palette.pressedKey
-        isAccented && !isDimmed -> palette.primary
+        key.function == KeyFunction.ENTER && hasAction && !isDimmed -> palette.primary
         key.function in listOf(null, KeyFunction.SPACE, KeyFunction.KANA_MODIFIER) -> palette.key
         else -> palette.functionKey
     }
@@ -70,21 +62,18 @@ internal fun Painter.drawKey(key: Key, frame: Rect, hitFrame: Rect, isDimmed: Bo
     }
     scene.draw(Box(frame.copy(y = frame.y + 1), palette.keyShadow, KEY_RADIUS))
     scene.draw(Box(frame, background, KEY_RADIUS))
-    when {
-        face.icon != null -> scene.drawIcon(face.icon, frame.centerSquare(21.0), color, isFilled = isSelected)
-
-        key.hint != null -> {
-            drawText(face.text, frame.trim(bottom = frame.height / 4), TextStyle(CHARACTER_SIZE, color))
-            drawText(key.hint, frame.takeBottom(frame.height * 0.4), TextStyle(10.0, palette.textSecondary))
-        }
-
-        else -> {
-            val size = if (key.function == null && face.text.length == 1) CHARACTER_SIZE else FUNCTION_LABEL_SIZE
-            val fittingSize = frame.width * if (face.text.length == 1) 0.8 else 0.95 / estimateTextWidth(face.text, 1.0)
-            drawText(face.text, frame, TextStyle(minOf(size, fittingSize), color))
-        }
+    if (face.icon != null) {
+        scene.drawIcon(face.icon, frame.centerSquare(21.0), color, isFilled = isSelected)
+    } else if (key.hint != null) {
+        drawText(face.text, frame.trim(bottom = frame.height / 4), TextStyle(CHARACTER_SIZE, color))
+        drawText(key.hint, frame.takeBottom(frame.height * 0.4), TextStyle(10.0, palette.textSecondary))
+    } else {
+        val isCharacter = face.text.length == 1
+        val size = if (key.function == null && isCharacter) CHARACTER_SIZE else FUNCTION_LABEL_SIZE
+        val fittingSize = frame.width * if (isCharacter) 0.8 else 0.95 / estimateTextWidth(face.text, 1.0)
+        drawText(face.text, frame, TextStyle(minOf(size, fittingSize), color))
     }
-    scene.add(Control(id, face.label, frame, hitFrame, key, isSelected))
+    scene.add(Control(id, face.label, hitFrame, key, keyFrame = frame, isSelected = isSelected))
 }
 
 private fun Painter.getKeyFace(key: Key): KeyFace {
@@ -92,64 +81,25 @@ private fun Painter.getKeyFace(key: Key): KeyFace {
     val layouts = session.layouts
     val function = key.function ?: return editor.applyShift(key.text).let { KeyFace(it, key.label ?: it) }
     val label = settings.getString(function.id)
-    val isConverting = editor.composition.needsConfirmation
-    val isNumberPad = layouts.page == Page.NUMBER || layouts.page == Page.PHONE
+    val action = editor.traits.action
+    if (editor.composition.needsConfirmation) {
+        if (function == KeyFunction.ENTER) return KeyFace(settings.getString("confirm"), "確定")
+        if (function == KeyFunction.SPACE || function == KeyFunction.CONVERT) return KeyFace(label, "変換")
+    }
+    if (function == KeyFunction.SHIFT && editor.shift.isLocked) {
+        return KeyFace(settings.getString("capsLock"), icon = "capsLock")
+    }
+    val lettersLabel = layouts.layout.lettersLabel
+    val usesLatin = layouts.usesLatin
     return when (function) {
-        KeyFunction.SHIFT -> if (editor.shift.isLocked) {
-            KeyFace(
-                settings.getString("capsLock"),
-                icon = "capsLock",
-            )
-        } else {
-            KeyFace(label, icon = "shift")
-        }
-
-        KeyFunction.SPACE -> KeyFace(
-            label,
-            if (isConverting) {
-                "変換"
-            } else if (isNumberPad) {
-                label
-            } else {
-                layouts.title
-            },
-        )
-
-        KeyFunction.ENTER ->
-            if (isConverting) {
-                KeyFace(
-                    settings.getString("confirm"),
-                    "確定",
-                )
-            } else {
-                KeyFace(
-                    settings.getString(editor.traits.action.id),
-                    icon = FIELD_ACTION_ICONS[editor.traits.action],
-                )
-            }
-
-        KeyFunction.CONVERT -> if (isConverting) KeyFace(label, "変換") else KeyFace(settings.getString("space"), "空白")
-
+        KeyFunction.SPACE -> KeyFace(label, if (layouts.page.isNumberPad) label else layouts.title)
+        KeyFunction.ENTER -> KeyFace(settings.getString(action.id), icon = FIELD_ACTION_ICONS[action])
+        KeyFunction.CONVERT -> KeyFace(settings.getString("space"), "空白")
         KeyFunction.KANA_MODIFIER -> KeyFace(label, "小゛゜")
-
-        KeyFunction.LETTERS -> KeyFace(
-            label,
-            if (layouts.usesLatin) LATIN_LETTERS_LABEL else layouts.layout.lettersLabel,
-        )
-
-        KeyFunction.LATIN -> if (layouts.usesLatin) {
-            KeyFace(
-                layouts.layout.name,
-                layouts.layout.lettersLabel,
-            )
-        } else {
-            KeyFace(label, LATIN_LETTERS_LABEL)
-        }
-
+        KeyFunction.LETTERS -> KeyFace(label, if (usesLatin) LATIN_LABEL else lettersLabel)
+        KeyFunction.LATIN -> if (usesLatin) KeyFace(layouts.layout.name, lettersLabel) else KeyFace(label, LATIN_LABEL)
         KeyFunction.SYMBOLS -> KeyFace(label, "123")
-
         KeyFunction.MORE_SYMBOLS -> KeyFace(label, "#+=")
-
         else -> KeyFace(label, icon = function.id)
     }
 }

@@ -24,9 +24,7 @@ private const val PILL_ICON_SIZE = 16.0
 private const val PILL_ICON_GAP = 5.0
 private const val PILL_MARGIN = 3.0
 
-/**
- * A rounded button with [text], an [icon] or both. [label] is spoken. A selected pill is filled with the accent colour.
- */
+/** A rounded button with [text], an [icon] or both. [label] is spoken. A selected pill has the accent colour. */
 internal class Pill(
     val id: String,
     val text: String = "",
@@ -46,6 +44,9 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
     val palette = scene.palette
     val settings = session.settings
 
+    fun getBackground(id: String, restingColor: Int = palette.key): Int =
+        if (scene.isPressed(id)) palette.pressedKey else restingColor
+
     fun drawText(text: String, frame: Rect, style: TextStyle) = scene.draw(Label(text, frame, style))
 
     /** Draws text that a screen reader can reach. */
@@ -56,30 +57,18 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
 
     fun drawPill(pill: Pill, hitFrame: Rect) {
         val frame = hitFrame.inset(PILL_MARGIN, (hitFrame.height - PILL_HEIGHT) / 2)
-        val background = if (pill.isSelected) {
-            palette.primary
-        } else if (scene.isPressed(pill.id)) {
-            palette.pressedKey
-        } else {
-            palette.key
-        }
         val color = if (pill.isSelected) palette.onPrimary else pill.color ?: palette.text
-        scene.draw(Box(frame, background, PILL_HEIGHT / 2))
-        if (pill.text.isEmpty()) {
-            pill.icon?.let { scene.drawIcon(it, frame.centerSquare(19.0), color) }
-        } else {
-            val content = frame.inset(maxOf(PILL_ICON_GAP, (frame.width - pill.contentWidth) / 2), 0.0)
-            pill.icon?.let { scene.drawIcon(it, content.takeLeft(PILL_ICON_SIZE).centerSquare(PILL_ICON_SIZE), color) }
-            val textFrame = if (pill.icon ==
-                null
-            ) {
-                frame
-            } else {
-                content.trim(left = PILL_ICON_SIZE, right = -PILL_ICON_GAP)
-            }
+        scene.draw(Box(frame, if (pill.isSelected) palette.primary else getBackground(pill.id), PILL_HEIGHT / 2))
+        val content = frame.inset(maxOf(PILL_ICON_GAP, (frame.width - pill.contentWidth) / 2), 0.0)
+        if (pill.icon != null) {
+            val leadingFrame = content.takeLeft(PILL_ICON_SIZE).centerSquare(PILL_ICON_SIZE)
+            scene.drawIcon(pill.icon, if (pill.text.isEmpty()) frame.centerSquare(19.0) else leadingFrame, color)
+        }
+        if (pill.text.isNotEmpty()) {
+            val textFrame = if (pill.icon == null) frame else content.trim(PILL_ICON_SIZE, right = -PILL_ICON_GAP)
             drawText(pill.text, textFrame, TextStyle(PILL_TEXT_SIZE, color, isBold = true))
         }
-        scene.add(Control(pill.id, pill.label, frame, hitFrame, isSelected = pill.isSelected, onTap = pill.onTap))
+        scene.add(Control(pill.id, pill.label, hitFrame, isSelected = pill.isSelected, onTap = pill.onTap))
     }
 
     /** Draws [pill] at the right end of [frame], and returns the rest of [frame]. */
@@ -88,18 +77,10 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         return frame.trim(right = pill.width)
     }
 
-    fun drawPillRow(id: String, pills: List<Pill>, frame: Rect) = drawScrollArea(
-        ScrollArea(
-            id,
-            frame,
-            pills.sumOf { it.width } + GUTTER,
-            isHorizontal = true,
-        ),
-    ) { content ->
-        var x = content.x + GUTTER / 2
-        for (pill in pills) {
-            drawPill(pill, content.copy(x = x, width = pill.width))
-            x += pill.width
+    fun drawPillRow(id: String, pills: List<Pill>, frame: Rect) {
+        val widths = pills.map { it.width }
+        drawScrollArea(ScrollArea(id, frame, widths.sum() + GUTTER, isHorizontal = true)) { content ->
+            pills.zip(content.trim(left = GUTTER / 2).sliceColumns(widths), ::drawPill)
         }
     }
 
@@ -107,24 +88,19 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
     fun drawIconButton(icon: String, control: Control, color: Int = palette.textSecondary) {
         val frame = control.frame
         if (control.isSelected || scene.isPressed(control.id)) {
-            scene.draw(
-                Box(frame.inset(1.0, (frame.height - PILL_HEIGHT) / 2), palette.primaryContainer, PILL_HEIGHT / 2),
-            )
+            val capsule = frame.inset(1.0, (frame.height - PILL_HEIGHT) / 2)
+            scene.draw(Box(capsule, palette.primaryContainer, PILL_HEIGHT / 2))
         }
         scene.drawIcon(icon, frame.centerSquare(20.0), if (control.isSelected) palette.primary else color)
         scene.add(control)
     }
 
     /** Draws an icon followed by [text]. */
-    fun drawHint(icon: String, text: String, frame: Rect, id: String = "hint") {
+    fun drawHint(icon: String, text: String, frame: Rect) {
         scene.drawIcon(icon, frame.takeLeft(28.0).centerSquare(14.0), palette.textSecondary)
         val lineCount = if (frame.height < TOUCH_TARGET) 1 else 2
-        drawStaticText(
-            id,
-            text,
-            frame.trim(left = 28.0),
-            TextStyle(12.5, palette.textSecondary, isCentered = false, maxLineCount = lineCount),
-        )
+        val style = TextStyle(12.5, palette.textSecondary, isCentered = false, maxLineCount = lineCount)
+        drawStaticText("hint", text, frame.trim(left = 28.0), style)
     }
 
     fun drawScrollArea(area: ScrollArea, drawContent: (Rect) -> Unit) =
@@ -137,34 +113,22 @@ internal class Painter(val scene: Scene, val session: Session, val display: Disp
         val rowCount = (cellCount + columnCount - 1) / columnCount
         drawScrollArea(ScrollArea("grid", frame, rowCount * minCell.y)) { content ->
             for (index in 0 until cellCount) {
-                val cell =
-                    Rect(
-                        content.x + index % columnCount * cellWidth,
-                        content.y + index / columnCount * minCell.y,
-                        cellWidth,
-                        minCell.y,
-                    )
+                val x = content.x + index % columnCount * cellWidth
+                val cell = Rect(x, content.y + index / columnCount * minCell.y, cellWidth, minCell.y)
                 if (cell.intersect(frame) != null) drawCell(index, cell)
             }
         }
     }
 
-    /**
-     * Draws the button that returns to the keys at the bottom of a panel's [frame], and returns the space beside it.
-     */
+    /** Draws the button that returns to the keys at the bottom of [frame], and returns the space beside it. */
     fun drawPanelFooter(frame: Rect): Rect {
         val footer = frame.takeBottom(TOUCH_TARGET).inset(GUTTER / 2, 0.0)
         val hitFrame = footer.takeLeft(86.0)
         val button = hitFrame.inset(GUTTER / 2, 4.0)
-        scene.draw(
-            Box(button, if (scene.isPressed("backToKeys")) palette.pressedKey else palette.functionKey, KEY_RADIUS),
-        )
+        val text = session.layouts.layout.lettersLabel
+        scene.draw(Box(button, getBackground("backToKeys", palette.functionKey), KEY_RADIUS))
         scene.drawIcon("keyboard", button.trim(left = 8.0).takeLeft(20.0).centerSquare(18.0), palette.text)
-        drawText(
-            session.layouts.layout.lettersLabel,
-            button.trim(left = 28.0, right = 4.0),
-            TextStyle(15.0, palette.text),
-        )
+        drawText(text, button.trim(left = 28.0, right = 4.0), TextStyle(15.0, palette.text))
         scene.add(Control("backToKeys", settings.getString("backToKeys"), hitFrame) { session.showPanel(Panel.KEYS) })
         return footer.trim(left = hitFrame.width)
     }

@@ -3,7 +3,6 @@ package app.tolka.keyboard.views
 import app.tolka.keyboard.layout.FlickDirection
 import app.tolka.keyboard.layout.Key
 import app.tolka.keyboard.render.Box
-import app.tolka.keyboard.render.Control
 import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.TextStyle
 import app.tolka.keyboard.touch.AlternatesPopup
@@ -20,30 +19,26 @@ internal fun Painter.drawPopup(press: Press) {
     val control = press.control?.takeIf { press.mode == PressMode.TAP } ?: return
     val key = control.key?.takeIf { it.function == null } ?: return
     val alternates = press.alternates
-    val hasPreview = !key.isEmoji && !session.editor.traits.type.isSecret && !session.layouts.getKeyPage(false).isGrid
+    val isGrid = key.isEmoji || session.layouts.getKeyPage(needsGlobeKey = false).isGrid
     when {
         alternates != null -> drawAlternates(alternates)
-        press.hasFlickGuide -> drawFlickGuide(key, control.frame.inset(-2.5, -3.0), press.flickDirection)
-        hasPreview -> drawKeyPreview(control)
+        press.hasFlickGuide -> drawFlickGuide(key, control.keyFrame.inset(-2.5, -3.0), press.flickDirection)
+        !isGrid && !session.editor.traits.type.isSecret -> drawKeyPreview(control.label, control.keyFrame)
     }
 }
 
-private fun Painter.drawKeyPreview(control: Control) {
-    val width = maxOf(PREVIEW_MIN_WIDTH, control.frame.width + 8)
-    val x = (control.frame.centerX - width / 2).coerceIn(1.0, scene.bounds.right - width - 1)
-    val frame = Rect(x, maxOf(1.0, control.frame.y - PREVIEW_HEIGHT - 2), width, PREVIEW_HEIGHT)
-    scene.draw(Box(frame, palette.popup, POPUP_RADIUS, isElevated = true))
-    drawText(control.label, frame, TextStyle(30.0, palette.text))
+private fun Painter.drawKeyPreview(text: String, keyFrame: Rect) {
+    val width = maxOf(PREVIEW_MIN_WIDTH, keyFrame.width + 8)
+    val x = (keyFrame.centerX - width / 2).coerceIn(1.0, scene.bounds.right - width - 1)
+    val frame = Rect(x, maxOf(1.0, keyFrame.y - PREVIEW_HEIGHT - 2), width, PREVIEW_HEIGHT)
+    drawPopupBox(frame)
+    drawText(text, frame, TextStyle(30.0, palette.text))
 }
 
 private fun Painter.drawAlternates(popup: AlternatesPopup) {
-    scene.draw(Box(popup.frame.inset(-POPUP_PADDING, -POPUP_PADDING), palette.popup, POPUP_RADIUS, isElevated = true))
+    drawPopupBox(popup.frame.inset(-POPUP_PADDING, -POPUP_PADDING))
     popup.choices.forEachIndexed { index, choice ->
-        drawChoice(
-            session.editor.applyShift(choice),
-            popup.getCell(index),
-            index == popup.selectedIndex,
-        )
+        drawChoice(session.editor.applyShift(choice), popup.getCell(index), index == popup.selectedIndex)
     }
 }
 
@@ -51,34 +46,20 @@ private fun Painter.drawAlternates(popup: AlternatesPopup) {
 private fun Painter.drawFlickGuide(key: Key, keyCell: Rect, direction: FlickDirection?) {
     val center = keyCell.copy(y = keyCell.y.coerceIn(keyCell.height, scene.bounds.bottom - 2 * keyCell.height))
     val horizontalBar = center.inset(-center.width, 0.0)
-    scene.draw(Box(horizontalBar, palette.popup, POPUP_RADIUS, isElevated = true))
-    scene.draw(Box(center.inset(0.0, -center.height), palette.popup, POPUP_RADIUS, isElevated = true))
+    drawPopupBox(horizontalBar)
+    drawPopupBox(center.inset(0.0, -center.height))
     scene.draw(Box(horizontalBar, palette.popup, POPUP_RADIUS))
     drawChoice(key.text, center, direction == null)
     for (flick in FlickDirection.entries) {
-        val cell = center.copy(
-            x = center.x + flick.columnOffset * center.width,
-            y =
-            center.y + flick.rowOffset * center.height,
-        )
+        val cell = center.translate(flick.columnOffset * center.width, flick.rowOffset * center.height)
         drawChoice(key.flicks[flick.ordinal], cell, flick == direction)
     }
 }
 
+private fun Painter.drawPopupBox(frame: Rect) = scene.draw(Box(frame, palette.popup, POPUP_RADIUS, isElevated = true))
+
 private fun Painter.drawChoice(text: String, cell: Rect, isSelected: Boolean) {
     if (isSelected) scene.draw(Box(cell, palette.primary, KEY_RADIUS))
-    drawText(
-        text,
-        cell,
-        TextStyle(
-            if (text.startsWith('.') &&
-                text.length > 1
-            ) {
-                17.0
-            } else {
-                23.0
-            },
-            if (isSelected) palette.onPrimary else palette.text,
-        ),
-    )
+    val isDomain = text.startsWith('.') && text.length > 1
+    drawText(text, cell, TextStyle(if (isDomain) 17.0 else 23.0, if (isSelected) palette.onPrimary else palette.text))
 }

@@ -7,30 +7,29 @@ import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.Scene
 import app.tolka.keyboard.touch.Press
 
+// A shell may ask for the height before its view has a width.
+private const val MIN_WIDTH = 240.0
 private const val TOOLBAR_HEIGHT = 44.0
 private const val PORTRAIT_ROW_HEIGHT = 55.0
 private const val LANDSCAPE_ROW_HEIGHT = 40.0
 private const val ROW_COUNT = 4.0
 private const val ROW_COUNT_WITH_DIGITS = 4.5
 
+// The other panels take over the strip's space, so that opening one never changes the height.
+private val PANELS_WITH_STRIP = setOf(Panel.KEYS, Panel.LAYOUTS, Panel.CANDIDATES, Panel.EMOJI)
+
 /** Draws the whole keyboard: the strip, the toolbar, the keys or a panel, and the popups of [presses]. */
 internal fun buildScene(session: Session, display: Display, presses: Collection<Press>): Scene {
     val stripHeight = getStripHeight(session, display)
     val rowHeight = if (display.isLandscape) LANDSCAPE_ROW_HEIGHT else PORTRAIT_ROW_HEIGHT
     val keyAreaHeight = rowHeight * if (session.layouts.usesVni) ROW_COUNT_WITH_DIGITS else ROW_COUNT
-    val bounds = Rect(0.0, 0.0, display.width, stripHeight + TOOLBAR_HEIGHT + keyAreaHeight)
+    val bounds = Rect(0.0, 0.0, maxOf(MIN_WIDTH, display.width), stripHeight + TOOLBAR_HEIGHT + keyAreaHeight)
     val pressedIds = presses.filter { it.isHighlighted }.mapNotNull { it.control?.id }.toSet()
-    val scene =
-        Scene(
-            bounds,
-            session.data.palettes.getValue(if (display.isDark) "dark" else "light"),
-            session.data.icons,
-            pressedIds,
-        )
+    val palette = session.data.palettes.getValue(if (display.isDark) "dark" else "light")
+    val scene = Scene(bounds, palette, session.data.icons, pressedIds)
     val painter = Painter(scene, session, display)
 
-    // Panels that do not type take over the strip's space, so that opening one never changes the height.
-    val hasStrip = stripHeight > 0 && session.panel in listOf(Panel.KEYS, Panel.LAYOUTS, Panel.CANDIDATES, Panel.EMOJI)
+    val hasStrip = stripHeight > 0 && session.panel in PANELS_WITH_STRIP
     if (hasStrip) painter.drawStrip(bounds.takeTop(stripHeight))
     val content = bounds.trim(top = if (hasStrip) stripHeight else 0.0)
     val toolbar = content.takeTop(TOOLBAR_HEIGHT)
