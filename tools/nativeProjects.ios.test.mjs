@@ -151,6 +151,21 @@ test.each([
   );
 });
 
+test('the app declares its scene delegate', () => {
+  const { UISceneConfigurations } = readPlist(
+    'ios/Tolka/Info.plist',
+  ).UIApplicationSceneManifest;
+
+  expect(
+    UISceneConfigurations.UIWindowSceneSessionRoleApplication,
+  ).toMatchObject([
+    { UISceneDelegateClassName: '$(PRODUCT_MODULE_NAME).SceneDelegate' },
+  ]);
+  expect(readText('ios/Tolka/SceneDelegate.swift')).toContain(
+    'class SceneDelegate: UIResponder, UIWindowSceneDelegate',
+  );
+});
+
 test('the keyboard requests Full Access, bundles its data and is the one that the app detects', () => {
   const keyboard = targets.TolkaKeyboardExtension;
   const extension = readPlist(

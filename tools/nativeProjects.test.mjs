@@ -65,7 +65,7 @@ test('both platforms start the component that JavaScript registers', () => {
   expect(
     readText(ANDROID_DIRECTORY, 'java/app/tolka/MainActivity.kt'),
   ).toContain('getMainComponentName(): String = "Tolka"');
-  expect(readText('ios/Tolka/AppDelegate.swift')).toContain(
+  expect(readText('ios/Tolka/SceneDelegate.swift')).toContain(
     'withModuleName: "Tolka"',
   );
 });
