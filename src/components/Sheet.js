@@ -3,6 +3,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import XIcon from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,12 +34,7 @@ function SheetBackdrop({ canDismiss, style, ...props }) {
   );
 }
 
-/**
- * A bottom sheet, open for as long as it is mounted; `onClose` asks the parent to unmount it.
- * It fits its content, or with `isTall` fills the screen and keeps `pinned` above the scrolling
- * part. `canDismiss={false}` ignores the swipe and the backdrop, so that typed text is not lost.
- */
-export function Sheet({
+function PresentedSheet({
   title,
   accessory,
   pinned,
@@ -125,6 +121,16 @@ export function Sheet({
       </SheetContext>
     </BottomSheetModal>
   );
+}
+
+/**
+ * A bottom sheet, open for as long as it is mounted; `onClose` asks the parent to unmount it.
+ * It fits its content, or with `isTall` fills the screen and keeps `pinned` above the scrolling
+ * part. `canDismiss={false}` ignores the swipe and the backdrop, so that typed text is not lost.
+ * While another screen covers its own, the sheet is hidden and its children are unmounted.
+ */
+export function Sheet(props) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
 const useStyles = createStyles(({ colors }) => ({
