@@ -23,5 +23,10 @@ export const scenes = {
     phone.page.getByRole('switch', { name: 'Save history' }).click(),
   ),
   languages: defineScene(tapRow('Default languages')),
+  licences: defineScene(tapRow('Licences')),
+  'licence-text': defineScene(async phone => {
+    await tapRow('Licences')(phone);
+    await tapRow('Mozc dictionary')(phone);
+  }),
   privacy: defineScene(tapRow('Privacy')),
 };

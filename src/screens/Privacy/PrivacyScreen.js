@@ -1,6 +1,7 @@
 import ArrowUpRightIcon from 'lucide-react-native/icons/arrow-up-right';
 import CameraIcon from 'lucide-react-native/icons/camera';
 import CloudIcon from 'lucide-react-native/icons/cloud';
+import CreditCardIcon from 'lucide-react-native/icons/credit-card';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import EraserIcon from 'lucide-react-native/icons/eraser';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
@@ -30,6 +31,7 @@ const TOPIC_ICONS = {
   voice: MicIcon,
   keyboard: KeyboardIcon,
   records: CloudIcon,
+  purchases: CreditCardIcon,
 };
 
 export function PrivacyScreen() {

@@ -68,3 +68,22 @@ test('deletes saved rows when history is turned off and the user agrees', async 
 
   await waitFor(() => expect(selectTranslations(store.getState())).toEqual([]));
 });
+
+test('shows the licence of the Japanese dictionary', async () => {
+  await renderApp({ route: ['Licences'] });
+
+  await pressButton(/Mozc dictionary/);
+
+  expect(await screen.findByText(/Nara Institute/)).toBeOnTheScreen();
+});
+
+test('clears the words that the keyboard has learned', async () => {
+  const { services } = await renderApp({ route: ['Privacy'] });
+  await pressButton('Clear learned words');
+
+  await pressButton('Clear words');
+
+  expect(
+    services.fakeKeyboard.readValue('prefs.json').learnedWordsResetAtMs,
+  ).toBeGreaterThan(0);
+});
