@@ -1,3 +1,123 @@
-export function VoiceScreen() {
-  return null;
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { Card } from '../../components/Card';
+import { Header } from '../../components/Header';
+import { SpeechIllustration } from '../../components/illustrations/SpeechIllustration';
+import { LanguageBar } from '../../components/language/LanguageBar';
+import { ListCard } from '../../components/ListCard';
+import { OfflineBanner } from '../../components/OfflineBanner';
+import { QuotaChip } from '../../components/QuotaChip';
+import { Screen, ScreenScrollView } from '../../components/Screen';
+import { AutoReadRow } from '../../components/speech/AutoReadRow';
+import { LiveTranscript } from '../../components/speech/LiveTranscript';
+import {
+  hasMicrophoneNotice,
+  MicrophoneNotice,
+} from '../../components/speech/MicrophoneNotice';
+import { StateView } from '../../components/StateView';
+import { useFeatureFocus } from '../../hooks/useFeatureFocus';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useMicrophone } from '../../hooks/useMicrophone';
+import { selectTranscriptText } from '../../store/voice/transcript';
+import {
+  changeVoicePair,
+  openVoiceTranslation,
+  submitSpeech,
+} from '../../store/voice/transcriptActions';
+import { selectVoicePair } from '../../store/voice/voicePreferences';
+import { spacing } from '../../theme';
+import { MicrophonePanel } from './MicrophonePanel';
+import { TranscriptCard } from './TranscriptCard';
+import { VoiceResult } from './VoiceResult';
+
+export function VoiceScreen({ navigation, route }) {
+  const { t } = useTranslation('voice');
+  const dispatch = useDispatch();
+  const microphone = useMicrophone(submitSpeech);
+  const { sourceLang, targetLang } = useSelector(selectVoicePair);
+  const text = useSelector(selectTranscriptText);
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const isShortScreen = useIsShortScreen();
+  const scrollViewRef = useRef(null);
+  const translationId = route.params?.translationId;
+  const isListening = Boolean(microphone.capture);
+  const isEmpty =
+    text === null && !isListening && !hasMicrophoneNotice(microphone);
+  useFeatureFocus('voice');
+
+  useEffect(() => {
+    if (translationId) {
+      dispatch(openVoiceTranslation(translationId));
+      navigation.setParams({ translationId: undefined });
+    }
+  }, [dispatch, navigation, translationId]);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [isListening, translationId]);
+
+  function changeLanguages(languagePair) {
+    microphone.controls.interrupt();
+    dispatch(changeVoicePair(languagePair));
+  }
+
+  return (
+    <Screen isTab>
+      <Header isLarge title={t('common:tabs.Voice')}>
+        <QuotaChip />
+      </Header>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.content}
+      >
+        {text === null && <OfflineBanner message={t('offline')} />}
+        <LanguageBar
+          sourceLang={sourceLang}
+          targetLang={targetLang}
+          onChange={changeLanguages}
+        />
+        <MicrophoneNotice microphone={microphone} />
+        {isListening && (
+          <Card>
+            <LiveTranscript
+              capture={microphone.capture}
+              level={microphone.level}
+              maxLength={isShortScreen ? 100 : 260}
+            />
+          </Card>
+        )}
+        {!isListening && text !== null && (
+          <TranscriptCard text={text} languageCode={sourceLang} />
+        )}
+        <VoiceResult targetLang={targetLang} isListening={isListening} />
+        {isEmpty ? (
+          <StateView
+            isCompact
+            illustration={!isShortScreen && <SpeechIllustration />}
+            title={t('empty.title')}
+            message={t('empty.message')}
+            style={styles.spacer}
+          />
+        ) : (
+          <View style={styles.collapsedSpacer} />
+        )}
+        <ListCard>
+          <AutoReadRow />
+        </ListCard>
+      </ScreenScrollView>
+      {(isListening || !isKeyboardVisible) && (
+        <MicrophonePanel microphone={microphone} languageCode={sourceLang} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: 0 },
+  spacer: { flexGrow: 1, paddingHorizontal: spacing.lg },
+  collapsedSpacer: { flexGrow: 1, marginTop: -spacing.md },
+});

@@ -1,7 +1,10 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 
 import { personalDataCleared } from '../account/personalDataCleared';
-import { selectConversationSessionById } from '../records';
+import {
+  selectConversationSessionById,
+  selectConversationTurns,
+} from '../records';
 import { selectConversationPair } from '../voice/voicePreferences';
 
 const initialState = {
@@ -90,4 +93,8 @@ export function createTurnUtterance(languages, turn) {
     text: turn.resultText,
     languageCode: getSpeakerPair(languages, turn.speaker).targetLang,
   };
+}
+
+export function selectActiveTurns(state) {
+  return selectConversationTurns(state, selectActiveSession(state)?.id);
 }

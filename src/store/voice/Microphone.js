@@ -133,6 +133,15 @@ export class Microphone {
 
   dismissProblem = () => this.setState({ problem: null });
 
+  setCancelling(isCancelling) {
+    if (
+      this.isListening() &&
+      isCancelling !== this.state.capture.isCancelling
+    ) {
+      this.updateCapture({ isCancelling });
+    }
+  }
+
   /** Ends a press: a slide away cancels, a tap locks the microphone on, and a hold finishes. */
   release = () => {
     if (!this.isListening() || this.state.capture.isLocked) {

@@ -1,0 +1,112 @@
+import { getLanguage } from '@tolka/common';
+import Volume2Icon from 'lucide-react-native/icons/volume-2';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { SpeakerCaption } from '../../components/conversation/SpeakerCaption';
+import { IconButton } from '../../components/IconButton';
+import { LiveTranscript } from '../../components/speech/LiveTranscript';
+import {
+  getCapture,
+  MicrophoneButton,
+} from '../../components/speech/MicrophoneButton';
+import { OutputBars } from '../../components/speech/SoundBars';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { useUtterance } from '../../hooks/useUtterance';
+import {
+  createTurnUtterance,
+  getSpeakerPair,
+} from '../../store/conversation/conversation';
+import { size, spacing } from '../../theme';
+import { LatestTurn } from './LatestTurn';
+
+function ReplayButton({ utterance }) {
+  const { t } = useTranslation('voice');
+  const { isActive, toggle } = useUtterance(utterance);
+  return (
+    <IconButton
+      variant="quiet"
+      icon={isActive ? OutputBars : Volume2Icon}
+      label={t(isActive ? 'readAloud.stop' : 'readAloud.play')}
+      onPress={toggle}
+      style={styles.replay}
+    />
+  );
+}
+
+/**
+ * One person's half: the latest `turn` addressed to them, and their microphone. Speaker B's half is
+ * upside down. A `notice` takes the turn's place.
+ */
+export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
+  const isShortScreen = useIsShortScreen();
+  const { sourceLang: languageCode, targetLang: otherLang } = getSpeakerPair(
+    languages,
+    speaker,
+  );
+  const capture = getCapture(microphone, languageCode);
+  const isOwnTurn = turn?.speaker === speaker;
+
+  return (
+    <Card
+      variant={speaker === 'A' ? 'tinted' : 'surface'}
+      style={[styles.half, speaker === 'B' && styles.upsideDown]}
+    >
+      <View style={styles.heading}>
+        <AppText
+          role="heading"
+          variant="label"
+          color={speaker === 'A' ? 'primary' : 'textSecondary'}
+        >
+          {getLanguage(languageCode).nativeName}
+        </AppText>
+        {Boolean(turn?.resultText) && !isOwnTurn && (
+          <ReplayButton utterance={createTurnUtterance(languages, turn)} />
+        )}
+      </View>
+      <ScrollView key={turn?.id} style={styles.content}>
+        {notice}
+        {capture && (
+          <LiveTranscript
+            capture={capture}
+            level={microphone.level}
+            maxLength={isShortScreen ? 50 : 120}
+          />
+        )}
+        {turn && !capture && !notice && (
+          <LatestTurn
+            turn={turn}
+            isOwnTurn={isOwnTurn}
+            languageCode={languageCode}
+            otherLang={otherLang}
+          />
+        )}
+      </ScrollView>
+      <View style={styles.microphone}>
+        <MicrophoneButton
+          microphone={microphone}
+          languageCode={languageCode}
+          diameter={isShortScreen ? 52 : 72}
+          variant={speaker === 'A' ? 'primary' : 'tonal'}
+        />
+        <SpeakerCaption microphone={microphone} languageCode={languageCode} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  upsideDown: { transform: [{ rotate: '180deg' }] },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    minHeight: size.touchTarget,
+  },
+  replay: { marginRight: -spacing.md },
+  content: { flex: 1 },
+  microphone: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+});

@@ -1,0 +1,80 @@
+import XIcon from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/AppText';
+import { IconButton } from '../../components/IconButton';
+import { MicrophoneButton } from '../../components/speech/MicrophoneButton';
+import { RecordingTimer } from '../../components/speech/RecordingTimer';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
+import { spacing } from '../../theme';
+
+function getInstructionKey(capture) {
+  if (!capture || capture.isFinishing) {
+    return 'microphone.hold';
+  }
+  if (capture.isCancelling) {
+    return 'microphone.releaseToCancel';
+  }
+  return capture.isLocked ? 'microphone.tapToFinish' : 'microphone.release';
+}
+
+export function MicrophonePanel({ microphone, languageCode }) {
+  const { t } = useTranslation('voice');
+  const isShortScreen = useIsShortScreen();
+  const { capture, controls } = microphone;
+  const isListening = Boolean(capture) && !capture.isFinishing;
+
+  return (
+    <View style={styles.panel}>
+      <View style={[styles.buttons, isShortScreen && styles.shortButtons]}>
+        <View style={styles.side} />
+        <MicrophoneButton
+          microphone={microphone}
+          languageCode={languageCode}
+          diameter={isShortScreen ? 64 : 88}
+        />
+        <View style={styles.side}>
+          {isListening && capture.isLocked && (
+            <IconButton
+              icon={XIcon}
+              variant="outline"
+              label={t('common:cancel')}
+              onPress={controls.cancel}
+            />
+          )}
+        </View>
+      </View>
+      <AppText
+        variant="heading"
+        color={capture?.isCancelling ? 'danger' : 'text'}
+        align="center"
+      >
+        {t(getInstructionKey(capture))}
+      </AppText>
+      <View style={styles.details}>
+        {isListening ? (
+          <RecordingTimer startedAtMs={capture.startedAtMs} />
+        ) : (
+          <AppText variant="caption" color="textSecondary">
+            {t('microphone.tapHint')}
+          </AppText>
+        )}
+        {isListening && !capture.isLocked && (
+          <AppText
+            variant="caption"
+            color="textSecondary"
+          >{` · ${t('microphone.slideHint')}`}</AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 28 },
+  shortButtons: { paddingVertical: 14 },
+  side: { flex: 1, alignItems: 'center' },
+  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});
