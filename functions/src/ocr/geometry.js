@@ -9,16 +9,20 @@ export function projectPoint([x, y], angle) {
   return [x * cos + y * sin, y * cos - x * sin];
 }
 
-export function getCorners({ centerX, centerY, width, height, angle }) {
+/** Returns the image point at `offset` from the centre of `box`, along the box's own axes. */
+export function toImagePoint({ centerX, centerY, angle }, offset) {
+  const [x, y] = projectPoint(offset, -angle);
+  return [centerX + x, centerY + y];
+}
+
+export function getCorners(box) {
+  const { width, height } = box;
   return [
     [-width / 2, -height / 2],
     [width / 2, -height / 2],
     [width / 2, height / 2],
     [-width / 2, height / 2],
-  ].map(corner => {
-    const [x, y] = projectPoint(corner, -angle);
-    return [centerX + x, centerY + y];
-  });
+  ].map(corner => toImagePoint(box, corner));
 }
 
 /** Returns `{left, top, right, bottom}` of `points` in a frame rotated by `angle`. */

@@ -1,7 +1,28 @@
 import { useIsFocused } from '@react-navigation/native';
-import { StatusBar } from 'react-native';
+import { StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** Keeps the status bar light while its screen, which is dark in both themes, is in front. */
+import { createStyles } from '../../theme';
+
+/** A light status bar on a scrim, which stays legible over any photo in both themes. */
 export function MediaStatusBar() {
-  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  return (
+    <View style={[styles.scrim, { height: useSafeAreaInsets().top }]}>
+      {isFocused && <StatusBar barStyle="light-content" />}
+    </View>
+  );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  scrim: {
+    position: 'absolute',
+    zIndex: 1,
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.55,
+    backgroundColor: colors.mediaScrim,
+  },
+}));

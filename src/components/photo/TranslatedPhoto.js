@@ -1,5 +1,4 @@
 import { getLanguage } from '@tolka/common';
-import { useMemo } from 'react';
 import { Image, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILY, useTheme } from '../../theme';
@@ -83,7 +82,7 @@ export function TranslatedPhoto({
 }) {
   const scale = width / photo.width;
   const blocks = row?.blocks ?? NO_BLOCKS;
-  const patches = useMemo(() => layoutOverlay(blocks, photo), [blocks, photo]);
+  const patches = layoutOverlay(blocks, photo);
   const renderPatches = (Layer, getProps) =>
     patches.map(patch => (
       <Layer

@@ -6,11 +6,14 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { ListCardSegment } from '../../components/ListCard';
 import { SpeakButton } from '../../components/speech/SpeakButton';
 import { Touchable } from '../../components/Touchable';
 import { useCopyText } from '../../hooks/useCopyText';
-import { createStyles, spacing } from '../../theme';
+import { createStyles, radius, spacing } from '../../theme';
+
+function Divider() {
+  return <View style={useStyles().divider} />;
+}
 
 function BlockRow({ entry, row, isSelected, onSelect }) {
   const styles = useStyles();
@@ -97,32 +100,37 @@ export function BlockList({ entries, row, selectedIndex, onSelect, header }) {
   }, [selectedPosition]);
 
   return (
-    <FlashList
-      ref={listRef}
-      data={entries}
-      extraData={selectedIndex}
-      keyExtractor={({ blockIndex }) => String(blockIndex)}
-      ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => (
-        <ListCardSegment
-          isFirst={index === 0}
-          isLast={index === entries.length - 1}
-        >
+    <View style={styles.card}>
+      <FlashList
+        ref={listRef}
+        data={entries}
+        extraData={selectedIndex}
+        keyExtractor={({ blockIndex }) => String(blockIndex)}
+        ListHeaderComponent={header}
+        ItemSeparatorComponent={Divider}
+        renderItem={({ item }) => (
           <BlockRow
             entry={item}
             row={row}
             isSelected={item.blockIndex === selectedIndex}
             onSelect={onSelect}
           />
-        </ListCardSegment>
-      )}
-    />
+        )}
+      />
+    </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  content: { paddingHorizontal: spacing.lg },
+  card: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radius.control,
+    borderColor: colors.border,
+  },
+  divider: { height: 1, backgroundColor: colors.border },
   selected: { backgroundColor: colors.primarySurface },
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   entry: {

@@ -4,15 +4,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LanguagePairButtons } from '../../components/photo/LanguagePairButtons';
 import { MediaStatusBar } from '../../components/photo/MediaStatusBar';
-import { TranslatedPhoto } from '../../components/photo/TranslatedPhoto';
 import { usePhotoTranslation } from '../../hooks/usePhotoTranslation';
 import { PhotoStatus } from '../../store/photo/PhotoJob';
-import { createStyles, spacing } from '../../theme';
+import { createStyles } from '../../theme';
 import { PendingPanel } from './PendingPanel';
 import { PhotoToolbar } from './PhotoToolbar';
 import { SaveSheet } from './SaveSheet';
 import { TranslationPanel } from './TranslationPanel';
-import { ZoomView } from './ZoomView';
+import { ZoomablePhoto } from './ZoomablePhoto';
 
 /** `route.params` are the options of usePhotoTranslation: a new image, or a History row. */
 export function PhotoResultScreen({ navigation, route }) {
@@ -60,17 +59,6 @@ export function PhotoResultScreen({ navigation, route }) {
       onChange={changeLanguages}
     />
   );
-  const renderPhoto = width => (
-    <TranslatedPhoto
-      ref={photoRef}
-      photo={photo}
-      row={row}
-      width={width}
-      isOriginalShown={isOriginalShown}
-      selectedIndex={selectedIndex}
-      onSelect={toggleBlock}
-    />
-  );
 
   return (
     <View style={[styles.screen, { paddingTop: useSafeAreaInsets().top }]}>
@@ -84,9 +72,13 @@ export function PhotoResultScreen({ navigation, route }) {
       {(hasPhoto || !row) && (
         <View style={styles.photoArea}>
           {hasPhoto && (
-            <ZoomView
-              aspectRatio={photo.width / photo.height}
-              renderContent={renderPhoto}
+            <ZoomablePhoto
+              ref={photoRef}
+              photo={photo}
+              row={row}
+              isOriginalShown={isOriginalShown}
+              selectedIndex={selectedIndex}
+              onSelect={toggleBlock}
             />
           )}
         </View>
@@ -121,5 +113,5 @@ export function PhotoResultScreen({ navigation, route }) {
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.media },
-  photoArea: { flex: 1, marginBottom: spacing.sm },
+  photoArea: { flex: 1 },
 }));

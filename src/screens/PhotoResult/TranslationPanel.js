@@ -23,7 +23,7 @@ import { spacing } from '../../theme';
 import { BlockList } from './BlockList';
 import { Panel } from './Panel';
 
-const COLLAPSED_LIST_HEIGHT = 112;
+const COLLAPSED_LIST_HEIGHT = 115;
 const EXPANDED_HEIGHT_SHARE = 0.45;
 
 function Notices({ row, hasPhoto }) {
@@ -121,6 +121,6 @@ export function TranslationPanel({
 const styles = StyleSheet.create({
   filling: { flex: 1 },
   count: { flexShrink: 4 },
-  notices: { gap: spacing.md, marginBottom: spacing.md },
+  notices: { gap: spacing.sm, padding: spacing.sm },
   actions: { paddingHorizontal: spacing.lg, paddingTop: spacing.md },
 });

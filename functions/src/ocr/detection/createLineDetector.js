@@ -9,6 +9,7 @@ import {
 import { findComponents } from '../image/findComponents.js';
 import { loadPaddleModel } from '../onnx.js';
 import { getMean, getMedian, rankBy } from '../statistics.js';
+import { extendBox } from './extendBox.js';
 import { fitRegionBox, getOutline } from './fitRegionBox.js';
 import { mergeBoxes } from './mergeBoxes.js';
 
@@ -101,7 +102,7 @@ export async function createLineDetector(modelPath) {
     );
   }
 
-  return async function detectLines(image) {
+  async function detectRowsOrColumns(image) {
     const boxes = await detectBoxes(image);
     if (getTallShare(boxes) < MIN_TALL_SHARE) {
       return boxes;
@@ -115,5 +116,18 @@ export async function createLineDetector(modelPath) {
       height: box.width,
       angle: box.angle,
     }));
+  }
+
+  return async function detectLines(image) {
+    const boxes = await detectRowsOrColumns(image);
+    return mergeBoxes(
+      boxes.map(box =>
+        extendBox(
+          image,
+          box,
+          boxes.filter(other => other !== box),
+        ),
+      ),
+    );
   };
 }

@@ -2,6 +2,7 @@ import {
   fitBox,
   getAspectRatio,
   getCorners,
+  getLength,
   getRelativeDistance,
   getThickness,
   isTall,
@@ -15,6 +16,8 @@ import {
 const MIN_ASPECT_RATIO = 1.5;
 const MIN_CROSS_OVERLAP = 0.72;
 const MAX_GAP_RATIO = 0.1;
+const MAX_MARK_SIZE_RATIO = 0.9;
+const MAX_MARK_DISTANCE = 1.6;
 const MAX_NESTED_DISTANCE = 0.7;
 
 function continuesLine(box, fragment) {
@@ -28,6 +31,13 @@ function continuesLine(box, fragment) {
     getInlineOverlap(extent, fragmentExtent) >
       -getThickness(box) * MAX_GAP_RATIO
   );
+}
+
+/** True for a box inside a line's, or one around a vowel mark or accent just outside it. */
+function isPartOf(box, lineBox) {
+  const distance = getRelativeDistance(lineBox, [box.centerX, box.centerY]);
+  const isMark = getLength(box) < getThickness(lineBox) * MAX_MARK_SIZE_RATIO;
+  return distance < (isMark ? MAX_MARK_DISTANCE : MAX_NESTED_DISTANCE);
 }
 
 /**
@@ -45,16 +55,13 @@ export function mergeBoxes(boxes) {
     } else {
       const corners = [box, ...pendingBoxes.splice(index, 1)].flatMap(
         getCorners,
+        getLength,
       );
       pendingBoxes.unshift(fitBox(corners, box.angle));
     }
   }
-  return mergedBoxes.filter(({ centerX, centerY }, index) =>
-    mergedBoxes
-      .slice(0, index)
-      .every(
-        other =>
-          getRelativeDistance(other, [centerX, centerY]) > MAX_NESTED_DISTANCE,
-      ),
+  return mergedBoxes.filter(
+    (box, index) =>
+      !mergedBoxes.slice(0, index).some(other => isPartOf(box, other)),
   );
 }

@@ -2,7 +2,7 @@
 import {
   getRelativeDistance,
   getThickness,
-  projectPoint,
+  toImagePoint,
 } from '../geometry.js';
 import { cropBox } from './cropBox.js';
 import { findComponents } from './findComponents.js';
@@ -11,10 +11,15 @@ export const INK_THRESHOLD = 80;
 const LINE_THICKNESS = 48;
 // Stacked accents and Thai vowel marks lie outside the detected box.
 const CROP_MARGIN = 0.4;
+const END_MARGIN_RATIO = 0.25;
+const MAX_DOT_SIZE_RATIO = 0.45;
 const NOISE_FLOOR = 0.15;
 
 /** Projects each pixel on the axis from backgroundColor to textColor. */
-function measureInk({ data, width, height }, { textColor, backgroundColor }) {
+export function measureInk(
+  { data, width, height },
+  { textColor, backgroundColor },
+) {
   const axis = textColor.map((value, index) => value - backgroundColor[index]);
   const squaredLength = Math.max(1, Math.hypot(...axis) ** 2);
   const ink = new Uint8ClampedArray(width * height);
@@ -42,15 +47,23 @@ function isClutter({ left, top, right, bottom }, { width, height }) {
         (touchesEnd && (touchesEdge || right - left < height * 0.15));
 }
 
-function isInOtherLine(component, { cropRegion, scale, box, otherBoxes }) {
-  const [offsetX, offsetY] = projectPoint(
-    [
-      (component.left + component.right) / 2 / scale - cropRegion.width / 2,
-      (component.top + component.bottom) / 2 / scale - cropRegion.height / 2,
-    ],
-    -box.angle,
-  );
-  const center = [box.centerX + offsetX, box.centerY + offsetY];
+/** Returns the box in the image that `bounds` of the crop came from. */
+function toImageBox({ left, top, right, bottom }, cropRegion, scale) {
+  const [centerX, centerY] = toImagePoint(cropRegion, [
+    (left + right) / 2 / scale - cropRegion.width / 2,
+    (top + bottom) / 2 / scale - cropRegion.height / 2,
+  ]);
+  return {
+    centerX,
+    centerY,
+    width: (right - left) / scale,
+    height: (bottom - top) / scale,
+    angle: cropRegion.angle,
+  };
+}
+
+function isInOtherLine({ centerX, centerY }, box, otherBoxes) {
+  const center = [centerX, centerY];
   const distance = getRelativeDistance(box, center);
   return (
     distance > 0.6 &&
@@ -87,7 +100,18 @@ function keepComponents({ data, width, height }, components) {
   return { data: keptData, width, height };
 }
 
-/** Returns the ink map of the text that runs along `box`, without clutter or margins. */
+function isEndDot(glyph, { left, top, right, bottom }) {
+  const maxSize = (bottom - top) * MAX_DOT_SIZE_RATIO;
+  return (
+    (glyph.left === left || glyph.right === right) &&
+    Math.max(glyph.right - glyph.left, glyph.bottom - glyph.top) < maxSize
+  );
+}
+
+/**
+ * Returns the ink map of the text that runs along `box`, without clutter or margins. The map also
+ * has the `box` of that ink, and `hasEndDot`: whether a dot or comma lies at either end.
+ */
 export function extractInk(image, box, { colors, otherBoxes }) {
   const cropRegion = {
     ...box,
@@ -99,23 +123,28 @@ export function extractInk(image, box, { colors, otherBoxes }) {
   const glyphs = findComponents(inkMap, INK_THRESHOLD).filter(
     component =>
       !isClutter(component, inkMap) &&
-      !isInOtherLine(component, { cropRegion, scale, box, otherBoxes }),
+      !isInOtherLine(toImageBox(component, cropRegion, scale), box, otherBoxes),
   );
   if (glyphs.length === 0) {
-    return inkMap;
+    return { ...inkMap, box, hasEndDot: false };
   }
-  return copyRegion(keepComponents(inkMap, glyphs), {
+  const bounds = {
     left: Math.min(...glyphs.map(glyph => glyph.left)),
     top: Math.min(...glyphs.map(glyph => glyph.top)),
     right: Math.max(...glyphs.map(glyph => glyph.right)),
     bottom: Math.max(...glyphs.map(glyph => glyph.bottom)),
-  });
+  };
+  return {
+    ...copyRegion(keepComponents(inkMap, glyphs), bounds),
+    box: toImageBox(bounds, cropRegion, scale),
+    hasEndDot: glyphs.some(glyph => isEndDot(glyph, bounds)),
+  };
 }
 
 /** Returns `inkMap` as black text on white, with a margin of `marginRatio` of its height. */
 export function renderInk(inkMap, marginRatio) {
   const marginY = Math.round(inkMap.height * marginRatio);
-  const marginX = Math.round(inkMap.height * 0.25);
+  const marginX = Math.round(inkMap.height * END_MARGIN_RATIO);
   const width = inkMap.width + 2 * marginX;
   const height = inkMap.height + 2 * marginY;
   const data = new Uint8Array(width * height).fill(255);

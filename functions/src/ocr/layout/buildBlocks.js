@@ -13,7 +13,8 @@ function mergeParagraph(lines) {
     lines,
     text: joinText(lines.map(({ text }) => text)),
     box: fitBox(
-      lines.flatMap(({ box }) => getCorners(box)),
+      // The ink reaches past a line's box at accents and furigana, which the overlay must cover.
+      lines.flatMap(({ box, inkBox }) => [box, inkBox].flatMap(getCorners)),
       longestLine.box.angle,
     ),
     lineThickness: getMedian(

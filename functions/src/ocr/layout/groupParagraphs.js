@@ -1,5 +1,6 @@
 import { normalizeAngle } from '../geometry.js';
 import { getColorDistance } from '../image/sampleColors.js';
+import { HAN_CHARACTER } from '../recognition/symbols.js';
 import { rankBy } from '../statistics.js';
 import {
   getCrossOverlap,
@@ -12,18 +13,30 @@ import { endsWithPrice, isPrice } from './prices.js';
 const MAX_LINE_PITCH = 1.5;
 const MAX_COLUMN_PITCH = 1.75;
 const MAX_CONTINUED_LINE_PITCH = 1.9;
+const MIN_LONG_LINE_LENGTH = 9;
 const ALIGNMENT_TOLERANCE = 1.2;
 
 const MAX_ANGLE_DIFFERENCE = 0.15;
 const MAX_THICKNESS_RATIO = 1.45;
+// Han characters have no ascenders or descenders to vary a line's thickness.
+const MAX_HAN_THICKNESS_RATIO = 1.28;
 const MAX_COLOR_DISTANCE = 130;
 
 const LIST_MARKER =
   /^(?:[•·●○■◆※*【\-–—]|\d{1,2}[.)]\s|[^\s:：]{1,12}\s?[:：])/u;
+// A comma, or a common article, preposition or particle, which no item of a list ends with.
+const UNFINISHED_END =
+  /(?:[,、，をのはがに]|\s(?:the|of|to|and|with|for|in|de|du|des|del|la|le|el|y|et|der|die|das|und|von|für|di))$/u;
 const SENTENCE_END = /[.!?。！？:：]$/u;
 
 /** True when two lines have the same direction, and about the same size and colours. */
 function haveSameStyle(first, second) {
+  const isHanRow = [first, second].every(
+    ({ text, isVertical }) => !isVertical && HAN_CHARACTER.test(text),
+  );
+  const maxThicknessRatio = isHanRow
+    ? MAX_HAN_THICKNESS_RATIO
+    : MAX_THICKNESS_RATIO;
   const thicknesses = [first, second].map(({ box, isVertical }) =>
     isVertical ? box.width : box.height,
   );
@@ -31,7 +44,7 @@ function haveSameStyle(first, second) {
     first.isVertical === second.isVertical &&
     Math.abs(normalizeAngle(first.box.angle - second.box.angle)) <
       MAX_ANGLE_DIFFERENCE &&
-    Math.max(...thicknesses) < Math.min(...thicknesses) * MAX_THICKNESS_RATIO &&
+    Math.max(...thicknesses) < Math.min(...thicknesses) * maxThicknessRatio &&
     getColorDistance(first.textColor, second.textColor) < MAX_COLOR_DISTANCE &&
     getColorDistance(first.backgroundColor, second.backgroundColor) <
       MAX_COLOR_DISTANCE
@@ -77,6 +90,25 @@ function areAligned(first, second) {
   );
 }
 
+/** Returns how far `nextText` may lie below `text` and still continue it; 0 if it cannot. */
+function getMaxPitch(text, nextText, { lengthRatio, isLong }) {
+  // A line that stops well short of the next one was broken on purpose.
+  const isFull = isLong && lengthRatio > 0.85;
+  if (SENTENCE_END.test(text)) {
+    return isFull ? MAX_LINE_PITCH : 0;
+  }
+  if (/^\p{Ll}/u.test(nextText) || UNFINISHED_END.test(text)) {
+    return MAX_CONTINUED_LINE_PITCH;
+  }
+  if (/^\p{Lu}\p{Ll}/u.test(nextText)) {
+    return isFull ? MAX_LINE_PITCH : 0;
+  }
+  if (isFull && !/^[\p{Lu}\d]/u.test(nextText)) {
+    return MAX_CONTINUED_LINE_PITCH;
+  }
+  return lengthRatio > 0.4 ? MAX_LINE_PITCH : 0;
+}
+
 /** True when `follower` carries on the text of `line`, as opposed to starting a new item. */
 function isContinuation(line, { follower, pitch }, prices) {
   const [extent, followerExtent] = measurePair(line, follower);
@@ -87,27 +119,25 @@ function isContinuation(line, { follower, pitch }, prices) {
   ) {
     return false;
   }
-  if (line.isVertical) {
-    return pitch < MAX_COLUMN_PITCH && !endsWithPrice(line);
+  if (hasPrice(line, prices)) {
+    return false;
   }
-  const isSentenceEnded = SENTENCE_END.test(line.text);
+  if (line.isVertical) {
+    return pitch < MAX_COLUMN_PITCH;
+  }
   const startsInLowerCase = /^\p{Ll}/u.test(follower.text);
   if (
     LIST_MARKER.test(follower.text) ||
-    hasPrice(line, prices) ||
     (hasPrice(follower, prices) && !startsInLowerCase)
   ) {
     return false;
   }
-  if (startsInLowerCase && !isSentenceEnded) {
-    return pitch < MAX_CONTINUED_LINE_PITCH;
-  }
-  // A line that stops well short of the next one was broken on purpose.
-  const startsWithCapital = /^\p{Lu}\p{Ll}/u.test(follower.text);
-  const minLengthRatio = isSentenceEnded || startsWithCapital ? 0.85 : 0.4;
   return (
-    pitch < MAX_LINE_PITCH &&
-    extent.length > followerExtent.length * minLengthRatio
+    pitch <
+    getMaxPitch(line.text, follower.text, {
+      lengthRatio: extent.length / followerExtent.length,
+      isLong: extent.length > extent.thickness * MIN_LONG_LINE_LENGTH,
+    })
   );
 }
 

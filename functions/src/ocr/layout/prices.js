@@ -6,7 +6,7 @@ const PRICE_ONLY = new RegExp(
   'u',
 );
 const TRAILING_PRICE = new RegExp(
-  String.raw`(?:${CURRENCY}\s?${NUMBER}|${NUMBER}\s?${CURRENCY}|\d[.,]\d{2,3})$`,
+  String.raw`(?:${CURRENCY}\s?${NUMBER}|${NUMBER}\s?${CURRENCY}|\d[.,]\d{2,3}|[〇一二三四五六七八九十百千]円)$`,
   'u',
 );
 

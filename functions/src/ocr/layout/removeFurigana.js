@@ -2,7 +2,7 @@ import { HAN_CHARACTER } from '../recognition/symbols.js';
 import { getInlineOverlap, measurePair } from './measureFlow.js';
 
 const KANA_ONLY = /^[\u3041-\u30FF\s]+$/;
-const MAX_THICKNESS_RATIO = 0.68;
+const MAX_THICKNESS_RATIO = 0.75;
 
 function isReadingOf(line, baseLine) {
   const [extent, baseExtent] = measurePair(line, baseLine);

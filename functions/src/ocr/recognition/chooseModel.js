@@ -1,18 +1,20 @@
 import { getSum, rankBy } from '../statistics.js';
 import { isSimplifiedChinese } from './hanVariants.js';
-import { LATIN_LANGUAGE_MODELS, LATIN_MODEL } from './models.js';
+import { getRelatedModels, LATIN_MODEL } from './models.js';
 import { getMatchingShare, HAN_CHARACTER, WORD_CHARACTER } from './symbols.js';
 
 // How many models stay in contention after each sample line.
 const SURVIVOR_COUNTS = [7, 4, 3, 2, 2];
 const MIN_CONVINCING_SCORE = 0.65;
+const MAX_STRAY_ACCENT_SHARE = 0.1;
 const SURE_SYMBOL_CONFIDENCE = 0.75;
 
 const PADDLE_LETTERS = { latin: /[a-z]/i, han: HAN_CHARACTER };
+const MIN_FULLY_READ_SCORE = 0.82;
 const MIN_SUPPORTING_SCORE = 0.78;
 const PADDLE_SUPPORT_WEIGHT = 2;
 
-const MIN_SIGNATURE_SHARE = 0.04;
+const MIN_SIGNATURE_SHARE = 0.025;
 const MISSING_SIGNATURE_WEIGHT = 0.6;
 // A model without a dictionary is as sure of a non-word as of a word.
 const MISSING_DICTIONARY_WEIGHT = 0.94;
@@ -41,7 +43,7 @@ function hasSignature({ signature }, symbols) {
 }
 
 function scoreModel(model, samples) {
-  const readings = samples.map(({ line }) => line.probeTesseract(model));
+  const readings = samples.map(({ read }) => read(model));
   const modelWeight =
     (hasSignature(model, readings.flat()) ? 1 : MISSING_SIGNATURE_WEIGHT) *
     (model.hasDictionary ? 1 : MISSING_DICTIONARY_WEIGHT);
@@ -64,6 +66,24 @@ function weighReadShare({ score }) {
   return 0.1 + score;
 }
 
+/** Rules out the models that Paddle's `readings` contradict, which saves running them. */
+function getPlausibleModels(models, readings) {
+  const symbols = readings.flatMap(reading => reading.symbols);
+  const isFullyRead = readings.every(
+    ({ score }) => score >= MIN_FULLY_READ_SCORE,
+  );
+  const hasHan = symbols.some(({ text }) => HAN_CHARACTER.test(text));
+  const isSimplified = isSimplifiedChinese(symbols);
+  const fitsReadScript = ({ family, resemblesLatin }) =>
+    hasHan ? family === 'han' : family === 'latin' || resemblesLatin;
+  const plausibleModels = models.filter(
+    model =>
+      (!isFullyRead || fitsReadScript(model)) &&
+      !(isSimplified && model.hanVariant === 'tw'),
+  );
+  return plausibleModels.length > 0 ? plausibleModels : models;
+}
+
 /** Returns `{model, score}` for the one of `models` that reads a sample of `lines` best. */
 export async function compareModels(
   lines,
@@ -74,18 +94,19 @@ export async function compareModels(
     lines.map(async line => {
       const paddle = await line.readPaddle();
       const length = Math.min(8, line.box.width / line.box.height);
-      return { line, paddle, weight: length * weighReading(paddle) };
+      // A few models are close relatives, which only an entire line tells apart.
+      const read =
+        models.length > 2 ? line.probeTesseract : line.readTesseractOnce;
+      return { read, paddle, weight: length * weighReading(paddle) };
     }),
   );
   const samples = rankBy(candidates, ({ weight }) => weight).slice(
     0,
     SURVIVOR_COUNTS.length,
   );
-  const isSimplified =
-    models.length > 1 &&
-    isSimplifiedChinese(samples.flatMap(({ paddle }) => paddle.symbols));
-  let survivors = models.filter(
-    model => !(isSimplified && model.hanVariant === 'tw'),
+  let survivors = getPlausibleModels(
+    models,
+    samples.map(({ paddle }) => paddle),
   );
   samples.forEach((sample, index) => {
     survivors = rankBy(survivors, model =>
@@ -105,24 +126,28 @@ async function chooseScriptModel(lines, models) {
   return (secondResult.score > result.score ? secondResult : result).model;
 }
 
+function findAccentedLines(lines) {
+  const accentedLines = lines.filter(line =>
+    line
+      .readTesseractOnce(LATIN_MODEL)
+      .some(symbol => isSure(symbol) && /[À-ž]/.test(symbol.text)),
+  );
+  // A stray accent in an English text is a misreading.
+  return accentedLines.length > lines.length * MAX_STRAY_ACCENT_SHARE
+    ? accentedLines
+    : [];
+}
+
 /** Returns the one of `models` for the script of `lines`, or a model for their own language. */
 export async function chooseModel(lines, models) {
   if (models.length === 1) {
     return models[0];
   }
   const model = await chooseScriptModel(lines, models);
-  if (model !== LATIN_MODEL) {
+  const relatedModels = getRelatedModels(model);
+  const sampleLines = model === LATIN_MODEL ? findAccentedLines(lines) : lines;
+  if (relatedModels.length === 0 || sampleLines.length === 0) {
     return model;
   }
-  const accentedLines = lines.filter(line =>
-    line
-      .probeTesseract(model)
-      .some(symbol => isSure(symbol) && /[À-ž]/.test(symbol.text)),
-  );
-  // A stray accent in an English text is a misreading.
-  if (accentedLines.length <= lines.length * 0.1) {
-    return model;
-  }
-  return (await compareModels(accentedLines, [model, ...LATIN_LANGUAGE_MODELS]))
-    .model;
+  return (await compareModels(sampleLines, [model, ...relatedModels])).model;
 }

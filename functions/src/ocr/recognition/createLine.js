@@ -1,14 +1,15 @@
 import { turnBox } from '../geometry.js';
-import { extractInk, renderInk } from '../image/inkMap.js';
+import { copyRegion, extractInk, renderInk } from '../image/inkMap.js';
 import { sampleColors } from '../image/sampleColors.js';
 import { straightenColumn } from '../image/straightenColumn.js';
 import { trimToMainBand } from '../image/trimToMainBand.js';
 import { getSum, rankBy } from '../statistics.js';
-import { getConfidence, HAN_CHARACTER } from './symbols.js';
+import { getConfidence, HAN_CHARACTER, trimEndDots } from './symbols.js';
 
 // Tesseract is sensitive to the margin around a line, so an unsure reading is retried with others.
 const MARGIN_RATIO = 0.12;
 const RETRY_MARGIN_RATIOS = [0.25, 0.03];
+const PROBE_ASPECT_RATIO = 6;
 const SURE_CONFIDENCE = 0.93;
 
 function memoize(compute) {
@@ -49,21 +50,38 @@ export function createLine(page, detectedBox, { turnCount, isVertical }) {
     const verticalModel = isVertical ? model.verticalModel : undefined;
     const lineInk =
       isVertical && !verticalModel ? straightenColumn(inkMap) : inkMap;
-    return readWithTesseract(
+    const symbols = readWithTesseract(
       renderInk(lineInk, marginRatio),
       verticalModel ?? model,
     );
+    // Tesseract tends to read a full stop or a quotation mark into the blank margin.
+    return getInk().hasEndDot ? symbols : trimEndDots(symbols);
   }
 
-  const probeTesseract = memoize(model =>
+  const readTesseractOnce = memoize(model =>
     readInk(model, getInk(), MARGIN_RATIO),
   );
+
+  /** Reads only the start of a long line, which is enough to compare models. */
+  const probeTesseract = memoize(model => {
+    const { width, height } = getInk();
+    const right = height * PROBE_ASPECT_RATIO;
+    return width < right * 1.3
+      ? readTesseractOnce(model)
+      : readInk(
+          model,
+          copyRegion(getInk(), { left: 0, top: 0, right, bottom: height }),
+          MARGIN_RATIO,
+        );
+  });
 
   return {
     box,
     isVertical,
     getColors,
+    getInk,
     probeTesseract,
+    readTesseractOnce,
 
     readPaddle: memoize(async () => {
       const symbols = await readWithPaddle(image, box);
@@ -77,7 +95,7 @@ export function createLine(page, detectedBox, { turnCount, isVertical }) {
         ...(mainInk === inkMap ? [] : [[mainInk, MARGIN_RATIO]]),
         ...RETRY_MARGIN_RATIOS.map(marginRatio => [mainInk, marginRatio]),
       ];
-      const readings = [probeTesseract(model)];
+      const readings = [readTesseractOnce(model)];
       for (const [retryInk, marginRatio] of retries) {
         if (getConfidence(readings.at(-1)) >= SURE_CONFIDENCE) {
           break;

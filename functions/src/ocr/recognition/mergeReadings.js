@@ -2,17 +2,27 @@
 // script, but needs clean print. Each character is taken from the engine likelier to be right.
 import { alignSymbols, toBaseForm } from './alignSymbols.js';
 import { toHanVariant } from './hanVariants.js';
-import { getConfidence, getMatchingShare } from './symbols.js';
+import { getConfidence, getMatchingShare, HAN_CHARACTER } from './symbols.js';
 
 const PADDLE_CHARACTER = /[\p{sc=Han}\x21-\x7E]/u;
+// Paddle reads something, if only a lookalike, at each of these.
+const NEVER_SKIPPED_CHARACTER = /[\x21-\x7EÀ-ÿ„‚‘“”]/u;
+// Paddle reads each of these as two letters.
+const COMPOUND_LETTER = /[ươớ-ợứ-ựœæ]/i;
+const KANA = /[ぁ-ヶ]/;
 const NON_PADDLE_LETTER = /[^\p{sc=Han}\p{sc=Latin}\P{L}]/u;
 
 // Paddle's confidence on a script that it does not know stays below this.
 const MIN_PADDLE_CONFIDENCE = 0.9;
+const SURE_PADDLE_SCORE = 0.93;
+const UNSURE_TESSERACT_CONFIDENCE = 0.65;
+const MIN_NATIVE_SHARE = 0.3;
+const MAX_MIXED_NATIVE_SHARE = 0.8;
 const MIN_DIACRITIC_CONFIDENCE = 0.4;
 const TESSERACT_WEIGHT = 0.9;
 // Paddle's output at a character that it does not know, a lookalike or a gap, says little.
 const LOOKALIKE_WEIGHT = 0.5;
+const GAP_WEIGHT = 0.97;
 const UNKNOWN_GAP_SCORE = 0.15;
 // Paddle lacks many Japanese and Traditional characters.
 const HAN_VARIANT_WEIGHT = 0.88;
@@ -29,42 +39,59 @@ function mergeEqualSymbols(paddleSymbol, tesseractSymbol) {
   };
 }
 
-function chooseSymbol([paddleSymbol, tesseractSymbol], reliability) {
-  if (
-    paddleSymbol &&
-    tesseractSymbol &&
-    toBaseForm(paddleSymbol.text) === toBaseForm(tesseractSymbol.text)
-  ) {
+/** Returns the score of Paddle's having read nothing where Tesseract read `text`. */
+function scorePaddleGap(text, { paddle, paddleCoverage }) {
+  const [, score] =
+    [
+      [HAN_CHARACTER, GAP_WEIGHT * paddleCoverage ** 2],
+      [KANA, LOOKALIKE_WEIGHT * paddleCoverage ** 2],
+      [NEVER_SKIPPED_CHARACTER, GAP_WEIGHT * paddle ** 2],
+    ].find(([pattern]) => pattern.test(text)) ?? [];
+  return Math.max(UNKNOWN_GAP_SCORE, score ?? 0);
+}
+
+function chooseSymbol(
+  [paddleSymbol, tesseractSymbol],
+  previousText,
+  reliability,
+) {
+  if (!tesseractSymbol) {
+    const weight = COMPOUND_LETTER.test(previousText) ? LOOKALIKE_WEIGHT : 1;
+    const gapScore = TESSERACT_WEIGHT * reliability.tesseract ** 2;
+    return paddleSymbol.confidence * weight >= gapScore
+      ? paddleSymbol
+      : undefined;
+  }
+  const { text, confidence } = tesseractSymbol;
+  const score =
+    TESSERACT_WEIGHT * confidence * Math.sqrt(reliability.tesseract);
+  if (!paddleSymbol) {
+    return score > scorePaddleGap(text, reliability)
+      ? tesseractSymbol
+      : undefined;
+  }
+  if (toBaseForm(paddleSymbol.text) === toBaseForm(text)) {
     return mergeEqualSymbols(paddleSymbol, tesseractSymbol);
   }
-  const isKnownToPaddle =
-    !tesseractSymbol || PADDLE_CHARACTER.test(tesseractSymbol.text);
-  const tesseractScore =
-    TESSERACT_WEIGHT *
-    (tesseractSymbol
-      ? tesseractSymbol.confidence * Math.sqrt(reliability.tesseract)
-      : reliability.tesseract ** 2);
-  const gapScore = isKnownToPaddle
-    ? Math.max(UNKNOWN_GAP_SCORE, 0.9 * reliability.paddle ** 2)
-    : UNKNOWN_GAP_SCORE;
-  const paddleScore = paddleSymbol
-    ? paddleSymbol.confidence * (isKnownToPaddle ? 1 : LOOKALIKE_WEIGHT)
-    : gapScore;
-  return paddleScore >= tesseractScore ? paddleSymbol : tesseractSymbol;
+  const weight = PADDLE_CHARACTER.test(text) ? 1 : LOOKALIKE_WEIGHT;
+  return paddleSymbol.confidence * weight >= score
+    ? paddleSymbol
+    : tesseractSymbol;
 }
 
 function mergeSymbols(paddle, tesseractSymbols) {
   const reliability = {
-    paddle: paddle.score,
+    paddle: getConfidence(paddle.symbols),
+    paddleCoverage: paddle.score,
     tesseract: getConfidence(tesseractSymbols),
   };
   const isSpacedByPaddle =
-    reliability.paddle >= MIN_PADDLE_CONFIDENCE && reliability.tesseract < 0.8;
+    paddle.score >= MIN_PADDLE_CONFIDENCE && reliability.tesseract < 0.8;
   const symbols = [];
   let hasPendingSpace = false;
   for (const pair of alignSymbols(paddle.symbols, tesseractSymbols)) {
     hasPendingSpace ||= pair[isSpacedByPaddle ? 0 : 1]?.isAfterSpace ?? false;
-    const symbol = chooseSymbol(pair, reliability);
+    const symbol = chooseSymbol(pair, symbols.at(-1)?.text ?? '', reliability);
     if (symbol) {
       symbols.push({ ...symbol, isAfterSpace: hasPendingSpace });
       hasPendingSpace = false;
@@ -86,24 +113,25 @@ function convertReading({ symbols, score }, hanVariant) {
 
 /** Returns a line's symbols from Paddle's reading `{symbols, score}` and Tesseract's symbols. */
 export function mergeReadings(paddle, tesseractSymbols, model) {
-  const isPaddleConfident =
-    getConfidence(paddle.symbols) >= MIN_PADDLE_CONFIDENCE;
-  const nativeShare = getMatchingShare(tesseractSymbols, NON_PADDLE_LETTER);
-  if (
-    paddle.score >= 0.93 &&
-    model.family !== 'latin' &&
-    model.family !== 'han' &&
-    getConfidence(tesseractSymbols) < 0.75
-  ) {
-    return paddle.symbols;
-  }
-  if (model.family === 'rightToLeft') {
-    return isPaddleConfident && nativeShare < 0.3
-      ? paddle.symbols
-      : tesseractSymbols;
-  }
-  if (model.family === 'other' && (!isPaddleConfident || nativeShare > 0.8)) {
-    return tesseractSymbols;
+  if (model.family === 'other' || model.family === 'rightToLeft') {
+    // Such a line is in the model's script or in Latin letters; few mix them.
+    const nativeShare = getMatchingShare(tesseractSymbols, NON_PADDLE_LETTER);
+    if (
+      paddle.score >= SURE_PADDLE_SCORE &&
+      getConfidence(tesseractSymbols) < UNSURE_TESSERACT_CONFIDENCE
+    ) {
+      return paddle.symbols;
+    }
+    if (
+      getConfidence(paddle.symbols) < MIN_PADDLE_CONFIDENCE ||
+      nativeShare > MAX_MIXED_NATIVE_SHARE
+    ) {
+      return tesseractSymbols;
+    }
+    // Paddle reads from left to right, so its symbols cannot be aligned with these.
+    if (model.family === 'rightToLeft') {
+      return nativeShare < MIN_NATIVE_SHARE ? paddle.symbols : tesseractSymbols;
+    }
   }
   return mergeSymbols(
     model.hanVariant ? convertReading(paddle, model.hanVariant) : paddle,

@@ -8,6 +8,7 @@ const require = createRequire(import.meta.url);
 // A model is a Tesseract data file and what is known about its script:
 // - `family` says how it shares a line with Paddle: 'latin', 'han', 'other' or 'rightToLeft'.
 // - `signature` matches letters that tell its text from plain Latin or Chinese.
+// - `resemblesLatin` is true when Paddle can mistake its capitals for Latin ones.
 // - `hanVariant` is the Han standard that its text uses; see toHanVariant.
 // - `verticalModel` reads its columns. Without one, a column is straightened first.
 
@@ -29,6 +30,7 @@ function defineLatinModel(code, signature) {
 
 const HAN_TRAITS = { family: 'han', signature: /\p{sc=Han}/u };
 const CYRILLIC_TRAITS = {
+  resemblesLatin: true,
   signature: /[бвгджзийлмнптфцчшщъыьэюяєїґБГДЖЗИЙЛПФЦЧШЩЫЭЮЯЄЇ]/,
 };
 const ARABIC_TRAITS = { family: 'rightToLeft', signature: /\p{sc=Arabic}/u };
@@ -50,7 +52,10 @@ const MODELS_BY_SCRIPT = {
   Arab: defineInstalledModel('ara', ARABIC_TRAITS),
   Thai: defineInstalledModel('tha', { signature: /\p{sc=Thai}/u }),
   Deva: defineInstalledModel('hin', { signature: /\p{sc=Devanagari}/u }),
-  Grek: defineInstalledModel('ell', { signature: /[α-ξπ-ωΓΔΘΛΞΠΣΦΨΩ]/ }),
+  Grek: defineInstalledModel('ell', {
+    resemblesLatin: true,
+    signature: /[α-ξπ-ωΓΔΘΛΞΠΣΦΨΩ]/,
+  }),
   Hebr: defineInstalledModel('heb', {
     family: 'rightToLeft',
     signature: /\p{sc=Hebrew}/u,
@@ -70,23 +75,27 @@ const LATIN_MODELS_BY_LANGUAGE = {
   vi: defineLatinModel('vie', /[đơưẠ-ỹ]/i),
 };
 
-/** The models that may improve on LATIN_MODEL once a page is known to be in Latin script. */
-export const LATIN_LANGUAGE_MODELS = Object.values(LATIN_MODELS_BY_LANGUAGE);
-
 const MODELS_BY_LANGUAGE = {
-  uk: defineInstalledModel('ukr', CYRILLIC_TRAITS),
+  en: defineLatinModel('eng'),
+  uk: defineInstalledModel('ukr', { signature: /[іїєґ]/i }),
   be: CYRILLIC_MODEL,
   sr: CYRILLIC_MODEL,
   fa: defineBundledModel('Arabic', ARABIC_TRAITS),
   ...LATIN_MODELS_BY_LANGUAGE,
 };
 
-const AUTO_MODELS = [
-  ...Object.values(MODELS_BY_SCRIPT),
-  MODELS_BY_LANGUAGE.vi,
-  MODELS_BY_LANGUAGE.uk,
-  MODELS_BY_LANGUAGE.fa,
-];
+const AUTO_MODELS = [...Object.values(MODELS_BY_SCRIPT), MODELS_BY_LANGUAGE.vi];
+
+const RELATED_MODELS = new Map([
+  [LATIN_MODEL, Object.values(LATIN_MODELS_BY_LANGUAGE)],
+  [MODELS_BY_SCRIPT.Cyrl, [MODELS_BY_LANGUAGE.uk]],
+  [MODELS_BY_SCRIPT.Arab, [MODELS_BY_LANGUAGE.fa]],
+]);
+
+/** Returns the models for other languages in the script of `model`. */
+export function getRelatedModels(model) {
+  return RELATED_MODELS.get(model) ?? [];
+}
 
 /** Returns the models that may read `sourceLang`: none when its script is not supported. */
 export function getCandidateModels(sourceLang) {

@@ -5,8 +5,9 @@ import {
   isTall,
 } from '../geometry.js';
 import { getMean, rankBy } from '../statistics.js';
-import { compareModels } from './chooseModel.js';
+import { chooseModel, compareModels } from './chooseModel.js';
 import { createLine } from './createLine.js';
+import { getMatchingShare, HAN_CHARACTER } from './symbols.js';
 
 // The ways that text can lie in a box, likeliest first. `prior` is added to a reading's score.
 const WIDE_ORIENTATIONS = [
@@ -21,6 +22,7 @@ const TALL_ORIENTATIONS = [
   { turnCount: 3, isVertical: false, prior: 0 },
 ];
 
+const PADDLE_WEIGHT = 0.65;
 const SAMPLE_LINE_COUNT = 3;
 const CONCLUSIVE_SCORE = 0.87;
 // A box this close to a square has no direction of its own, and follows the rest of the page.
@@ -33,10 +35,22 @@ function canBeVertical(model) {
 async function scoreOrientation(lines, models) {
   const readings = await Promise.all(lines.map(line => line.readPaddle()));
   const paddleScore = getMean(readings.map(({ score }) => score));
-  if (!lines[0].isVertical && paddleScore >= CONCLUSIVE_SCORE) {
+  // Paddle reads Han characters whether they stand upright or lie on their side.
+  const isHan =
+    getMatchingShare(
+      readings.flatMap(({ symbols }) => symbols),
+      HAN_CHARACTER,
+    ) > 0.5;
+  const [{ box, isVertical }] = lines;
+  const isAmbiguous =
+    isVertical || (isHan && Math.abs(box.angle) > Math.PI / 4);
+  if (!isAmbiguous && paddleScore >= CONCLUSIVE_SCORE) {
     return paddleScore;
   }
-  return (await compareModels(lines, models)).score;
+  const { score } = await compareModels(lines, models);
+  // Paddle's score decides for print that Tesseract cannot read in any orientation.
+  const isPaddleRelevant = !isAmbiguous || (isHan && isVertical);
+  return Math.max(score, isPaddleRelevant ? paddleScore * PADDLE_WEIGHT : 0);
 }
 
 async function orientGroup(page, boxes, orientations, models) {
@@ -64,17 +78,28 @@ async function orientGroup(page, boxes, orientations, models) {
   return rankBy(results, ({ score }) => score)[0].lines;
 }
 
-/** Returns a line for each of `page.boxes`, turned so that its text reads along its width. */
+/** Returns `{lines, model}`: `page.boxes` turned to read along their width, and the best of `models`. */
 export async function orientLines(page, models) {
-  const { boxes } = page;
-  const isPageTall = getTallShare(boxes) > 0.5;
-  const isInTallGroup = box =>
-    getAspectRatio(box) >= MIN_DIRECTED_ASPECT_RATIO ? isTall(box) : isPageTall;
+  const isPageTall = getTallShare(page.boxes) > 0.5;
+  const isCrosswise = box =>
+    getAspectRatio(box) >= MIN_DIRECTED_ASPECT_RATIO &&
+    isTall(box) !== isPageTall;
+  const [mainOrientations, crosswiseOrientations] = isPageTall
+    ? [TALL_ORIENTATIONS, WIDE_ORIENTATIONS]
+    : [WIDE_ORIENTATIONS, TALL_ORIENTATIONS];
 
-  const wideBoxes = boxes.filter(box => !isInTallGroup(box));
-  const tallBoxes = boxes.filter(isInTallGroup);
-  return [
-    ...(await orientGroup(page, wideBoxes, WIDE_ORIENTATIONS, models)),
-    ...(await orientGroup(page, tallBoxes, TALL_ORIENTATIONS, models)),
-  ];
+  const mainLines = await orientGroup(
+    page,
+    page.boxes.filter(box => !isCrosswise(box)),
+    mainOrientations,
+    models,
+  );
+  const model = await chooseModel(mainLines, models);
+  const crosswiseLines = await orientGroup(
+    page,
+    page.boxes.filter(isCrosswise),
+    crosswiseOrientations,
+    [model],
+  );
+  return { lines: [...mainLines, ...crosswiseLines], model };
 }

@@ -1,22 +1,23 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { turnBox } from '../geometry.js';
-import { chooseModel } from './chooseModel.js';
+import { cleanText } from './cleanText.js';
 import { mergeReadings } from './mergeReadings.js';
 import { orientLines } from './orientLines.js';
 import { getConfidence, joinSymbols, WORD_CHARACTER } from './symbols.js';
 
 // Texture is easily read as one or two characters, so a shorter line must be surer.
-const MIN_CONFIDENCE_BY_LENGTH = [Infinity, 0.85, 0.72, 0.65, 0.6];
-const DOT_LEADER = /^[.·\s]{2,}|[.·\s]{2,}$/g;
+// The index is the number of characters; the last value holds for any longer line.
+const LINE_THRESHOLDS = [Infinity, 0.85, 0.72, 0.65, 0.6];
+// An image has text only if one of its lines also reaches these.
+const IMAGE_THRESHOLDS = [Infinity, 0.97, 0.92, 0.85, 0.8, 0.72];
 const SURE_PADDLE_SCORE = 0.85;
 
-function isText(symbols) {
+function reachesThreshold(symbols, thresholds) {
   const characters = symbols.filter(({ text }) => WORD_CHARACTER.test(text));
   return (
     getConfidence(characters) >=
-    (MIN_CONFIDENCE_BY_LENGTH[characters.length] ??
-      MIN_CONFIDENCE_BY_LENGTH.at(-1))
+    (thresholds[characters.length] ?? thresholds.at(-1))
   );
 }
 
@@ -28,36 +29,38 @@ async function readLine(line, model) {
     !(model.family === 'latin' && model.hasDictionary);
   return mergeReadings(
     paddle,
-    isReadByPaddle ? line.probeTesseract(model) : line.readTesseract(model),
+    isReadByPaddle ? line.readTesseractOnce(model) : line.readTesseract(model),
     model,
   );
 }
 
 /**
  * Reads `page.boxes` with the best of `models`. Returns the lines that hold text, each as
- * `{text, box, isVertical, textColor, backgroundColor}`; the glyphs are upright in `box`.
+ * `{text, box, inkBox, isVertical, textColor, backgroundColor}`; the glyphs are upright in `box`.
  */
 export async function readLines(page, models, signal) {
   if (page.boxes.length === 0) {
     return [];
   }
-  const lines = await orientLines(page, models);
-  const model = await chooseModel(lines, models);
+  const { lines, model } = await orientLines(page, models);
 
   const textLines = [];
+  let hasText = false;
   for (const line of lines) {
     // Both engines block the thread, so the timeout can only fire between lines.
     await setImmediate();
     signal?.throwIfAborted();
     const symbols = await readLine(line, model);
-    if (isText(symbols)) {
+    hasText ||= reachesThreshold(symbols, IMAGE_THRESHOLDS);
+    if (reachesThreshold(symbols, LINE_THRESHOLDS)) {
       textLines.push({
-        text: joinSymbols(symbols).replace(DOT_LEADER, ''),
+        text: cleanText(joinSymbols(symbols), line.isVertical),
         box: line.isVertical ? turnBox(line.box, -1) : line.box,
+        inkBox: line.getInk().box,
         isVertical: line.isVertical,
         ...line.getColors(),
       });
     }
   }
-  return textLines;
+  return hasText ? textLines : [];
 }

@@ -40,3 +40,14 @@ export function joinSymbols(symbols) {
       .normalize('NFC')
   );
 }
+
+/** Returns `symbols` without a dot, comma or quotation mark at either end. */
+export function trimEndDots(symbols) {
+  return symbols.filter(
+    ({ text }, index) =>
+      !(
+        (index === 0 || index === symbols.length - 1) &&
+        /[.,„‚'"‘“]/.test(text)
+      ),
+  );
+}

@@ -1,4 +1,6 @@
 const MIN_CONTRAST_RATIO = 4.5;
+// White lettering on a coloured sign stays white down to the ratio for large, bold text.
+const MIN_BOLD_CONTRAST_RATIO = 3;
 const BLACK = '#000000';
 const WHITE = '#ffffff';
 
@@ -17,9 +19,15 @@ function getContrastRatio(firstColor, secondColor) {
 
 /** Returns `textColor` if it meets WCAG AA on `backgroundColor`, and otherwise black or white. */
 export function getLegibleColor({ textColor, backgroundColor }) {
-  // Text stays lighter or darker than its background if that can be legible.
+  if (getContrastRatio(textColor, backgroundColor) >= MIN_CONTRAST_RATIO) {
+    return textColor;
+  }
   const isLight = getLuminance(textColor) > getLuminance(backgroundColor);
-  return [textColor, ...(isLight ? [WHITE, BLACK] : [BLACK, WHITE])].find(
-    color => getContrastRatio(color, backgroundColor) >= MIN_CONTRAST_RATIO,
-  );
+  const [similarColor, oppositeColor] = isLight
+    ? [WHITE, BLACK]
+    : [BLACK, WHITE];
+  return getContrastRatio(similarColor, backgroundColor) >=
+    MIN_BOLD_CONTRAST_RATIO
+    ? similarColor
+    : oppositeColor;
 }

@@ -1,14 +1,19 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
+
 import { findFreeExtent } from './findFreeExtent';
 import { getBlockFrame, getExtent, toFrame } from './frames';
 import { splitIntoUnits, wrapUnits } from './wrapText';
 
 export const LINE_HEIGHT_RATIO = 1.18;
-const FONT_SIZE_RATIO = 0.72;
+// Font sizes as shares of the line's thickness. A column is as thick as a whole square glyph.
+const FONT_SIZE_RATIO = 0.8;
+const VERTICAL_FONT_SIZE_RATIO = 0.66;
+const MAX_PEER_THICKNESS_RATIO = 1.3;
+// A font size, as a share of the image's long side.
+const LARGE_FONT_SHARE = 0.036;
 const FONT_SIZE_STEP = 0.94;
 // The space, in ems, between the text and each end of its patch.
 export const INSET_RATIO = 0.15;
-// A translation that needs smaller type than this share of the original's takes free space too.
-const MIN_SIZE_SHARE = 0.78;
 
 export function isPainted({ text, translation }) {
   return Boolean(translation) && translation !== text;
@@ -34,7 +39,7 @@ function fitText(units, { left, top, right, bottom }, maxFontSize) {
 function getMaxGrowth({ boundingBox, isVertical, alignment, lineThickness }) {
   if (isVertical) {
     // Horizontal words need more width than a column or two has.
-    const growth = Math.max(0, lineThickness * 3.6 - boundingBox.width) / 2;
+    const growth = Math.max(0, lineThickness * 3.2 - boundingBox.width) / 2;
     return { left: growth, right: growth, top: 0, bottom: 0 };
   }
   const isOneLine = boundingBox.height < lineThickness * 1.5;
@@ -60,25 +65,38 @@ function growRange([ownStart, ownEnd], [freeStart, freeEnd], size) {
   return [ownStart - startGrowth, ownEnd + growth - startGrowth];
 }
 
-function layoutPatch(block, surroundings) {
-  const frame = getBlockFrame(block);
-  const units = splitIntoUnits(block.translation);
-  const maxFontSize = block.lineThickness * FONT_SIZE_RATIO;
-  const own = getExtent(frame, frame);
-  const ownText = fitText(units, own, maxFontSize);
-  if (ownText.fontSize >= maxFontSize * MIN_SIZE_SHARE) {
-    return { frame, lines: ownText.lines, fontSize: ownText.fontSize };
-  }
+/** A line's thickness varies with its ascenders and accents, so similar lines share one size. */
+function getFontSize({ lineThickness, isVertical }, blocks) {
+  const peerThicknesses = blocks
+    .map(block => block.lineThickness)
+    .filter(
+      thickness =>
+        Math.max(thickness, lineThickness) <=
+        Math.min(thickness, lineThickness) * MAX_PEER_THICKNESS_RATIO,
+    )
+    .sort((first, second) => first - second);
+  const thickness = peerThicknesses[Math.floor(peerThicknesses.length / 2)];
+  return thickness * (isVertical ? VERTICAL_FONT_SIZE_RATIO : FONT_SIZE_RATIO);
+}
 
+function layoutPatch(block, maxFontSize, surroundings) {
+  const frame = getBlockFrame(block);
+  const own = getExtent(frame, frame);
   const free = findFreeExtent(frame, getMaxGrowth(block), {
     ...surroundings,
     lineThickness: block.lineThickness,
   });
-  const { lines, fontSize, width, height } = fitText(
-    units,
-    free,
-    maxFontSize * MIN_SIZE_SHARE,
+  const units = splitIntoUnits(block.translation);
+  const freeText = fitText(units, free, maxFontSize);
+  const ownText = fitText(units, own, maxFontSize);
+  // Covering more of the photo must buy visibly larger type, where it is not large already.
+  const { width: imageWidth, height: imageHeight } = surroundings.imageSize;
+  const sufficientSize = Math.min(
+    freeText.fontSize * FONT_SIZE_STEP,
+    Math.max(imageWidth, imageHeight) * LARGE_FONT_SHARE,
   );
+  const { lines, fontSize, width, height } =
+    ownText.fontSize >= sufficientSize ? ownText : freeText;
   const [left, right] = growRange(
     [own.left, own.right],
     [free.left, free.right],
@@ -100,7 +118,7 @@ function layoutPatch(block, surroundings) {
  * Returns a patch `{blockIndex, frame, lines, fontSize}`, in image pixels, for each block whose
  * translation differs from its text. A patch covers its block and stays clear of the others.
  */
-export function layoutOverlay(blocks, imageSize) {
+export const layoutOverlay = weakMapMemoize((blocks, imageSize) => {
   const frames = blocks.map(getBlockFrame);
   const patches = [];
   blocks.forEach((block, blockIndex) => {
@@ -108,10 +126,29 @@ export function layoutOverlay(blocks, imageSize) {
       const otherFrames = frames.filter(
         (_frame, index) => index !== blockIndex,
       );
-      const patch = layoutPatch(block, { otherFrames, imageSize });
+      const patch = layoutPatch(block, getFontSize(block, blocks), {
+        otherFrames,
+        imageSize,
+      });
       frames[blockIndex] = patch.frame;
       patches.push({ ...patch, blockIndex });
     }
   });
   return patches;
+});
+
+/** Returns the edges of the part of the photo with text or patches, as fractions of its size. */
+export function getTextRegion(blocks, imageSize) {
+  const origin = { x: 0, y: 0, width: 0, height: 0, rotationDegrees: 0 };
+  const extents = [
+    ...blocks.map(getBlockFrame),
+    ...layoutOverlay(blocks, imageSize).map(({ frame }) => frame),
+  ].map(frame => getExtent(origin, frame));
+  const getEdges = side => extents.map(extent => extent[side]);
+  return {
+    left: Math.min(...getEdges('left')) / imageSize.width,
+    top: Math.min(...getEdges('top')) / imageSize.height,
+    right: Math.max(...getEdges('right')) / imageSize.width,
+    bottom: Math.max(...getEdges('bottom')) / imageSize.height,
+  };
 }

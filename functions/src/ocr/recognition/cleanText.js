@@ -1,0 +1,21 @@
+const DOT_LEADER = /^[.·\s]{2,}|[.·\s]{2,}$/g;
+// A rule or a frame beside the text.
+const BAR = /\s*\|\s*/g;
+// A column's long-vowel mark is a vertical stroke.
+const MISREAD_LONG_VOWEL = /(?<=[ぁ-ヶ])[|1lI](?![\d\p{sc=Han}つ])/gu;
+const MISREAD_LETTERS = [
+  [/(?<=\p{Lu}{2})0(?=\p{Lu})/gu, 'O'],
+  [/(?<=\d)[oO](?=[\d.,]*\d)/g, '0'],
+];
+
+/** Removes the marks that are not text from a recognized line, and corrects lookalikes. */
+export function cleanText(text, isVertical) {
+  const lineText = isVertical
+    ? text.replace(MISREAD_LONG_VOWEL, 'ー')
+    : text.replace(DOT_LEADER, '');
+  return MISREAD_LETTERS.reduce(
+    (corrected, [pattern, replacement]) =>
+      corrected.replace(pattern, replacement),
+    lineText.replace(BAR, ' ').trim(),
+  );
+}
