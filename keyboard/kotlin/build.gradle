@@ -7,6 +7,13 @@ kotlin {
     jvmToolchain(17)
 }
 
+sourceSets {
+    test {
+        // The tests depend on the command-line tool and the emulators; `npm run test:keyboard` runs them.
+        kotlin.srcDirs = []
+    }
+}
+
 dependencies {
     api("com.google.code.gson:gson:2.10.1")
 }
