@@ -35,6 +35,11 @@ async function loadContent(nativeModule, { mimeType, data, extraData }) {
   return classifyText(parts) ?? { type: 'unreadable' };
 }
 
+/** Returns `selectedText` with `text` in place of all but its leading and trailing whitespace. */
+function replaceTrimmedText(selectedText, text) {
+  return selectedText.replace(selectedText.trim(), () => text);
+}
+
 /**
  * Android's incoming shares. `shareMenu` is react-native-share-menu, and `nativeModule` is
  * TolkaShare. A share is `{id, type, canReplace}` and, by `type`: `text`, `longText` and `link`
@@ -46,6 +51,8 @@ export function createShareInbox({ shareMenu, nativeModule, appState }) {
   const receivedIds = new Set();
   const undeliveredShares = [];
   let listener = null;
+  // Only the latest editable selection waits for a replacement.
+  let selectedText = '';
 
   function deliverShares() {
     while (listener && undeliveredShares.length > 0) {
@@ -63,6 +70,9 @@ export function createShareInbox({ shareMenu, nativeModule, appState }) {
       const content = await loadContent(nativeModule, payload);
       if (content) {
         const canReplace = await nativeModule.canReplaceText(id);
+        if (canReplace) {
+          selectedText = payload.extraData.text;
+        }
         undeliveredShares.push({ id, canReplace, ...content });
         deliverShares();
       }
@@ -102,7 +112,10 @@ export function createShareInbox({ shareMenu, nativeModule, appState }) {
 
     /** Resolves to false, and stays in Tolka, if the sender no longer waits for a replacement. */
     async replaceText({ id }, text) {
-      const isReplaced = await nativeModule.completeShare(id, text);
+      const isReplaced = await nativeModule.completeShare(
+        id,
+        replaceTrimmedText(selectedText, text),
+      );
       if (isReplaced) {
         await nativeModule.returnToSender();
       }

@@ -197,6 +197,17 @@ describe('ending a share', () => {
     expect([sender.replacedTexts, sender.returnCount]).toEqual([['Hello'], 1]);
   });
 
+  test('keeps the whitespace around a replaced selection', async () => {
+    const { inbox, sender, share } = await receiveShare({
+      text: ' 5 dólares\n',
+      isEditable: true,
+    });
+
+    await inbox.replaceText(share, '$$5');
+
+    expect(sender.replacedTexts).toEqual([' $$5\n']);
+  });
+
   test('stays in the app when the selection no longer waits', async () => {
     const { inbox, sender, share } = await receiveShare({
       text: 'Hola',
