@@ -1,1 +1,5 @@
-export const shareRoutes = [];
+import { ShareScreen } from '../../screens/Share/ShareScreen';
+
+export const shareRoutes = [
+  { name: 'Share', component: ShareScreen, options: { animation: 'fade' } },
+];

@@ -1,0 +1,37 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { TranslatedPhoto } from '../../components/photo/TranslatedPhoto';
+import { createStyles, radius, spacing } from '../../theme';
+
+const MIN_HEIGHT = 140;
+// What the header, language bar, footer and the first lines of the result need.
+const RESERVED_HEIGHT = 510;
+
+/** The whole `photo`, painted once it has a `row`, in a frame whose size does not depend on it. */
+export function ImagePreview({ photo, row }) {
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  const height = Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT);
+  const maxWidth = window.width - 2 * spacing.lg;
+  return (
+    <View style={[styles.frame, { height }]}>
+      {photo && (
+        <TranslatedPhoto
+          photo={photo}
+          row={row}
+          width={Math.min(maxWidth, (height * photo.width) / photo.height)}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.border,
+  },
+}));
