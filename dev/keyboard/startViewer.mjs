@@ -1,7 +1,6 @@
 import { LANGUAGES } from '@tolka/common';
 import { once } from 'node:events';
-import { createReadStream } from 'node:fs';
-import { readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { basename } from 'node:path';
 import { json } from 'node:stream/consumers';
@@ -10,19 +9,13 @@ import { signInGuest } from '../../e2e/server/support/sessions.mjs';
 import { getUrl, HOST, PROJECT_ID } from '../stack/addresses.mjs';
 import { startCore } from './startCore.mjs';
 
-const FONT_DIRECTORY = '../../node_modules/@expo-google-fonts/inter';
+const FONT_DIRECTORY = '../../assets/fonts';
 const STATIC_FILES = {
   '/': ['page/index.html', 'text/html'],
   '/viewer.js': ['page/viewer.js', 'text/javascript'],
   '/paintModel.js': ['page/paintModel.js', 'text/javascript'],
-  '/regular.ttf': [
-    `${FONT_DIRECTORY}/400Regular/Inter_400Regular.ttf`,
-    'font/ttf',
-  ],
-  '/bold.ttf': [
-    `${FONT_DIRECTORY}/600SemiBold/Inter_600SemiBold.ttf`,
-    'font/ttf',
-  ],
+  '/regular.ttf': [`${FONT_DIRECTORY}/inter_regular.ttf`, 'font/ttf'],
+  '/bold.ttf': [`${FONT_DIRECTORY}/inter_semibold.ttf`, 'font/ttf'],
 };
 
 export async function listLayoutIds() {
@@ -82,8 +75,8 @@ async function handleRequest(core, request, response) {
     response.end(JSON.stringify(await listLayoutIds()));
   } else if (pathname in STATIC_FILES) {
     const [file, contentType] = STATIC_FILES[pathname];
-    response.writeHead(200, { 'content-type': contentType });
-    createReadStream(new URL(file, import.meta.url)).pipe(response);
+    const content = await readFile(new URL(file, import.meta.url));
+    response.writeHead(200, { 'content-type': contentType }).end(content);
   } else {
     response.writeHead(404).end();
   }

@@ -93,17 +93,23 @@ private fun Painter.drawToolbarMiddle(frame: Rect) {
     } else if (session.replacer.undoableText != null && !hasUndoInStrip()) {
         drawCenteredPill(createUndoPill(), frame)
     } else if (notice == null && isFieldEmpty) {
-        val text = settings.getString("translateCopied")
-        val pill = Pill("translateCopied", text, "clipboard", color = palette.textSecondary) {
-            session.showPanel(Panel.COPIED_TEXT)
-        }
-        drawCenteredPill(pill, frame)
+        val pill = createTranslateCopiedPill("translateCopied")
+        val fits = pill.width <= frame.width
+        drawCenteredPill(if (fits) pill else createTranslateCopiedPill("translateCopiedShort"), frame)
     } else if (notice == Notice.NO_FULL_ACCESS && !settings.prefs.translateOn && (isFieldEmpty || !hasCandidates)) {
         drawHint(notice.icon, settings.getString(notice.id), frame)
     } else {
         drawSuggestions(frame)
     }
 }
+
+private fun Painter.createTranslateCopiedPill(textKey: String) = Pill(
+    id = "translateCopied",
+    text = settings.getString(textKey),
+    icon = "clipboard",
+    label = settings.getString("translateCopied"),
+    color = palette.textSecondary,
+) { session.showPanel(Panel.COPIED_TEXT) }
 
 private fun Painter.drawCenteredPill(pill: Pill, frame: Rect) {
     drawPill(pill, frame.inset(maxOf(0.0, (frame.width - pill.width) / 2), 0.0))
