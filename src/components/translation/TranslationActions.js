@@ -11,6 +11,8 @@ import { IconButton } from '../IconButton';
 import { SpeakButton } from '../speech/SpeakButton';
 import { WriteToolsButton } from '../writeTools/WriteToolsButton';
 
+const ICON_PITCH = 48;
+
 /**
  * Speak, Copy, Save, Share and Polish for `result` (`{resultText, targetLang}` and its source).
  * `onReplace(changes)` receives the fields of `result` that Replace, or its Undo, changes.
@@ -30,7 +32,12 @@ export function TranslationActions({
 
   return (
     <View style={styles.row}>
-      <View style={styles.icons}>
+      <View
+        style={[
+          styles.icons,
+          { maxWidth: (hasCopyButton ? 4 : 3) * ICON_PITCH },
+        ]}
+      >
         <SpeakButton
           variant={speakVariant}
           text={resultText}
@@ -74,7 +81,6 @@ const styles = StyleSheet.create({
   icons: {
     flexDirection: 'row',
     flexGrow: 1,
-    maxWidth: 192,
     justifyContent: 'space-between',
   },
 });

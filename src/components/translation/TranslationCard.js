@@ -24,10 +24,10 @@ export function getTranslationVariant(text, languageCode) {
     ? 2
     : 1;
   const width = countCodePoints(text) * characterWidth;
-  if (width <= 40) {
-    return 'translationLarge';
+  if (width > 120 || text.split('\n').length > 2) {
+    return 'translationSmall';
   }
-  return width <= 120 ? 'translationMedium' : 'translationSmall';
+  return width <= 40 ? 'translationLarge' : 'translationMedium';
 }
 
 /**
