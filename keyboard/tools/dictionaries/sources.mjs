@@ -62,7 +62,9 @@ export function readScowlLevels(maxLevel) {
     .readdirSync(requireDebianFile(SCOWL_DIRECTORY, 'scowl'))
     .sort()) {
     const level = Number(
-      name.match(/^(?:english|american|british)-[a-z-]+\.(\d+)$/)?.[1],
+      name.match(
+        /^(?:english|american|british|variant_1)-[a-z-]+\.(\d+)$/,
+      )?.[1],
     );
     if (!(level <= maxLevel)) {
       continue;

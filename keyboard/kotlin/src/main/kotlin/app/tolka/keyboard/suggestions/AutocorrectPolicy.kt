@@ -31,7 +31,7 @@ internal class AutocorrectPolicy(private val vocabulary: Vocabulary, private val
         val language = vocabulary.rules.language
         val unknownWordScore =
             language.unknownWordCost + limits.letterCost * minOf(word.length, language.maxCostedLength)
-        return best.editCost <= limits.maxEditCost &&
+        return best.editCost <= language.maxCorrectionCost &&
             best.correctionScore + nameMargin <= unknownWordScore + oddness &&
             rivals.all { it.correctionScore - best.correctionScore >= limits.minLead }
     }

@@ -35,7 +35,6 @@ internal class EditCosts(
 /** The thresholds of [AutocorrectPolicy]. Scores are in the unit of [EditCosts]. */
 internal class AutocorrectLimits(
     val minWordLength: Int,
-    val maxEditCost: Int,
     /** How much better than every other match a correction must be. */
     val minLead: Int,
     val nameMargin: Int,
@@ -66,6 +65,7 @@ internal class CommonRules(
  *
  * @property unknownWordCost the base cost of a word that the dictionary lacks.
  * @property maxCostedLength the length from which unknown words stop getting less likely; low where inflections abound.
+ * @property maxCorrectionCost the highest edit cost that autocorrect accepts; low where words are short and alike.
  * @property similarLetters groups of letters that writers confuse.
  * @property respellings the space-separated groups of letters that a typed group may stand for.
  * @property attachedPunctuation marks that follow a word without a space.
@@ -75,6 +75,7 @@ internal class CommonRules(
 internal class LanguageRules(
     val unknownWordCost: Int,
     val maxCostedLength: Int,
+    val maxCorrectionCost: Int,
     val similarLetters: List<String>,
     val respellings: Map<String, String>,
     val attachedPunctuation: String,

@@ -4,7 +4,7 @@ import app.tolka.keyboard.storage.DataFiles
 import app.tolka.keyboard.suggestions.Vocabulary
 import app.tolka.keyboard.suggestions.WordDictionary
 
-/** Finds the finished words whose keys were meant as English. A Vietnamese word always wins: `best` stays bét. */
+/** Finds the finished words whose keys are English or a word of the user's. A syllable beats English: `best` is bét. */
 internal class EnglishRestorer(
     dataFiles: DataFiles,
     private val orthography: Orthography,
@@ -19,10 +19,12 @@ internal class EnglishRestorer(
     /** Whether the keys of [word] should replace [text], its composed form. */
     fun shouldRestore(word: ComposingWord, text: String): Boolean {
         val isLetterName = word.literalText == null && word.syllable.letters.length == 1
-        if (word.keys == text || isLetterName || isVietnamese(word, text)) return false
-        val cost = findCost(word.keys) ?: return vocabulary.isKnown(word.keys)
-        // After an undo both spellings may be English: `off` is also the way to type "of".
-        return cost < (findCost(text) ?: Int.MAX_VALUE)
+        if (word.keys == text || isLetterName) return false
+        if (vocabulary.isKnown(word.keys) && !vocabulary.isKnown(text)) return true
+        val cost = findCost(word.keys)
+        if (cost == null || isVietnamese(word, text)) return false
+        // After an undo both spellings may be English: `off` is also the way to type "of", which is far more common.
+        return findCost(text)?.let { cost - it < UNDO_MARGIN } ?: true
     }
 
     /** No Vietnamese word starts with w, so there the shortcut for ư yields to English: `was` is not ứa. */
@@ -39,5 +41,9 @@ internal class EnglishRestorer(
         val lowerCaseText = text.lowercase()
         if (isBlocked(text)) return WordDictionary.MAX_WORD_COST
         return english.findCost(lowerCaseText) ?: english.findCost(vocabulary.casing.capitalize(lowerCaseText))
+    }
+
+    private companion object {
+        const val UNDO_MARGIN = 20
     }
 }
