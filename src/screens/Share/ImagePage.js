@@ -20,6 +20,7 @@ import {
 import { ImagePreview } from './ImagePreview';
 import { ShareFooter } from './ShareFooter';
 import { ShareOutcome } from './ShareOutcome';
+import { UnreadableImagePage } from './UnreadableImagePage';
 import { useAutomaticRecovery } from './useAutomaticRecovery';
 
 /**
@@ -48,7 +49,11 @@ export function ImagePage({
   if (!isShown) {
     return null;
   }
+  if (failureReason === FailureReason.IMAGE_UNREADABLE) {
+    return <UnreadableImagePage>{children}</UnreadableImagePage>;
+  }
   const resultText = row && formatTranslations(row.blocks);
+  const open = row && (() => onOpen(row));
 
   function changeLanguages(languages) {
     onChooseLanguages(languages);
@@ -66,9 +71,7 @@ export function ImagePage({
           detectedLang={row?.detectedLang}
           onChange={changeLanguages}
         />
-        {failureReason !== FailureReason.IMAGE_UNREADABLE && (
-          <ImagePreview photo={photo} row={row} />
-        )}
+        <ImagePreview photo={photo} row={row} onOpen={open} />
         {row && isPartlyTranslated(row.blocks) && (
           <Banner
             icon={ScissorsIcon}
@@ -84,10 +87,7 @@ export function ImagePage({
           </Card>
         )}
       </ScreenScrollView>
-      <ShareFooter
-        resultText={resultText}
-        onOpen={row && (() => onOpen(row))}
-      />
+      <ShareFooter resultText={resultText} onOpen={open} />
     </>
   );
 }

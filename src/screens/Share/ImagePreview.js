@@ -1,28 +1,45 @@
-import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { TranslatedPhoto } from '../../components/photo/TranslatedPhoto';
+import { Touchable } from '../../components/Touchable';
 import { createStyles, radius, spacing } from '../../theme';
 
 const MIN_HEIGHT = 140;
 // What the header, language bar, footer and the first lines of the result need.
 const RESERVED_HEIGHT = 510;
+const BACKDROP_BLUR_RADIUS = 24;
 
 /** The whole `photo`, painted once it has a `row`, in a frame whose size does not depend on it. */
-export function ImagePreview({ photo, row }) {
+export function ImagePreview({ photo, row, onOpen }) {
   const styles = useStyles();
+  const { t } = useTranslation('share');
   const window = useWindowDimensions();
   const height = Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT);
   const maxWidth = window.width - 2 * spacing.lg;
   return (
-    <View style={[styles.frame, { height }]}>
+    <Touchable
+      aria-label={t('enlargeImage')}
+      disabled={!onOpen}
+      onPress={onOpen}
+      style={[styles.frame, { height }]}
+    >
       {photo && (
-        <TranslatedPhoto
-          photo={photo}
-          row={row}
-          width={Math.min(maxWidth, (height * photo.width) / photo.height)}
-        />
+        <>
+          <Image
+            source={{ uri: photo.uri }}
+            resizeMethod="resize"
+            blurRadius={BACKDROP_BLUR_RADIUS}
+            style={[StyleSheet.absoluteFill, styles.backdrop]}
+          />
+          <TranslatedPhoto
+            photo={photo}
+            row={row}
+            width={Math.min(maxWidth, (height * photo.width) / photo.height)}
+          />
+        </>
       )}
-    </View>
+    </Touchable>
   );
 }
 
@@ -34,4 +51,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.border,
   },
+  // The enlargement moves the blur's faded edge outside the frame.
+  backdrop: { opacity: 0.7, transform: [{ scale: 1.5 }] },
 }));

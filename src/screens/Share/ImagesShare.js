@@ -3,13 +3,11 @@ import ImagesIcon from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FailureReason } from '../../api/ApiError';
 import { Banner } from '../../components/Banner';
-import { ScreenScrollView } from '../../components/Screen';
 import { ImagePage } from './ImagePage';
 import { ImagePager } from './ImagePager';
-import { ShareFailureCard } from './ShareFailureCard';
 import { ShareHeader } from './ShareHeader';
+import { UnreadableImagePage } from './UnreadableImagePage';
 
 /** One page for each image. A page mounts, and so is translated and counted, when first shown. */
 export function ImagesShare({ share, onClose }) {
@@ -59,10 +57,7 @@ export function ImagesShare({ share, onClose }) {
         />
       )}
       {imageUris[pageIndex] === null && (
-        <ScreenScrollView>
-          {omissionBanner}
-          <ShareFailureCard reason={FailureReason.IMAGE_UNREADABLE} />
-        </ScreenScrollView>
+        <UnreadableImagePage>{omissionBanner}</UnreadableImagePage>
       )}
       {visitedIndexes
         .filter(index => imageUris[index] !== null)

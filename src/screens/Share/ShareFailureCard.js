@@ -12,7 +12,6 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 // The Camera's wording for these assumes that the user can take the photo again.
 const IMAGE_PRESENTATIONS = {
   [FailureReason.NO_TEXT]: { icon: ScanTextIcon, tone: 'primary' },
-  [FailureReason.IMAGE_UNREADABLE]: { icon: ImageOffIcon, tone: 'danger' },
   [FailureReason.IMAGE_TOO_LARGE]: { icon: ImageOffIcon, tone: 'danger' },
 };
 

@@ -1,5 +1,5 @@
+import ArrowUpLeftIcon from 'lucide-react-native/icons/arrow-up-left';
 import CopyIcon from 'lucide-react-native/icons/copy';
-import ReplaceIcon from 'lucide-react-native/icons/replace';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,7 +14,7 @@ export function ShareFooter({ resultText, onOpen, onReplace }) {
   const { t } = useTranslation('share');
   const copyText = useCopyText();
   const mainAction = onReplace
-    ? { icon: ReplaceIcon, label: t('replace'), onPress: onReplace }
+    ? { icon: ArrowUpLeftIcon, label: t('replace'), onPress: onReplace }
     : {
         icon: CopyIcon,
         label: t('common:copy'),

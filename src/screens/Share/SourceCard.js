@@ -7,19 +7,21 @@ import { Card } from '../../components/Card';
 import { TextLink } from '../../components/TextLink';
 import { spacing } from '../../theme';
 
-const COLLAPSED_LINE_COUNT = 4;
-const MAX_SHORT_TEXT_LENGTH = 160;
-const MIN_HEIGHT_FOR_LARGE_TEXT = 700;
+// Text over `maxLength` characters or `lineCount` lines is collapsed to `lineCount` lines.
+const TALL_SCREEN_LIMITS = { maxLength: 160, lineCount: 4 };
+const SHORT_SCREEN_LIMITS = { maxLength: 80, lineCount: 2 };
+const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /** The shared text under `heading`. Long text starts collapsed, so that its result is in view. */
 export function SourceCard({ heading, text, languageCode }) {
   const { t } = useTranslation('share');
-  const { height } = useWindowDimensions();
+  const isScreenTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong =
-    text.length > MAX_SHORT_TEXT_LENGTH ||
-    text.split('\n').length > COLLAPSED_LINE_COUNT;
-  const isLarge = !isLong && height >= MIN_HEIGHT_FOR_LARGE_TEXT;
+  const { maxLength, lineCount } = isScreenTall
+    ? TALL_SCREEN_LIMITS
+    : SHORT_SCREEN_LIMITS;
+  const isLong = text.length > maxLength || text.split('\n').length > lineCount;
+  const isCollapsed = isLong && !isExpanded;
 
   return (
     <Card style={styles.card}>
@@ -36,10 +38,10 @@ export function SourceCard({ heading, text, languageCode }) {
         )}
       </View>
       <AppText
-        selectable={!isLong || isExpanded}
-        variant={isLarge ? 'input' : 'body'}
+        selectable={!isCollapsed}
+        variant={isScreenTall && !isLong ? 'input' : 'body'}
         languageCode={languageCode}
-        numberOfLines={isLong && !isExpanded ? COLLAPSED_LINE_COUNT : undefined}
+        numberOfLines={isCollapsed ? lineCount : undefined}
       >
         {text}
       </AppText>

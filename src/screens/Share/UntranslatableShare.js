@@ -5,12 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
-import { StateView } from '../../components/StateView';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { createStyles, radius, spacing } from '../../theme';
-import { DocumentIllustration } from './DocumentIllustration';
+import { ProblemCard } from './ProblemCard';
 import { ShareHeader } from './ShareHeader';
 
 const ICONS_BY_TYPE = {
@@ -24,8 +21,6 @@ export function UntranslatableShare({ share: { type, text }, onClose }) {
   const styles = useStyles();
   const { t } = useTranslation('share');
   const isLink = type === 'link';
-  const title = t(`${type}.title`);
-  useAnnouncement(title);
 
   return (
     <>
@@ -35,12 +30,11 @@ export function UntranslatableShare({ share: { type, text }, onClose }) {
         onClose={onClose}
       />
       <ScreenScrollView contentContainerStyle={styles.content}>
-        <Card style={styles.card}>
-          <StateView
-            illustration={<DocumentIllustration icon={ICONS_BY_TYPE[type]} />}
-            title={title}
-            message={t(`${type}.message`)}
-          />
+        <ProblemCard
+          icon={ICONS_BY_TYPE[type]}
+          title={t(`${type}.title`)}
+          message={t(`${type}.message`)}
+        >
           {isLink && (
             <AppText
               variant="secondary"
@@ -51,7 +45,7 @@ export function UntranslatableShare({ share: { type, text }, onClose }) {
               {text}
             </AppText>
           )}
-        </Card>
+        </ProblemCard>
       </ScreenScrollView>
       <ScreenFooter>
         <Button label={t('goBack')} onPress={onClose} />
@@ -62,7 +56,6 @@ export function UntranslatableShare({ share: { type, text }, onClose }) {
 
 const useStyles = createStyles(({ colors }) => ({
   content: { paddingBottom: 0 },
-  card: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg },
   link: {
     alignSelf: 'center',
     maxWidth: '100%',
