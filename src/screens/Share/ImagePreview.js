@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import { TranslatedPhoto } from '../../components/photo/TranslatedPhoto';
 import { Touchable } from '../../components/Touchable';
@@ -8,7 +8,6 @@ import { createStyles, radius, spacing } from '../../theme';
 const MIN_HEIGHT = 140;
 // What the header, language bar, footer and the first lines of the result need.
 const RESERVED_HEIGHT = 510;
-const BACKDROP_BLUR_RADIUS = 24;
 
 /** The whole `photo`, painted once it has a `row`, in a frame whose size does not depend on it. */
 export function ImagePreview({ photo, row, onOpen }) {
@@ -25,19 +24,11 @@ export function ImagePreview({ photo, row, onOpen }) {
       style={[styles.frame, { height }]}
     >
       {photo && (
-        <>
-          <Image
-            source={{ uri: photo.uri }}
-            resizeMethod="resize"
-            blurRadius={BACKDROP_BLUR_RADIUS}
-            style={[StyleSheet.absoluteFill, styles.backdrop]}
-          />
-          <TranslatedPhoto
-            photo={photo}
-            row={row}
-            width={Math.min(maxWidth, (height * photo.width) / photo.height)}
-          />
-        </>
+        <TranslatedPhoto
+          photo={photo}
+          row={row}
+          width={Math.min(maxWidth, (height * photo.width) / photo.height)}
+        />
       )}
     </Touchable>
   );
@@ -51,6 +42,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.border,
   },
-  // The enlargement moves the blur's faded edge outside the frame.
-  backdrop: { opacity: 0.7, transform: [{ scale: 1.5 }] },
 }));
