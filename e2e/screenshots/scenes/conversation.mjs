@@ -62,7 +62,7 @@ export const scenes = {
   }),
   typing: defineScene(async phone => {
     await phone.tapButton('Type in English');
-    await phone.page.getByLabel('Message').fill('Where is the station?');
+    await phone.page.locator('textarea:focus').fill('Where is the station?');
   }),
   saved: defineOngoingScene(async phone => {
     await phone.tapButton('End and save');

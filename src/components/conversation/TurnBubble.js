@@ -1,3 +1,4 @@
+import CircleStopIcon from 'lucide-react-native/icons/circle-stop';
 import Volume2Icon from 'lucide-react-native/icons/volume-2';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,6 @@ import {
 import { createStyles, radius, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
-import { OutputBars } from '../speech/SoundBars';
 import { Touchable } from '../Touchable';
 import { TurnStatus } from './TurnStatus';
 
@@ -49,7 +49,7 @@ export const TurnBubble = memo(function TurnBubble({ turn, langA, langB }) {
     return (
       <View style={style}>
         {sourceText}
-        <TurnStatus turn={turn} />
+        <TurnStatus key={turn.id} turn={turn} />
       </View>
     );
   }
@@ -71,11 +71,10 @@ export const TurnBubble = memo(function TurnBubble({ turn, langA, langB }) {
           {turn.resultText}
         </AppText>
         <View style={styles.indicator}>
-          {isActive ? (
-            <OutputBars />
-          ) : (
-            <Icon icon={Volume2Icon} color="textSecondary" />
-          )}
+          <Icon
+            icon={isActive ? CircleStopIcon : Volume2Icon}
+            color={isActive ? 'primary' : 'textSecondary'}
+          />
         </View>
       </View>
       {turn.romanization ? (

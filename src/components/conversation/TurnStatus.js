@@ -1,16 +1,16 @@
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { FailureReason } from '../../api/ApiError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePaywall } from '../../hooks/usePaywall';
 import {
   selectIsTurnTranslating,
-  selectTurnFailureReason,
+  selectTurnFailure,
 } from '../../store/conversation/conversation';
-import { translateTurn } from '../../store/conversation/turnActions';
-import { selectHasTranslationQuota } from '../../store/session';
+import { retryTurn } from '../../store/conversation/turnActions';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -18,13 +18,17 @@ import { SkeletonLines } from '../SkeletonLines';
 
 const SKELETON_LINES = [{ width: 160, height: 22 }];
 
-function TurnFailure({ turn }) {
+/** Stands in for the translation of a `turn` that has none: a skeleton, or the failure and Retry. */
+export function TurnStatus({ turn }) {
   const { t } = useTranslation('voice');
   const dispatch = useDispatch();
-  const store = useStore();
-  const reason = useSelector(state => selectTurnFailureReason(state, turn.id));
-  const translate = () => dispatch(translateTurn(turn));
-  const openPaywall = usePaywall(translate);
+  const isTranslating = useSelector(state =>
+    selectIsTurnTranslating(state, turn.id),
+  );
+  const reason = useSelector(
+    state => selectTurnFailure(state, turn.id)?.reason,
+  );
+  const openPaywall = usePaywall(retry);
   const title = t([
     `problem.${reason}.title`,
     `common:failure.${reason}.title`,
@@ -32,6 +36,21 @@ function TurnFailure({ turn }) {
   ]);
   useAnnouncement(reason && title);
 
+  async function retry() {
+    if ((await dispatch(retryTurn(turn))) === FailureReason.QUOTA_EXCEEDED) {
+      openPaywall('translations');
+    }
+  }
+
+  if (isTranslating) {
+    return (
+      <SkeletonLines
+        isTinted
+        lines={SKELETON_LINES}
+        label={t('common:translating')}
+      />
+    );
+  }
   return (
     <View style={styles.failure}>
       <AppText variant="label" color="warning" style={styles.title}>
@@ -42,26 +61,9 @@ function TurnFailure({ turn }) {
         variant="tonal"
         icon={RotateCwIcon}
         label={t('common:retry')}
-        onPress={() =>
-          selectHasTranslationQuota(store.getState())
-            ? translate()
-            : openPaywall('translations')
-        }
+        onPress={retry}
       />
     </View>
-  );
-}
-
-/** Stands in for the translation of a `turn` that has none: a skeleton, or the failure and Retry. */
-export function TurnStatus({ turn }) {
-  const { t } = useTranslation();
-  const isTranslating = useSelector(state =>
-    selectIsTurnTranslating(state, turn.id),
-  );
-  return isTranslating ? (
-    <SkeletonLines isTinted lines={SKELETON_LINES} label={t('translating')} />
-  ) : (
-    <TurnFailure turn={turn} />
   );
 }
 

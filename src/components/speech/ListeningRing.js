@@ -9,8 +9,9 @@ import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../../theme';
 import { useElapsedMs } from './useElapsedMs';
 
-const ARC_GAP = 8;
-const ARC_WIDTH = 4;
+const ARC_GAP = 6;
+const LARGE_BUTTON_DIAMETER = 80;
+const ARC_WIDTH = 3;
 
 function Halo({ diameter, level, growth, opacity }) {
   const { colors } = useTheme();
@@ -36,6 +37,7 @@ export function ListeningRing({ buttonDiameter, level, startedAtMs }) {
   const fraction = useElapsedMs(startedAtMs) / MAX_RECORDING_MS;
   const radius = buttonDiameter / 2 + ARC_GAP;
   const diameter = 2 * radius + ARC_WIDTH;
+  const growth = buttonDiameter > LARGE_BUTTON_DIAMETER ? 0.3 : 0.2;
   const center = diameter / 2;
   const arcLength = 2 * Math.PI * radius;
   const circle = {
@@ -47,11 +49,11 @@ export function ListeningRing({ buttonDiameter, level, startedAtMs }) {
   };
   return (
     <View aria-hidden style={styles.ring}>
-      <Halo diameter={diameter} level={level} growth={0.42} opacity={0.5} />
-      <Halo diameter={diameter} level={level} growth={0.22} opacity={1} />
+      <Halo diameter={diameter} level={level} growth={growth} opacity={0.5} />
+      <Halo diameter={diameter} level={level} growth={growth / 2} opacity={1} />
       <View style={styles.layer}>
         <Svg width={diameter} height={diameter}>
-          <Circle {...circle} stroke={colors.surface} />
+          <Circle {...circle} stroke={colors.primaryBorder} />
           <Circle
             {...circle}
             stroke={colors.primary}

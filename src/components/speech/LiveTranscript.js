@@ -6,22 +6,11 @@ import { AppText } from '../AppText';
 import { InputBars } from './SoundBars';
 
 /** What `capture` has heard so far. Only the last `maxLength` characters show, so the newest are in view. */
-export function LiveTranscript({
-  capture,
-  level,
-  maxLength,
-  variant = 'input',
-}) {
+export function LiveTranscript({ capture, level, maxLength }) {
   const styles = useStyles();
   const { t } = useTranslation('voice');
-  const {
-    languageCode,
-    settledText = '',
-    partialText = '',
-    isRecording,
-    isFinishing,
-  } = capture;
-  const characters = [...(settledText + partialText)];
+  const { languageCode, isRecording, isFinishing } = capture;
+  const characters = [...capture.text];
   const text =
     (characters.length > maxLength ? '…' : '') +
     characters.slice(-maxLength).join('');
@@ -43,11 +32,11 @@ export function LiveTranscript({
         <InputBars level={level} />
       </View>
       {text ? (
-        <AppText variant={variant} languageCode={languageCode}>
+        <AppText variant="input" languageCode={languageCode}>
           {text}
         </AppText>
       ) : (
-        <AppText variant={variant} color="textSecondary">
+        <AppText variant="input" color="textSecondary">
           {isFinishing ? '…' : placeholder}
         </AppText>
       )}

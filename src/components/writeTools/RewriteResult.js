@@ -73,7 +73,7 @@ export function RewriteResult({ heading, input, output, onReplace }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { gap: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { usePaywall } from '../../hooks/usePaywall';
 import { showToast } from '../../store/toast';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
+import { IconButton } from '../IconButton';
 import { useWriting } from './useWriting';
 import { WriteToolsSheet } from './WriteToolsSheet';
 
@@ -15,9 +17,10 @@ import { WriteToolsSheet } from './WriteToolsSheet';
 export function WriteToolsButton({ result, onReplace }) {
   const { t } = useTranslation('write');
   const dispatch = useDispatch();
-  const writing = useWriting(result);
+  const writing = useWriting(result, upgrade);
   const [isOpen, setIsOpen] = useState(false);
-  const openPaywall = usePaywall(openSheet);
+  const openPaywall = usePaywall(resumeWriting);
+  const isNarrow = useIsNarrowLayout();
   const latestProps = useRef(null);
 
   useEffect(() => {
@@ -28,6 +31,11 @@ export function WriteToolsButton({ result, onReplace }) {
   });
 
   function openSheet() {
+    setIsOpen(true);
+    writing.selectFirstTool();
+  }
+
+  function resumeWriting() {
     setIsOpen(true);
     writing.selectTool(writing.tool);
   }
@@ -53,16 +61,19 @@ export function WriteToolsButton({ result, onReplace }) {
     openPaywall('writeTools');
   }
 
+  const buttonProps = {
+    variant: 'tonal',
+    icon: WandSparklesIcon,
+    label: t('modes.polish'),
+    onPress: openSheet,
+  };
   return (
     <>
-      <Button
-        isCompact
-        variant="tonal"
-        icon={WandSparklesIcon}
-        label={t('modes.polish')}
-        onPress={openSheet}
-        style={styles.button}
-      />
+      {isNarrow ? (
+        <IconButton {...buttonProps} />
+      ) : (
+        <Button isCompact style={styles.button} {...buttonProps} />
+      )}
       {isOpen && (
         <WriteToolsSheet
           writing={writing}

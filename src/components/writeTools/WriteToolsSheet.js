@@ -72,16 +72,20 @@ export function WriteToolsSheet({ writing, onReplace, onUpgrade, onClose }) {
           {input.text}
         </AppText>
       </View>
-      <WritingOutcome
-        writing={writing}
-        onReplace={onReplace}
-        onUpgrade={onUpgrade}
-      />
+      <View style={styles.outcome}>
+        <WritingOutcome
+          writing={writing}
+          onReplace={onReplace}
+          onUpgrade={onUpgrade}
+        />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  // The height of a two-line rewrite and its buttons, so that the controls stay put as it arrives.
+  outcome: { minHeight: 182, gap: spacing.md },
   tones: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   original: {
     gap: spacing.xs,

@@ -1,5 +1,6 @@
 import RotateCwIcon from 'lucide-react-native/icons/rotate-cw';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { FailureReason } from '../../api/ApiError';
@@ -31,7 +32,7 @@ function WritingFailure({ reason, onRetry, onUpgrade }) {
       icon={icon}
       tone={tone}
       title={title}
-      message={isLimit ? message : t('notCounted')}
+      message={isLimit ? message : t('textUnchanged')}
     >
       {canRetry && (
         <Button
@@ -79,14 +80,13 @@ export function WritingOutcome({
   }
   if (outcome?.isLoading) {
     return (
-      <Card variant="tinted">
+      <Card variant="tinted" style={styles.skeleton}>
         <SkeletonLines isTinted lines={SKELETON_LINES} label={t('writing')} />
       </Card>
     );
   }
-  const failureReason = hasQuota
-    ? outcome?.failureReason
-    : FailureReason.QUOTA_EXCEEDED;
+  const failureReason =
+    outcome?.failureReason ?? (!hasQuota && FailureReason.QUOTA_EXCEEDED);
   if (failureReason) {
     return (
       <WritingFailure
@@ -98,8 +98,8 @@ export function WritingOutcome({
   }
   return (
     <>
-      <Card variant="tinted">
-        <AppText variant="secondary" color="textSecondary">
+      <Card variant="tinted" style={styles.hint}>
+        <AppText variant="secondary" color="textSecondary" align="center">
           {t(`hints.${tool.mode}`)}
         </AppText>
       </Card>
@@ -109,3 +109,8 @@ export function WritingOutcome({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { flexGrow: 1 },
+  hint: { flexGrow: 1, justifyContent: 'center' },
+});

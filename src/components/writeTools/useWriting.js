@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { FailureReason, isUnanswered } from '../../api/ApiError';
 import { selectNativeLang } from '../../store/preferences';
 import { selectIsPro } from '../../store/session';
 import {
@@ -8,16 +9,18 @@ import {
   requestWriting,
 } from '../../store/writeTools/requestWriting';
 
+const FIRST_TOOL = { mode: 'polish' };
+
 /**
  * The state of the write tools for `result`: the selected `tool` (`{mode, tone}`), its `input`,
  * and its `outcome`, which is undefined, `{isLoading}`, `{outputs}` or `{failureReason}`.
- * Outcomes are kept, so returning to a tool costs nothing.
+ * Outcomes are kept, so returning to a tool costs nothing. `onLimitReached` follows a refused use.
  */
-export function useWriting(result) {
+export function useWriting(result, onLimitReached) {
   const dispatch = useDispatch();
   const nativeLang = useSelector(selectNativeLang);
   const isPro = useSelector(selectIsPro);
-  const [tool, setTool] = useState({ mode: 'polish' });
+  const [tool, setTool] = useState(FIRST_TOOL);
   const [outcomesByKey, setOutcomesByKey] = useState({});
 
   const getRequest = ({ mode, tone }) => ({
@@ -36,9 +39,20 @@ export function useWriting(result) {
     }
     setOutcome({ isLoading: true });
     try {
-      setOutcome({ outputs: await dispatch(requestWriting(request)) });
+      setOutcome({
+        outputs: await dispatch(
+          requestWriting(
+            request,
+            isUnanswered(outcomesByKey[key]?.failureReason),
+          ),
+        ),
+      });
     } catch ({ reason }) {
-      setOutcome({ failureReason: reason });
+      const isLimit = reason === FailureReason.QUOTA_EXCEEDED;
+      setOutcome(isLimit ? undefined : { failureReason: reason });
+      if (isLimit) {
+        onLimitReached();
+      }
     }
   }
 
@@ -56,6 +70,7 @@ export function useWriting(result) {
     input: request,
     outcome: outcomesByKey[JSON.stringify(request)],
     selectTool,
+    selectFirstTool: () => selectTool(FIRST_TOOL),
     run: () => runTool(tool),
   };
 }

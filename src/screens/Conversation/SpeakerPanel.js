@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { LanguagePairPicker } from '../../components/language/LanguagePairPicker';
+import { ControlPanel } from '../../components/speech/ControlPanel';
 import { selectConversationLanguages } from '../../store/conversation/conversation';
 import { changeConversationPair } from '../../store/conversation/sessionActions';
 import { addTurn } from '../../store/conversation/turnActions';
-import { createStyles, radius, spacing } from '../../theme';
+import { createStyles, spacing } from '../../theme';
 import { SpeakerControls } from './SpeakerControls';
 import { TypedTurnSheet } from './TypedTurnSheet';
 
@@ -40,7 +41,7 @@ export function SpeakerPanel({ microphone }) {
   );
 
   return (
-    <View style={styles.panel}>
+    <ControlPanel style={styles.panel}>
       {renderSpeaker('A', langA, 'source')}
       <View style={styles.divider} />
       {renderSpeaker('B', langB, 'target')}
@@ -63,20 +64,12 @@ export function SpeakerPanel({ microphone }) {
           onClose={stopTyping}
         />
       )}
-    </View>
+    </ControlPanel>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  panel: {
-    flexDirection: 'row',
-    paddingHorizontal: spacing.xs,
-    paddingTop: 20,
-    paddingBottom: spacing.md,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.surface,
-  },
+  panel: { flexDirection: 'row', paddingTop: 20 },
   divider: {
     width: 1,
     marginVertical: spacing.lg,

@@ -1,5 +1,5 @@
 import { countCodePoints, MAX_TEXT_LENGTH } from '@tolka/common';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,6 +8,9 @@ import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
 import { useLanguageName } from '../../hooks/useLanguageName';
+
+// Focusing a field that is still below the screen would scroll the sheet out of place.
+const FOCUS_DELAY_MS = 400;
 
 /** `onClose` receives the unsent text, for the next `initialText`. */
 export function TypedTurnSheet({
@@ -20,6 +23,12 @@ export function TypedTurnSheet({
   const name = useLanguageName()(languageCode);
   const [text, setText] = useState(initialText);
   const isTooLong = countCodePoints(text) > MAX_TEXT_LENGTH;
+  const inputRef = useRef(null);
+
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <Sheet
@@ -27,7 +36,7 @@ export function TypedTurnSheet({
       onClose={() => onClose(text)}
     >
       <TextField
-        autoFocus
+        ref={inputRef}
         multiline
         textAlignVertical="top"
         label={t('conversation.message')}

@@ -1,4 +1,5 @@
 import { getLanguage } from '@tolka/common';
+import CircleStopIcon from 'lucide-react-native/icons/circle-stop';
 import Volume2Icon from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -26,13 +27,15 @@ function ReplayButton({ utterance }) {
   const { t } = useTranslation('voice');
   const { isActive, toggle } = useUtterance(utterance);
   return (
-    <IconButton
-      variant="quiet"
-      icon={isActive ? OutputBars : Volume2Icon}
-      label={t(isActive ? 'readAloud.stop' : 'readAloud.play')}
-      onPress={toggle}
-      style={styles.replay}
-    />
+    <View style={styles.replay}>
+      {isActive && <OutputBars />}
+      <IconButton
+        variant={isActive ? 'text' : 'quiet'}
+        icon={isActive ? CircleStopIcon : Volume2Icon}
+        label={t(isActive ? 'readAloud.stop' : 'readAloud.play')}
+        onPress={toggle}
+      />
+    </View>
   );
 }
 
@@ -62,7 +65,7 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
         >
           {getLanguage(languageCode).nativeName}
         </AppText>
-        {Boolean(turn?.resultText) && !isOwnTurn && (
+        {Boolean(turn?.resultText) && !isOwnTurn && !microphone.capture && (
           <ReplayButton utterance={createTurnUtterance(languages, turn)} />
         )}
       </View>
@@ -106,7 +109,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     minHeight: size.touchTarget,
   },
-  replay: { marginRight: -spacing.md },
+  replay: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -spacing.md,
+  },
   content: { flex: 1 },
-  microphone: { alignItems: 'center', gap: spacing.md, paddingTop: spacing.xs },
+  microphone: { alignItems: 'center', gap: 14, paddingTop: spacing.xs },
 });

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import AudioLinesIcon from 'lucide-react-native/icons/audio-lines';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
+import Volume2Icon from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { ListCard } from '../../components/ListCard';
-import { ListRow } from '../../components/ListRow';
-import { AutoReadRow } from '../../components/speech/AutoReadRow';
+import { ListRow, ToggleRow } from '../../components/ListRow';
 import { selectFrequentLang } from '../../store/preferences';
 import {
+  selectIsAutoReadEnabled,
   selectSpeechRate,
   selectVoice,
+  setAutoReadEnabled,
 } from '../../store/voice/voicePreferences';
 
 export function ReadAloudCard() {
@@ -19,6 +21,8 @@ export function ReadAloudCard() {
   const voice = useSelector(state =>
     selectVoice(state, selectFrequentLang(state)),
   );
+  const dispatch = useDispatch();
+  const isAutoReadEnabled = useSelector(selectIsAutoReadEnabled);
   const rate = useSelector(selectSpeechRate);
   return (
     <ListCard heading={t('settings.heading')}>
@@ -34,7 +38,12 @@ export function ReadAloudCard() {
         value={t('settings.rate', { rate })}
         onPress={() => navigation.navigate('ReadAloudSpeed')}
       />
-      <AutoReadRow />
+      <ToggleRow
+        icon={Volume2Icon}
+        title={t('readAloud.automatic')}
+        isOn={isAutoReadEnabled}
+        onChange={isOn => dispatch(setAutoReadEnabled(isOn))}
+      />
     </ListCard>
   );
 }

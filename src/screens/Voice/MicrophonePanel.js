@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { ControlPanel } from '../../components/speech/ControlPanel';
 import { MicrophoneButton } from '../../components/speech/MicrophoneButton';
 import { RecordingTimer } from '../../components/speech/RecordingTimer';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
-import { spacing } from '../../theme';
+import { AutoReadSwitch } from './AutoReadSwitch';
 
 function getInstructionKey(capture) {
   if (!capture || capture.isFinishing) {
@@ -26,9 +27,11 @@ export function MicrophonePanel({ microphone, languageCode }) {
   const isListening = Boolean(capture) && !capture.isFinishing;
 
   return (
-    <View style={styles.panel}>
+    <ControlPanel>
       <View style={[styles.buttons, isShortScreen && styles.shortButtons]}>
-        <View style={styles.side} />
+        <View style={styles.side}>
+          <AutoReadSwitch />
+        </View>
         <MicrophoneButton
           microphone={microphone}
           languageCode={languageCode}
@@ -67,14 +70,13 @@ export function MicrophonePanel({ microphone, languageCode }) {
           >{` · ${t('microphone.slideHint')}`}</AppText>
         )}
       </View>
-    </View>
+    </ControlPanel>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 28 },
-  shortButtons: { paddingVertical: 14 },
+  buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 26 },
+  shortButtons: { paddingVertical: 16 },
   side: { flex: 1, alignItems: 'center' },
   details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

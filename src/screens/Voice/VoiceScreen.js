@@ -8,11 +8,9 @@ import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
 import { SpeechIllustration } from '../../components/illustrations/SpeechIllustration';
 import { LanguageBar } from '../../components/language/LanguageBar';
-import { ListCard } from '../../components/ListCard';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QuotaChip } from '../../components/QuotaChip';
 import { Screen, ScreenScrollView } from '../../components/Screen';
-import { AutoReadRow } from '../../components/speech/AutoReadRow';
 import { LiveTranscript } from '../../components/speech/LiveTranscript';
 import {
   hasMicrophoneNotice,
@@ -45,8 +43,7 @@ export function VoiceScreen({ navigation, route }) {
   const scrollViewRef = useRef(null);
   const translationId = route.params?.translationId;
   const isListening = Boolean(microphone.capture);
-  const isEmpty =
-    text === null && !isListening && !hasMicrophoneNotice(microphone);
+  const hasStatus = isListening || hasMicrophoneNotice(microphone);
   useFeatureFocus('voice');
 
   useEffect(() => {
@@ -57,8 +54,17 @@ export function VoiceScreen({ navigation, route }) {
   }, [dispatch, navigation, translationId]);
 
   useEffect(() => {
-    scrollViewRef.current?.scrollTo({ y: 0 });
-  }, [isListening, translationId]);
+    if (hasStatus) {
+      scrollViewRef.current?.scrollTo({ y: 0 });
+    }
+  }, [hasStatus]);
+
+  // A long transcript or a short screen would leave the translation out of view.
+  function revealResult({ nativeEvent: { layout } }) {
+    if (!hasStatus && !isKeyboardVisible) {
+      scrollViewRef.current?.scrollTo({ y: layout.y - spacing.sm });
+    }
+  }
 
   function changeLanguages(languagePair) {
     microphone.controls.interrupt();
@@ -70,10 +76,7 @@ export function VoiceScreen({ navigation, route }) {
       <Header isLarge title={t('common:tabs.Voice')}>
         <QuotaChip />
       </Header>
-      <ScreenScrollView
-        ref={scrollViewRef}
-        contentContainerStyle={styles.content}
-      >
+      <ScreenScrollView ref={scrollViewRef}>
         {text === null && <OfflineBanner message={t('offline')} />}
         <LanguageBar
           sourceLang={sourceLang}
@@ -93,21 +96,20 @@ export function VoiceScreen({ navigation, route }) {
         {!isListening && text !== null && (
           <TranscriptCard text={text} languageCode={sourceLang} />
         )}
-        <VoiceResult targetLang={targetLang} isListening={isListening} />
-        {isEmpty ? (
+        {text !== null && (
+          <View style={styles.result} onLayout={revealResult}>
+            <VoiceResult targetLang={targetLang} isListening={isListening} />
+          </View>
+        )}
+        {text === null && !hasStatus && (
           <StateView
             isCompact
             illustration={!isShortScreen && <SpeechIllustration />}
             title={t('empty.title')}
             message={t('empty.message')}
-            style={styles.spacer}
+            style={styles.emptyState}
           />
-        ) : (
-          <View style={styles.collapsedSpacer} />
         )}
-        <ListCard>
-          <AutoReadRow />
-        </ListCard>
       </ScreenScrollView>
       {(isListening || !isKeyboardVisible) && (
         <MicrophonePanel microphone={microphone} languageCode={sourceLang} />
@@ -117,7 +119,6 @@ export function VoiceScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingBottom: 0 },
-  spacer: { flexGrow: 1, paddingHorizontal: spacing.lg },
-  collapsedSpacer: { flexGrow: 1, marginTop: -spacing.md },
+  result: { gap: spacing.md },
+  emptyState: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

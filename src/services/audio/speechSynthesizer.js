@@ -9,7 +9,9 @@ async function speakUtterance(text, signal) {
   const subscriptions = [];
   try {
     await new Promise((resolve, reject) => {
+      const stop = () => resolve(Tts.stop());
       subscriptions.push(
+        { remove: () => signal.removeEventListener('abort', stop) },
         Tts.addListener('tts-finish', resolve),
         Tts.addListener('tts-error', () =>
           reject(new Error('speech synthesis failed')),
@@ -19,12 +21,9 @@ async function speakUtterance(text, signal) {
           subscriptions.push(Tts.addListener('tts-cancel', resolve)),
         ),
       );
-      signal.addEventListener('abort', resolve);
+      signal.addEventListener('abort', stop);
       Tts.speak(text).catch(reject);
     });
-    if (signal.aborted) {
-      await Tts.stop();
-    }
   } finally {
     subscriptions.forEach(subscription => subscription.remove());
   }

@@ -11,7 +11,8 @@ const initialState = {
   sessionId: null,
   // `{id, sessionId, isSettled}` for each turn that is being translated or awaits an earlier one.
   pendingTurns: [],
-  failureReasonsByTurnId: {},
+  // Turn id → `{reason, isDraftCounted}`.
+  failuresByTurnId: {},
 };
 
 export const conversationSlice = createSlice({
@@ -24,15 +25,15 @@ export const conversationSlice = createSlice({
     addPendingTurn(state, { payload: { id, sessionId } }) {
       state.pendingTurns = state.pendingTurns.filter(turn => turn.id !== id);
       state.pendingTurns.push({ id, sessionId, isSettled: false });
-      delete state.failureReasonsByTurnId[id];
+      delete state.failuresByTurnId[id];
     },
-    settleTurn(state, { payload: { id, failureReason } }) {
+    settleTurn(state, { payload: { id, failure } }) {
       const pendingTurn = state.pendingTurns.find(turn => turn.id === id);
       if (pendingTurn) {
         pendingTurn.isSettled = true;
       }
-      if (failureReason) {
-        state.failureReasonsByTurnId[id] = failureReason;
+      if (failure) {
+        state.failuresByTurnId[id] = failure;
       }
     },
     removeFirstPendingTurn(state) {
@@ -45,7 +46,7 @@ export const conversationSlice = createSlice({
     selectFirstPendingTurn: state => state.pendingTurns[0],
     selectIsTurnTranslating: (state, id) =>
       state.pendingTurns.some(turn => turn.id === id && !turn.isSettled),
-    selectTurnFailureReason: (state, id) => state.failureReasonsByTurnId[id],
+    selectTurnFailure: (state, id) => state.failuresByTurnId[id],
   },
 });
 
@@ -59,7 +60,7 @@ export const {
 export const {
   selectFirstPendingTurn,
   selectIsTurnTranslating,
-  selectTurnFailureReason,
+  selectTurnFailure,
 } = conversationSlice.selectors;
 
 /** Returns the session in progress, or undefined. It may have been ended or deleted elsewhere. */

@@ -13,6 +13,7 @@ import {
   removeFirstPendingTurn,
   selectActiveSession,
   selectFirstPendingTurn,
+  selectTurnFailure,
   settleTurn,
 } from './conversation';
 import { ensureActiveSession } from './sessionActions';
@@ -39,8 +40,8 @@ function readSettledTurns() {
   };
 }
 
-/** `draft` is `{draftId, isDraftCounted}` for speech that `transcribe` has already counted. */
-export function translateTurn(turn, draft) {
+/** A turn's id is its draftId. `isDraftCounted` says that `transcribe` has counted it already. */
+function translateTurn(turn, isDraftCounted) {
   return async (dispatch, getState) => {
     const session = selectConversationSessionById(getState(), turn.sessionId);
     dispatch(addPendingTurn(turn));
@@ -50,7 +51,8 @@ export function translateTurn(turn, draft) {
           text: turn.sourceText,
           ...getSpeakerPair(session, turn.speaker),
           kind: 'voice',
-          ...draft,
+          draftId: turn.id,
+          isDraftCounted,
         }),
       );
       // Saving a turn that was deleted meanwhile would bring it back.
@@ -59,19 +61,37 @@ export function translateTurn(turn, draft) {
       }
       dispatch(settleTurn({ id: turn.id }));
     } catch ({ reason }) {
-      dispatch(settleTurn({ id: turn.id, failureReason: reason }));
+      dispatch(
+        settleTurn({ id: turn.id, failure: { reason, isDraftCounted } }),
+      );
     }
     dispatch(readSettledTurns());
   };
 }
 
+/** Translates a failed `turn` again, and resolves to the reason if it fails again. */
+export function retryTurn(turn) {
+  return async (dispatch, getState) => {
+    const getFailure = () => selectTurnFailure(getState(), turn.id);
+    await dispatch(translateTurn(turn, getFailure()?.isDraftCounted));
+    return getFailure()?.reason;
+  };
+}
+
 /** Stores a Microphone's speech, or typed `text`, as a turn, and translates it unless it was interrupted. */
-export function addTurn({ text, languageCode, isInterrupted, ...draft }) {
+export function addTurn({
+  text,
+  languageCode,
+  draftId,
+  isDraftCounted,
+  isInterrupted,
+}) {
   return async (dispatch, getState, { clock }) => {
     const session = dispatch(ensureActiveSession());
     const lastTurn = selectConversationTurns(getState(), session.id).at(-1);
     const turn = dispatch(
       saveConversationTurn({
+        id: draftId,
         sessionId: session.id,
         speaker: languageCode === session.langA ? 'A' : 'B',
         sourceText: text,
@@ -82,10 +102,13 @@ export function addTurn({ text, languageCode, isInterrupted, ...draft }) {
     );
     if (isInterrupted) {
       dispatch(
-        settleTurn({ id: turn.id, failureReason: SpeechProblem.INTERRUPTED }),
+        settleTurn({
+          id: turn.id,
+          failure: { reason: SpeechProblem.INTERRUPTED },
+        }),
       );
     } else {
-      await dispatch(translateTurn(turn, draft));
+      await dispatch(translateTurn(turn, isDraftCounted));
     }
   };
 }

@@ -11,7 +11,7 @@ const MAX_TAP_DURATION_MS = 350;
 
 /**
  * One screen's microphone. Its state is `{capture, problem}`:
- * - `capture` is null, or `{languageCode, startedAtMs, settledText, partialText, isLocked,
+ * - `capture` is null, or `{languageCode, startedAtMs, text, isLocked,
  *   isCancelling, isRecording, isFinishing}`.
  * - `problem` is null, or `{reason, retry}`; `retry` exists while an untranscribed recording does.
  *
@@ -59,8 +59,7 @@ export class Microphone {
         languageCode,
         isLocked,
         startedAtMs: services.clock.now(),
-        settledText: '',
-        partialText: '',
+        text: '',
       },
     });
     this.dictation = startDictation(services, {
@@ -108,6 +107,7 @@ export class Microphone {
       problem: null,
       capture: {
         languageCode: speech.languageCode,
+        text: '',
         isRecording: true,
         isFinishing: true,
       },
@@ -147,16 +147,11 @@ export class Microphone {
     if (!this.isListening() || this.state.capture.isLocked) {
       return;
     }
-    const { isCancelling, startedAtMs, settledText, partialText } =
-      this.state.capture;
+    const { isCancelling, startedAtMs, text } = this.state.capture;
     const durationMs = this.services.clock.now() - startedAtMs;
     if (isCancelling) {
       this.cancel();
-    } else if (
-      durationMs < MAX_TAP_DURATION_MS &&
-      !settledText &&
-      !partialText
-    ) {
+    } else if (durationMs < MAX_TAP_DURATION_MS && !text) {
       this.updateCapture({ isLocked: true });
     } else {
       this.finish();

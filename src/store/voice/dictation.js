@@ -15,8 +15,8 @@ const UNSPACED_SCRIPTS = ['Jpan', 'Hans', 'Hant'];
 /**
  * Listens until `stop()` or `cancel()`, across the pauses at which the phone ends recognition.
  * If recognition fails before the first word and `canTranscribe`, it records audio instead.
- * `result` resolves to `{text, recording, failure}`. `onChange` receives `{settledText,
- * partialText}` or `{isRecording}`, and `onLevel` a number from 0 to 1.
+ * `result` resolves to `{text, recording, failure}`. `onChange` receives `{text}`
+ * or `{isRecording}`, and `onLevel` a number from 0 to 1.
  */
 export function startDictation(
   { speechRecognizer, audioRecorder },
@@ -39,13 +39,14 @@ export function startDictation(
     do {
       input = speechRecognizer.recognize({
         locale,
-        onPartialText: partialText => onChange({ settledText, partialText }),
+        onPartialText: partialText =>
+          onChange({ text: settledText + partialText }),
         onLevel: handleLevel,
       });
       segment = await input.result;
       if (segment.text.trim()) {
         settledText += segment.text.trim() + separator;
-        onChange({ settledText, partialText: '' });
+        onChange({ text: settledText });
       }
     } while (!isStopped && !segment.failure);
     return { text: settledText.trim(), failure: segment.failure };

@@ -7,8 +7,9 @@ import { transcriptSlice } from './transcript';
 import { voicePreferencesSlice } from './voicePreferences';
 
 function selectStoredTranscript(state) {
+  const { pendingText, draftId, isDraftCounted } = state.transcript;
   return selectIsHistoryEnabled(state)
-    ? { pendingText: state.transcript.pendingText }
+    ? { pendingText, draftId, isDraftCounted }
     : null;
 }
 

@@ -31,11 +31,17 @@ export function getWritingInput(result, mode, nativeLang) {
     : { text: result.resultText, languageCode: result.targetLang };
 }
 
-/** Resolves to `[{text, meaning}]`, where `meaning` may be null, or rejects with an ApiError. */
-export function requestWriting({ mode, tone, text, languageCode }) {
+/**
+ * Resolves to `[{text, meaning}]`, where `meaning` may be null, or rejects with an ApiError.
+ * At the daily limit only the repeat of an unanswered request is sent: it may be counted already.
+ */
+export function requestWriting(
+  { mode, tone, text, languageCode },
+  isRepeatOfUnanswered,
+) {
   return async (dispatch, getState) => {
     const state = getState();
-    if (!selectHasWriteToolQuota(state)) {
+    if (!isRepeatOfUnanswered && !selectHasWriteToolQuota(state)) {
       throw new ApiError(FailureReason.QUOTA_EXCEEDED);
     }
     const { outputs, outputTranslations } = await dispatch(
