@@ -2,6 +2,8 @@ import { createRequire } from 'node:module';
 
 import KuromojiAnalyzer from 'kuroshiro-analyzer-kuromoji';
 
+import { correctReadings, isMultiplier } from './correctReadings.js';
+
 // kuroshiro is transpiled CommonJS, whose default export Node and Vitest import differently.
 const Kuroshiro = createRequire(import.meta.url)('kuroshiro').default;
 const { kanaToRomaji, hasKanji } = Kuroshiro.Util;
@@ -26,6 +28,7 @@ function isAttached(token, previousToken) {
         ['て', 'で', 'ば'].includes(token.surface_form)));
   return (
     isInflection ||
+    isMultiplier(token, previousToken) ||
     token.pos_detail_1 === SUFFIX ||
     previousToken.pos === PREFIX ||
     previousToken.surface_form.endsWith('っ')
@@ -59,7 +62,7 @@ function getPronunciation(token, previousToken) {
 
 /** Returns Hepburn for a run of kana and kanji, or null if a kanji's reading is unknown. */
 export async function romanizeJapanese(text) {
-  const tokens = await analyzer.parse(text);
+  const tokens = correctReadings(await analyzer.parse(text));
   const kana = tokens
     .map((token, index) => {
       const previousToken = tokens[index - 1];
