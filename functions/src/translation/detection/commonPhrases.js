@@ -26,12 +26,7 @@ const languagesByPhrase = new Map(
   ),
 );
 
-/** Returns the language of `text` if all of it is one common phrase, and otherwise undefined. */
-export function findPhraseLanguage(text) {
-  const words =
-    text
-      .normalize()
-      .toLowerCase()
-      .match(/\p{L}+/gu) ?? [];
+/** Returns the language of the lower-case `words` if they are one common phrase, else undefined. */
+export function findPhraseLanguage(words) {
   return languagesByPhrase.get(words.join(' '));
 }

@@ -39,6 +39,10 @@ describe('text', () => {
     ['枝豆', ['en', 'ja'], 'ja'],
     ['Terima kasih banyak', ['ms'], 'ms'],
     ['Obrigado pela ajuda', ['en', 'es'], 'pt'],
+    ['¿Y tú?', ['en', 'de'], 'es'],
+    ['Non lo so', ['en', 'es'], 'it'],
+    ['Il est tard', ['en', 'es'], 'fr'],
+    ['See you at six', ['es', 'fr'], 'en'],
   ])(
     'detects %j for a user of %j as %s',
     async (text, preferredLangs, code) => {
