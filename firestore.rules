@@ -8,11 +8,10 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
-    // Excludes guests, and anyone who registered an address without confirming it.
+    // Excludes guests, and anyone who registered an address without confirming it. The provider
+    // is not checked: it stays 'anonymous' if the app died just after its guest was linked.
     function isConfirmedOwner(uid) {
-      return isOwner(uid)
-        && request.auth.token.firebase.sign_in_provider != 'anonymous'
-        && request.auth.token.get('email_verified', false) == true;
+      return isOwner(uid) && request.auth.token.get('email_verified', false) == true;
     }
 
     // An ID token outlives its account by up to an hour.
@@ -80,11 +79,12 @@ service cloud.firestore {
           && data.createdAt is timestamp;
       }
 
+      // The hour is RENEWAL_LEEWAY_MS of functions/common/plan.js.
       function isPro() {
         let path = /databases/$(database)/documents/users/$(uid);
         return exists(path)
           && get(path).data.get('plan', 'free') == 'pro'
-          && get(path).data.planRenewsAt > request.time;
+          && get(path).data.planRenewsAt + duration.value(1, 'h') > request.time;
       }
 
       allow get: if isOwner(uid);

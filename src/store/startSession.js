@@ -1,4 +1,4 @@
-import { getQuotaResetTime } from '@tolka/common';
+import { getProEndTime, getQuotaResetTime } from '@tolka/common';
 import { shallowEqual } from 'react-redux';
 
 import { callServer } from './callServer';
@@ -29,10 +29,10 @@ function startClock({ store, services: { clock, appState } }) {
   function updateTime() {
     const timeMs = clock.now();
     store.dispatch(setCurrentTime(timeMs));
-    const planRenewsAtMs = selectPlanRenewsAtMs(store.getState());
+    const proEndMs = getProEndTime(selectPlanRenewsAtMs(store.getState()));
     const nextChangeMs = Math.min(
       getQuotaResetTime(timeMs),
-      planRenewsAtMs > timeMs ? planRenewsAtMs : Infinity,
+      proEndMs > timeMs ? proEndMs : Infinity,
     );
     clearTimeout(timer);
     timer = setTimeout(updateTime, nextChangeMs - timeMs);

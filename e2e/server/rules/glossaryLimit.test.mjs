@@ -1,5 +1,8 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { FREE_GLOSSARY_ENTRY_COUNT as LIMIT } from '@tolka/common';
+import {
+  FREE_GLOSSARY_ENTRY_COUNT as LIMIT,
+  RENEWAL_LEEWAY_MS,
+} from '@tolka/common';
 import { deleteDoc, doc, getDoc, writeBatch } from 'firebase/firestore';
 import { test } from 'vitest';
 
@@ -85,9 +88,16 @@ test('a Pro user can add 50 entries above the limit in one commit', async () => 
   );
 });
 
+test('a Pro user can add above the limit while a renewal is being reported', async () => {
+  const { commit, seedProPlan } = await setUpGlossary(LIMIT);
+  await seedProPlan(-0.9 * RENEWAL_LEEWAY_MS);
+
+  await assertSucceeds(commit({ added: ENTRY }, { entryCount: LIMIT + 1 }));
+});
+
 test('a user whose paid period has ended cannot add above the limit', async () => {
   const { commit, seedProPlan } = await setUpGlossary(LIMIT);
-  await seedProPlan(-DAY_MS);
+  await seedProPlan(-RENEWAL_LEEWAY_MS);
 
   await assertFails(commit({ added: ENTRY }, { entryCount: LIMIT + 1 }));
 });
@@ -171,3 +181,9 @@ test.each(['other user', 'signed-out client', 'guest'])(
     await assertFails(commit({}, { entryCount: 10 }));
   },
 );
+
+test('a guest who was linked to a confirmed address can add an entry', async () => {
+  const { commit } = await setUpGlossary(1, 'linked guest');
+
+  await assertSucceeds(commit({ added: ENTRY }, { entryCount: 2 }));
+});

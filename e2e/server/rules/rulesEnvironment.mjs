@@ -36,6 +36,8 @@ const CONNECTORS = {
     connectAs(uid, 'password', { email: EMAIL, email_verified: true }),
   'unconfirmed owner': uid =>
     connectAs(uid, 'password', { email: EMAIL, email_verified: false }),
+  'linked guest': uid =>
+    connectAs(uid, 'anonymous', { email: EMAIL, email_verified: true }),
   guest: uid => connectAs(uid, 'anonymous'),
   'other user': () =>
     connectAs(randomUUID(), 'password', { email: EMAIL, email_verified: true }),

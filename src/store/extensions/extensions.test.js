@@ -75,6 +75,24 @@ describe('shared state', () => {
     expect(app.readState().plan).toBe('pro');
   });
 
+  test('gives a renewing plan no end, since the app may not run at the renewal', async () => {
+    const app = await startExtensionsApp({ isPro: true });
+
+    app.services.api.state.subscription.set({ status: 'active' });
+    await flushPromises();
+
+    expect(app.readState().planRenewsAtMs).toBe(Number.MAX_SAFE_INTEGER);
+  });
+
+  test('gives a cancelled plan the end of its period', async () => {
+    const app = await startExtensionsApp({ isPro: true });
+
+    app.services.api.state.subscription.set({ status: 'canceled' });
+    await flushPromises();
+
+    expect(app.readState()).toMatchObject(app.services.api.state.plan.get());
+  });
+
   test('is absent before the first guest sign-in', async () => {
     expect(
       (await startExtensionsApp({ isOnline: false })).readState(),

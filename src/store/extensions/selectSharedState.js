@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { LANGUAGES } from '@tolka/common';
 
 import { getInterfaceLang, RESOURCES } from '../../i18n';
+import { selectIsRenewing } from '../billing/billing';
 import {
   selectAppearance,
   selectFrequentLang,
@@ -49,6 +50,16 @@ const selectEnabledEntries = createSelector([selectGlossaryEntries], entries =>
     })),
 );
 
+/**
+ * The extensions hear of a renewal only when the app next runs, so for them a renewing plan has no
+ * end. The server still refuses their requests once it has lapsed.
+ */
+function selectSharedRenewalTime(state) {
+  return selectIsRenewing(state)
+    ? Number.MAX_SAFE_INTEGER
+    : selectPlanRenewsAtMs(state);
+}
+
 const SELECTORS_BY_FIELD = {
   installationId: selectInstallationId,
   userId: selectUid,
@@ -60,7 +71,7 @@ const SELECTORS_BY_FIELD = {
   languages: selectServedLanguages,
   isHistoryEnabled: selectIsHistoryEnabled,
   plan: state => (selectIsPro(state) ? 'pro' : 'free'),
-  planRenewsAtMs: selectPlanRenewsAtMs,
+  planRenewsAtMs: selectSharedRenewalTime,
   quota: selectQuota,
   glossary: selectEnabledEntries,
 };

@@ -1,3 +1,4 @@
+import { RENEWAL_LEEWAY_MS } from '@tolka/common';
 import { expect, test } from 'vitest';
 
 import { createAppleSigner } from '../testing/createAppleSigner.js';
@@ -91,10 +92,18 @@ test('ends Pro on expiry', async () => {
   expect(await store.readPlan(buyer)).toEqual(EXPIRED);
 });
 
-test('ends Pro with the period when no notification arrives', async () => {
+test('keeps Pro while the notification of a renewal is on its way', async () => {
   const { store, buyer } = await subscribe();
 
-  store.clock.advance(PERIOD_MS);
+  store.clock.advance(PERIOD_MS + RENEWAL_LEEWAY_MS - 1);
+
+  expect(await store.readPlan(buyer)).toEqual(ACTIVE);
+});
+
+test('ends Pro after the period when no notification arrives', async () => {
+  const { store, buyer } = await subscribe();
+
+  store.clock.advance(PERIOD_MS + RENEWAL_LEEWAY_MS);
 
   expect((await store.readPlan(buyer)).isPro).toBe(false);
 });
@@ -146,8 +155,12 @@ test('rejects a notification from a foreign signer', async () => {
   expect(await store.deliver({ signedPayload })).toBe(400);
 });
 
-test('rejects a request without a body', async () => {
+test.each([
+  ['no body', undefined],
+  ['an object as signedPayload', { signedPayload: {} }],
+  ['a 10 MB signedPayload', { signedPayload: 'a'.repeat(1e7) }],
+])('rejects a request with %s', async (description, body) => {
   const store = await createAppStoreHarness();
 
-  expect(await store.deliver(undefined)).toBe(400);
+  expect(await store.deliver(body)).toBe(400);
 });
