@@ -1,5 +1,7 @@
 import { APPLICATION_ID, findPlanId, PRODUCT_IDS } from '@tolka/common';
+import { z } from 'zod';
 
+import { parseJson } from '../../engines/requestEngineServer.js';
 import { assertValidPurchase } from '../assertValidPurchase.js';
 import { verifyPushToken } from './verifyPushToken.js';
 
@@ -15,6 +17,13 @@ const PAID_STATES = {
   SUBSCRIPTION_STATE_PAUSED: { hasAccess: false, hasPaymentProblem: false },
   SUBSCRIPTION_STATE_EXPIRED: { hasAccess: false, hasPaymentProblem: false },
 };
+
+const changeSchema = z.object({ purchaseToken: z.string() }).optional();
+const notificationSchema = z.object({
+  packageName: z.literal(APPLICATION_ID),
+  subscriptionNotification: changeSchema,
+  voidedPurchaseNotification: changeSchema,
+});
 
 /** Returns null unless `subscription`, a SubscriptionPurchaseV2, is a paid Pro subscription. */
 function toUpdate(purchaseToken, subscription, observedAtMs) {
@@ -54,11 +63,12 @@ function toUpdate(purchaseToken, subscription, observedAtMs) {
 
 /** Returns the purchase token that a Pub/Sub push `body` reports a change to, if any. */
 function readPurchaseToken(body) {
-  const notification = JSON.parse(Buffer.from(body.message.data, 'base64'));
-  const change =
-    notification.subscriptionNotification ??
-    notification.voidedPurchaseNotification;
-  return notification.packageName === APPLICATION_ID && change?.purchaseToken;
+  const json = Buffer.from(String(body?.message?.data), 'base64');
+  const notification = parseJson(notificationSchema, json);
+  return (
+    notification?.subscriptionNotification ??
+    notification?.voidedPurchaseNotification
+  )?.purchaseToken;
 }
 
 /**

@@ -2,8 +2,10 @@ import { generateKeyPair } from 'jose';
 import { expect, test } from 'vitest';
 
 import { getErrorReason } from '../../../testing/callers.js';
+import { getRateLimitReference } from '../../quota/rateLimit.js';
 import { DAY_MS, PERIOD_MS } from '../testing/createBillingHarness.js';
 import { createPlayHarness } from '../testing/createPlayHarness.js';
+import { VERIFICATION_RATE_LIMIT } from '../verifyPurchase.js';
 
 const PURCHASES_PATH = '/androidpublisher/v3/applications/app.tolka/purchases';
 
@@ -174,4 +176,32 @@ test('rejects a push token with a foreign signature', async () => {
   const { privateKey } = await generateKeyPair('RS256');
 
   expect(await play.notify(purchaseToken, { privateKey })).toBe(401);
+});
+
+test.each([
+  ['no message', {}],
+  ['data that is not JSON', { message: { data: 'AAAA' } }],
+  ['10 MB of data', { message: { data: 'A'.repeat(1e7) } }],
+])(
+  'drops a push with %s, so that it is not redelivered',
+  async (name, body) => {
+    const { play, purchaseToken } = await setUp();
+
+    expect(await play.notify(purchaseToken, { body })).toBe(200);
+    expect(listRequests(play)).toEqual([]);
+  },
+);
+
+test('sends Play no proof of a caller who is past the rate limit', async () => {
+  const { play, buyer, purchaseToken } = await setUp();
+  const { name, limit } = VERIFICATION_RATE_LIMIT;
+  await getRateLimitReference(play.dependencies, name, buyer.uid).set({
+    requestCount: limit,
+    expiresAt: new Date(play.clock.now() + 1000),
+  });
+
+  const verification = play.verifyProof(buyer, purchaseToken);
+
+  expect(await getErrorReason(verification)).toBe('RATE_LIMITED');
+  expect(listRequests(play)).toEqual([]);
 });

@@ -107,7 +107,7 @@ export async function createPlayHarness() {
     const pushToken = await signPushToken(clock, claims, privateKey);
     return postRequest(harness.functions.playNotifications, {
       headers: { authorization: `Bearer ${pushToken}` },
-      body: { message: { data } },
+      body: options.body ?? { message: { data } },
     });
   }
 
