@@ -73,7 +73,20 @@ test('getCapabilities lists what the engines serve', async () => {
       expect.objectContaining({ id: 'sample-low' }),
     ]),
     transcriptionLanguages: expect.arrayContaining(['vi']),
+    quota: expect.objectContaining({ translationsUsed: 0 }),
   });
+});
+
+test('getCapabilities tells a new guest the usage of their installation', async () => {
+  const previousGuest = await signInGuest();
+  await callFunction(previousGuest, 'translate', STATION_REQUEST);
+
+  const { quota } = await callFunction(
+    await signInGuest(previousGuest),
+    'getCapabilities',
+  );
+
+  expect(quota.translationsUsed).toBe(1);
 });
 
 test.each([

@@ -56,8 +56,8 @@ export const sessionSlice = createSlice({
         };
       }
     },
-    setCapabilities(state, { payload }) {
-      state.capabilities = payload;
+    setCapabilities(state, { payload: { quota, ...capabilities } }) {
+      state.capabilities = capabilities;
     },
     setCurrentTime(state, { payload }) {
       state.currentTimeMs = payload;

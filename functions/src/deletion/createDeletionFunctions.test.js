@@ -5,6 +5,12 @@ import { callAs, getErrorReason } from '../../testing/callers.js';
 import { storeLoginCode } from '../auth/loginCodes.js';
 import { DAY_MS } from '../billing/testing/createBillingHarness.js';
 import { createPlayHarness } from '../billing/testing/createPlayHarness.js';
+import {
+  Counter,
+  incrementCounter,
+  readUsage,
+  updateUsage,
+} from '../quota/usage.js';
 import { createDeletionFunctions } from './createDeletionFunctions.js';
 import { MAX_SIGN_IN_AGE_MS } from './deleteAccount.js';
 import { MARKER_LIFETIME_MS } from './finishDeletions.js';
@@ -188,9 +194,23 @@ test.each(EXPIRING_COLLECTIONS)(
   },
 );
 
+test('purges the usage counters of earlier days', async () => {
+  const { firestore, clock, user, runPurge } = await setUp();
+  const dependencies = { firestore, clock };
+  const usage = await readUsage(dependencies, user);
+  await updateUsage(dependencies, user, usage, batch =>
+    incrementCounter(batch, usage, Counter.TRANSLATIONS),
+  );
+  clock.advance(DAY_MS);
+
+  await runPurge();
+
+  expect((await usage.counterSnapshots[0].ref.get()).exists).toBe(false);
+});
+
 test('purges more than one page of documents', async () => {
   const { firestore, runPurge } = await setUp();
-  const collection = firestore.collection('rateLimits');
+  const collection = firestore.collection('loginCodes');
   const batch = firestore.batch();
   Array.from({ length: PAGE_SIZE + 1 }, () =>
     batch.set(collection.doc(), { expiresAt: Timestamp.fromMillis(0) }),

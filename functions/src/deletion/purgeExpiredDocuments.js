@@ -8,6 +8,7 @@ export const EXPIRING_COLLECTIONS = [
   'installationQuotas',
   'loginCodes',
   'purchases',
+  'quotas',
   'rateLimits',
 ];
 

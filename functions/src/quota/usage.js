@@ -105,13 +105,9 @@ export function assertQuotaRemains(usage, counter) {
 
 /** Adds the writes that store `counts` to `batch`, and returns the resulting usage. */
 export function writeCounts(batch, usage, counts) {
-  const [quotaSnapshot, installationSnapshot] = usage.counterSnapshots;
-  writeIfUnchanged(batch, quotaSnapshot, counts);
-  if (installationSnapshot) {
-    writeIfUnchanged(batch, installationSnapshot, {
-      ...counts,
-      expiresAt: Timestamp.fromMillis(getQuotaResetTime(usage.timeMs)),
-    });
+  const expiresAt = Timestamp.fromMillis(getQuotaResetTime(usage.timeMs));
+  for (const snapshot of usage.counterSnapshots) {
+    writeIfUnchanged(batch, snapshot, { ...counts, expiresAt });
   }
   return { ...usage, counts };
 }

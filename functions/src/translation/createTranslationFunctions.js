@@ -7,11 +7,14 @@ import {
   TRANSLATOR_OPTIONS,
 } from '../config/runtimeOptions.js';
 import { runWithTimeout } from '../quota/runWithTimeout.js';
+import { getQuota, readUsage } from '../quota/usage.js';
 import { commitPreview, PREVIEW_ID_PATTERN } from './previews.js';
 import { translate } from './translate.js';
 import { translateSchema } from './translateRequest.js';
 
-async function getCapabilities({ engines, timeoutMs }) {
+/** `quota` is included because a new guest cannot read the usage of their installation. */
+async function getCapabilities(dependencies, caller) {
+  const { engines, timeoutMs } = dependencies;
   const { translator, synthesizer, transcriber } = engines;
   const { engineName, languages } = await runWithTimeout(
     () => translator.getCapabilities(),
@@ -22,6 +25,7 @@ async function getCapabilities({ engines, timeoutMs }) {
     languages,
     voices: synthesizer?.voices ?? [],
     transcriptionLanguages: transcriber?.languageCodes ?? [],
+    quota: getQuota(await readUsage(dependencies, caller)),
   };
 }
 
@@ -41,7 +45,7 @@ export function createTranslationFunctions(dependencies) {
     getCapabilities: defineCallable({
       options: LIGHTWEIGHT_OPTIONS,
       schema: z.object({}),
-      handler: () => getCapabilities(dependencies),
+      handler: (request, caller) => getCapabilities(dependencies, caller),
     }),
     clearCache: defineCallable({
       options: LIGHTWEIGHT_OPTIONS,
