@@ -32,8 +32,10 @@ export function createFakeAccountApi(api) {
     account: {
       async getGuestCredentials() {
         const { uid, isGuest } = currentAccount.get() ?? {};
-        return isGuest ? { uid, idToken: `token-of-${uid}` } : null;
+        return isGuest ? { uid, refreshToken: uid } : null;
       },
+      exchangeRefreshToken: async (_tokenUrl, uid) => `token-of-${uid}`,
+      renewSession: async uid => currentAccount.get()?.uid === uid,
       async signInWithPassword(email, password) {
         if (password !== FAKE_PASSWORD) {
           throw new ApiError(SignInFailure.WRONG_CREDENTIALS);

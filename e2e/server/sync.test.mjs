@@ -116,6 +116,19 @@ describe('two phones', () => {
     expect(first.select(selectSyncStatus)).toBe('synced');
   });
 
+  test('both upload a term when they sync at the same moment', async () => {
+    const { first, second } = await openSignedInPhones();
+    first.dispatch(records.saveGlossaryEntry(createEntry('deck')));
+    second.dispatch(records.saveGlossaryEntry(createEntry('roadmap')));
+
+    await Promise.all([syncInOrder(first), syncInOrder(second)]);
+
+    expect([
+      ...first.select(selectOutbox),
+      ...second.select(selectOutbox),
+    ]).toEqual([]);
+  });
+
   test('converge after offline edits, deletions and the same new term', async () => {
     const { first, second } = await openSignedInPhones();
     first.dispatch(records.saveTranslation(createTranslation({ id: 'row' })));

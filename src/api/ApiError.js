@@ -7,6 +7,12 @@ export const FailureReason = Object.freeze({
   UNKNOWN: 'UNKNOWN',
 });
 
+/** Whether the server may have completed, and counted, a call that failed with `reason`. */
+export function isUnanswered(reason) {
+  const { OFFLINE, TIMEOUT, UNKNOWN } = FailureReason;
+  return [OFFLINE, TIMEOUT, UNKNOWN].includes(reason);
+}
+
 /** A failed server call. `reason` is a FailureReason; `details` holds the server's other fields. */
 export class ApiError extends Error {
   constructor(reason, details = {}) {

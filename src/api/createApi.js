@@ -8,9 +8,13 @@ import { createSyncApi } from './syncApi';
 
 /** Builds the app's interface to Firebase from an initialized `auth`. */
 export function createApi(auth) {
-  const firebase = { auth, firestore: getFirestore(auth.app) };
+  const firebase = {
+    auth,
+    firestore: getFirestore(auth.app),
+    functions: getFunctions(auth.app),
+  };
   return {
-    callFunction: createCallFunction(getFunctions(auth.app)),
+    callFunction: createCallFunction(firebase),
     session: createSessionApi(firebase),
     account: createAccountApi(firebase),
     sync: createSyncApi(firebase),

@@ -1,8 +1,20 @@
 import { onIdTokenChanged, signInAnonymously } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 
+import { runAuthRequest } from './authRequests';
+
 export function createSessionApi({ auth, firestore }) {
   let guestSignIn = null;
+
+  async function signInGuestIfNeeded() {
+    await auth.authStateReady();
+    if (!auth.currentUser) {
+      guestSignIn ??= signInAnonymously(auth).finally(() => {
+        guestSignIn = null;
+      });
+      await guestSignIn;
+    }
+  }
 
   function watchDocument(path, onData) {
     return onSnapshot(
@@ -33,15 +45,7 @@ export function createSessionApi({ auth, firestore }) {
     },
 
     /** Signs in as a guest unless a user is signed in. Concurrent calls share one guest. */
-    async ensureSignedIn() {
-      await auth.authStateReady();
-      if (!auth.currentUser) {
-        guestSignIn ??= signInAnonymously(auth).finally(() => {
-          guestSignIn = null;
-        });
-        await guestSignIn;
-      }
-    },
+    ensureSignedIn: () => runAuthRequest(signInGuestIfNeeded()),
 
     watchPlan(uid, onPlan) {
       return watchDocument(`users/${uid}`, ({ plan = 'free', planRenewsAt }) =>

@@ -13,6 +13,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { renewSession } from './authRequests';
+
 const PAGE_SIZE = 250;
 const TURNS = 'conversationTurns';
 const GLOSSARY = 'glossaryEntries';
@@ -41,6 +43,18 @@ function readDocument(snapshot) {
   };
 }
 
+/** A token issued before the address was confirmed is refused until it has been replaced. */
+async function readFirstPage(auth, uid, changes) {
+  try {
+    return await getDocsFromServer(changes);
+  } catch (error) {
+    if (error.code === 'permission-denied') {
+      await renewSession(auth, uid);
+    }
+    throw error;
+  }
+}
+
 function isLive(data) {
   return data?.isDeleted === false;
 }
@@ -63,6 +77,17 @@ async function updateGlossaryCounter(transaction, counterReference, writes) {
   }
 }
 
+async function commitDocuments(firestore, writeDocuments) {
+  try {
+    return { documents: await runTransaction(firestore, writeDocuments) };
+  } catch (error) {
+    if (REJECTION_CODES.includes(error.code)) {
+      return { isRejected: true };
+    }
+    throw error;
+  }
+}
+
 /** A document is `{id, sessionId?, data}`; one that was read also has `syncedAtMs`. */
 export function createSyncApi({ auth, firestore }) {
   return {
@@ -74,7 +99,7 @@ export function createSyncApi({ auth, firestore }) {
         orderBy('syncedAt'),
         limit(PAGE_SIZE),
       );
-      let page = await getDocsFromServer(changes);
+      let page = await readFirstPage(auth, uid, changes);
       await onPage(page.docs.map(readDocument));
       while (page.size === PAGE_SIZE) {
         page = await getDocsFromServer(
@@ -122,14 +147,12 @@ export function createSyncApi({ auth, firestore }) {
         );
       }
 
-      try {
-        return { documents: await runTransaction(firestore, writeDocuments) };
-      } catch (error) {
-        if (REJECTION_CODES.includes(error.code)) {
-          return { isRejected: true };
-        }
-        throw error;
-      }
+      const result = await commitDocuments(firestore, writeDocuments);
+      // The rules also deny a transaction that another phone's write has overtaken. The caller
+      // repeats a batch in halves, so only a single document needs its second attempt here.
+      return result.isRejected && documents.length === 1
+        ? commitDocuments(firestore, writeDocuments)
+        : result;
     },
 
     // A transaction fails without a connection, whereas setDoc would wait indefinitely.

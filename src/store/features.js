@@ -1,3 +1,4 @@
+import { accountFeature } from './account/feature';
 import { billingFeature } from './billing/feature';
 import { draftFeature } from './draft/feature';
 import { extensionsFeature } from './extensions/feature';
@@ -35,6 +36,7 @@ export const FEATURES = [
   translationFeature,
   draftFeature,
   syncFeature,
+  accountFeature,
   billingFeature,
   extensionsFeature,
   onboardingFeature,

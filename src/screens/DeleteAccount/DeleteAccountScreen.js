@@ -17,12 +17,11 @@ import {
   ScreenFooter,
   ScreenScrollView,
 } from '../../components/Screen';
-import { exportPersonalData } from '../../store/account';
+import { deleteAccount, exportPersonalData } from '../../store/account';
 import {
   selectIsRenewing,
   selectSubscription,
 } from '../../store/billing/billing';
-import { deleteAccount } from '../../store/billing/deleteAccount';
 import { selectIsOnline } from '../../store/network';
 import { selectAccount } from '../../store/session';
 import { showToast } from '../../store/toast';

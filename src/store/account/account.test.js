@@ -14,7 +14,7 @@ import {
 } from '../records/testing/createDevice';
 import { syncRecords } from '../sync/syncRecords';
 import { exportPersonalData, signInWithPassword, signOutAccount } from '.';
-import { GUEST_MERGE_KEY } from './guestMerge';
+import { GUEST_MERGE_KEY } from './storageKeys';
 
 const SIGN_IN = signInWithPassword({
   email: 'traveller@example.com',
@@ -53,6 +53,18 @@ describe('the guest merge', () => {
       services.api.getRequests('mergeGuestAccount').length,
     ).toBeGreaterThan(1);
     expect(services.storage.items.has(GUEST_MERGE_KEY)).toBe(false);
+  });
+
+  test('is retried with a newly issued token, since one lasts only an hour', async () => {
+    const { store, services } = await startWithMergeFailure('TIMEOUT');
+    await store.dispatch(SIGN_IN);
+    services.api.account.exchangeRefreshToken = async () => 'new-token';
+
+    await store.dispatch(syncRecords());
+
+    expect(services.api.getRequests('mergeGuestAccount').at(-1)).toMatchObject({
+      guestIdToken: 'new-token',
+    });
   });
 
   test('is not repeated with an invalid token', async () => {

@@ -1,10 +1,9 @@
 import { FailureReason } from '../../api/ApiError';
 import { callServer } from '../callServer';
 import { selectUid } from '../session';
+import { GUEST_MERGE_KEY } from './storageKeys';
 
-export const GUEST_MERGE_KEY = 'account/guestMerge';
-
-/** Stores the guest's token before a sign-in, so that the merge survives an interruption. */
+/** Stores the guest's credentials before a sign-in, so that the merge survives an interruption. */
 export function prepareGuestMerge() {
   return async (dispatch, getState, { api, storage }) => {
     const guest = await api.account.getGuestCredentials();
@@ -17,6 +16,25 @@ export function prepareGuestMerge() {
   };
 }
 
+function mergeGuest({ refreshToken }) {
+  return async (dispatch, getState, { api, configuration }) => {
+    const guestIdToken = await api.account.exchangeRefreshToken(
+      configuration.endpoints.tokenUrl,
+      refreshToken,
+    );
+    try {
+      if (guestIdToken) {
+        await dispatch(callServer('mergeGuestAccount', { guestIdToken }));
+      }
+    } catch (error) {
+      // A new token is refused only if its user was already merged or is no longer a guest.
+      if (error.reason !== FailureReason.INVALID_ARGUMENT) {
+        throw error;
+      }
+    }
+  };
+}
+
 /** Moves the former guest's purchase and usage to the signed-in account, if that is still due. */
 export function completeGuestMerge() {
   return async (dispatch, getState, { storage }) => {
@@ -24,18 +42,9 @@ export function completeGuestMerge() {
     if (!guest) {
       return;
     }
-    try {
-      // A guest who was linked to a new address already is the account.
-      if (guest.uid !== selectUid(getState())) {
-        await dispatch(
-          callServer('mergeGuestAccount', { guestIdToken: guest.idToken }),
-        );
-      }
-    } catch (error) {
-      // An invalid token stays invalid: the guest was already merged, or the token expired.
-      if (error.reason !== FailureReason.INVALID_ARGUMENT) {
-        throw error;
-      }
+    // A guest who was linked to a new address already is the account.
+    if (guest.uid !== selectUid(getState())) {
+      await dispatch(mergeGuest(guest));
     }
     await storage.removeItem(GUEST_MERGE_KEY);
   };

@@ -1,7 +1,7 @@
 import { eraseRecords } from '../records';
 import { runWithSyncSuspended } from '../sync/syncRecords';
-import { GUEST_MERGE_KEY } from './guestMerge';
 import { personalDataCleared } from './personalDataCleared';
+import { DELETION_KEY, GUEST_MERGE_KEY } from './storageKeys';
 
 /** Removes this person's data from the phone and the keyboard. Nothing is deleted on the server. */
 function clearPersonalData() {
@@ -9,7 +9,7 @@ function clearPersonalData() {
     dispatch(personalDataCleared());
     await dispatch(eraseRecords());
     await documents.deleteSharedFiles();
-    await storage.removeItem(GUEST_MERGE_KEY);
+    await storage.removeMany([GUEST_MERGE_KEY, DELETION_KEY]);
   };
 }
 
