@@ -209,6 +209,22 @@ test('restores the draft after a restart', async () => {
   expect(select(selectDraftText)).toBe('Thank you');
 });
 
+test('continues a counted draft after a restart', async () => {
+  const firstRun = await startDraft({ quota: { translationsUsed: 19 } });
+  await firstRun.typeAndPause('Where is');
+  firstRun.stop();
+  const { typeAndPause, getRequests, select } = await startDraft({
+    services: firstRun.services,
+  });
+
+  await typeAndPause('Where is the bank?');
+
+  expect(countDraftIds(getRequests())).toBe(1);
+  expect(select(selectTranslations)).toMatchObject([
+    { sourceText: 'Where is the bank?' },
+  ]);
+});
+
 test('stores no text while history is off', async () => {
   const { store, services, stop, typeAndPause, getRequests } =
     await startDraft();

@@ -102,14 +102,8 @@ export function updateDraftResult(changes) {
   };
 }
 
-/** Saves the shown result to the phrasebook or removes it, recreating a deleted History row. */
+/** Saves the shown result to the phrasebook, or removes it. */
 export function setDraftFavourite(favourite) {
-  return (dispatch, getState) => {
-    const { result, rowId } = selectDraft(getState());
-    const row =
-      selectTranslationById(getState(), rowId) ??
-      dispatch(saveTranslation(result));
-    dispatch(updateDraft({ rowId: row.id }));
-    dispatch(setFavourite(row.id, favourite));
-  };
+  return (dispatch, getState) =>
+    dispatch(setFavourite(selectDraft(getState()).rowId, favourite));
 }

@@ -3,6 +3,7 @@ import { selectIsOnline } from '../network';
 import { selectIsHistoryEnabled } from '../preferences';
 import { selectHasTranslationQuota } from '../session';
 import { combineStops, watchSelector } from '../watchSelector';
+import { clearDeletedDraft } from './clearDeletedDraft';
 import {
   draftSlice,
   selectDraft,
@@ -19,7 +20,7 @@ function selectNeedsTranslation(state) {
 }
 
 /** Translates after a pause in typing, and again when what blocked a translation has ended. */
-function startAutomaticTranslation({ store }) {
+function startAutomaticTranslation(store) {
   let timer;
   function scheduleTranslation() {
     clearTimeout(timer);
@@ -58,12 +59,15 @@ function startAutomaticTranslation({ store }) {
 }
 
 function selectStoredDraft(state) {
-  const { text, result, rowId } = selectDraft(state);
-  return selectIsHistoryEnabled(state) ? { text, result, rowId } : null;
+  const { text, result, lastRequest, rowId, rowDraftId } = selectDraft(state);
+  return selectIsHistoryEnabled(state)
+    ? { text, result, lastRequest, rowId, rowDraftId }
+    : null;
 }
 
 export const draftFeature = {
   reducers: { draft: draftSlice.reducer },
   persistedSlices: [{ name: 'draft', selectStoredState: selectStoredDraft }],
-  start: startAutomaticTranslation,
+  start: ({ store }) =>
+    combineStops([clearDeletedDraft(store), startAutomaticTranslation(store)]),
 };

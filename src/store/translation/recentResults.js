@@ -6,7 +6,10 @@ import { requestCacheClearing } from './cacheClearing';
 
 const MAX_RESULT_COUNT = 100;
 
-/** This session's translation results, newest first. They are never written to storage. */
+/**
+ * This session's translation results, newest first. They are never written to storage. A `result`
+ * is null for a request that the server may have counted although no response arrived.
+ */
 export const recentResultsSlice = createSlice({
   name: 'recentResults',
   initialState: [],
@@ -22,10 +25,10 @@ export const recentResultsSlice = createSlice({
 
 export const { addRecentResult } = recentResultsSlice.actions;
 
-export function selectRecentResult(state, requestKey, timeMs) {
+export function selectRecentRequest(state, requestKey, timeMs) {
   return state.recentResults.find(
     recent =>
       recent.requestKey === requestKey &&
       timeMs - recent.createdAt < CACHE_LIFETIME_MS,
-  )?.result;
+  );
 }

@@ -4,16 +4,20 @@ import {
   MAX_TEXT_LENGTH,
 } from '@tolka/common';
 
-import { ApiError, FailureReason } from '../../api/ApiError';
+import { ApiError, FailureReason, isUnanswered } from '../../api/ApiError';
 import { callServer } from '../callServer';
 import {
   selectFrequentLang,
   selectIsHistoryEnabled,
   selectNativeLang,
 } from '../preferences';
-import { selectTranslations } from '../records';
+import {
+  flushRecords,
+  selectAreRecordsLoaded,
+  selectTranslations,
+} from '../records';
 import { selectHasTranslationQuota } from '../session';
-import { addRecentResult, selectRecentResult } from './recentResults';
+import { addRecentResult, selectRecentRequest } from './recentResults';
 import { selectGlossaryPairs } from './selectGlossaryPairs';
 
 /** Returns the fields of a `translate` request that come from the user's settings. */
@@ -48,12 +52,16 @@ function selectIdenticalRow(state, { text, sourceLang, targetLang }, timeMs) {
  * Translates `{text, sourceLang, targetLang, kind, draftId}` and resolves to
  * `{resultText, detectedLang, romanization, missingTerms}`, or rejects with an ApiError.
  * At the daily limit no request is sent, unless `isDraftCounted` says that the server has
- * already counted this `draftId`.
+ * already counted this `draftId`, or an identical request went unanswered.
  */
 export function translateText({ isDraftCounted = false, ...request }) {
   return async (dispatch, getState, { clock }) => {
     if (countCodePoints(request.text) > MAX_TEXT_LENGTH) {
       throw new ApiError(FailureReason.TEXT_TOO_LONG);
+    }
+    // A share or a restored draft can arrive before the glossary has been read.
+    if (!selectAreRecordsLoaded(getState())) {
+      await dispatch(flushRecords());
     }
     const state = getState();
     const settings = selectRequestSettings(state, request);
@@ -64,12 +72,16 @@ export function translateText({ isDraftCounted = false, ...request }) {
       targetLang,
       settings.glossary,
     ]);
-    const recentResult = selectRecentResult(state, requestKey, clock.now());
-    if (recentResult) {
-      return recentResult;
+    const recentRequest = selectRecentRequest(state, requestKey, clock.now());
+    if (recentRequest?.result) {
+      return recentRequest.result;
     }
 
-    if (!isDraftCounted && !selectHasTranslationQuota(state)) {
+    if (
+      !isDraftCounted &&
+      !recentRequest &&
+      !selectHasTranslationQuota(state)
+    ) {
       const identicalRow = selectIdenticalRow(state, request, clock.now());
       if (identicalRow) {
         return toResult(identicalRow);
@@ -77,10 +89,19 @@ export function translateText({ isDraftCounted = false, ...request }) {
       throw new ApiError(FailureReason.QUOTA_EXCEEDED);
     }
 
-    const result = toResult(
-      await dispatch(callServer('translate', { ...request, ...settings })),
-    );
-    dispatch(addRecentResult({ requestKey, result, createdAt: clock.now() }));
-    return result;
+    const recordResult = result =>
+      dispatch(addRecentResult({ requestKey, result, createdAt: clock.now() }));
+    try {
+      const result = toResult(
+        await dispatch(callServer('translate', { ...request, ...settings })),
+      );
+      recordResult(result);
+      return result;
+    } catch (error) {
+      if (isUnanswered(error.reason)) {
+        recordResult(null);
+      }
+      throw error;
+    }
   };
 }
