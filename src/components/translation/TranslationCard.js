@@ -27,7 +27,7 @@ export function getTranslationVariant(text, languageCode) {
   if (width > 120 || text.split('\n').length > 2) {
     return 'translationSmall';
   }
-  return width <= 40 ? 'translationLarge' : 'translationMedium';
+  return width <= 22 ? 'translationLarge' : 'translationMedium';
 }
 
 /**
