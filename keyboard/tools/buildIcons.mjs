@@ -10,7 +10,6 @@ const LUCIDE_NAMES = {
   capsLock: 'arrow-big-up-dash',
   check: 'check',
   chevronDown: 'chevron-down',
-  chevronLeft: 'chevron-left',
   chevronRight: 'chevron-right',
   chevronUp: 'chevron-up',
   clipboard: 'clipboard',

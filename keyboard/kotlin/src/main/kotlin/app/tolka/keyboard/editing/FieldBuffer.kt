@@ -5,7 +5,12 @@ import app.tolka.keyboard.input.TextEdit
 // Over twice MAX_PREVIEW_LENGTH, so that a text that fills the buffer is known to be too long to translate.
 private const val BUFFER_LENGTH = 2048
 private const val GRAPHEME_SEARCH_LENGTH = 128
-private val GRAPHEME_PATTERN = Regex("\\X")
+
+// Before Android 12, \X does not join flags, skin tones or ZWJ sequences.
+private const val FLAG = """[\x{1F1E6}-\x{1F1FF}]{2}"""
+private const val EMOJI_EXTENSION = """(?=[\x{200D}\x{1F3FB}-\x{1F3FF}\x{E0020}-\x{E007F}])\X"""
+private const val JOINED_EMOJI = """(?<=\x{200D})(?=[\x{2190}-\x{2BFF}\x{1F300}-\x{1FAFF}])\X"""
+private val GRAPHEME_PATTERN = Regex("""$FLAG|\X(?:$EMOJI_EXTENSION|$JOINED_EMOJI)*""")
 
 /** A bounded copy of the text before the cursor, so that a key press never reads the field. */
 internal class FieldBuffer(private val textField: TextField) {

@@ -70,11 +70,13 @@ internal data class KeyPage(
         val function = if (token.length > 1) KeyFunction.entries.find { token == "{${it.id}}" } else null
         if (function == KeyFunction.GLOBE && !hasGlobeKey) return Key(KeyFunction.EMOJI)
         if (function != null) return Key(function)
+        if (page.isNumberPad) {
+            val hint = if (page == Page.PHONE) pages.phoneHints[token] else null
+            return Key(token, hint = hint, alternates = splitItems(pages.numberPadAlternates[token]))
+        }
         val ownAlternates = if (token == "." && isAddress) pages.domainAlternates else keyLayout.alternates[token]
         val alternates = splitItems(ownAlternates ?: pages.alternates[token])
-        if (page == Page.PHONE && token != "+") return Key(token, hint = pages.phoneHints[token])
-        if (page == Page.NUMBER) return Key(token)
-        if (page != Page.LETTERS || !isGrid) return Key(token, alternates = alternates)
+        if (!isGrid) return Key(token, alternates = alternates)
         return Key(
             text = token,
             label = layout.labels[token],

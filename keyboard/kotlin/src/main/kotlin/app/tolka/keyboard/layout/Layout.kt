@@ -43,6 +43,7 @@ internal class SharedPages(
     val digitRow: String,
     val alternates: Map<String, String>,
     val domainAlternates: String,
+    val numberPadAlternates: Map<String, String>,
     val phoneHints: Map<String, String>,
 )
 
