@@ -2,6 +2,7 @@ import {
   AUTO_LANGUAGE,
   getLanguage,
   MAX_TEXT_LENGTH,
+  SERVICE_TIMEOUT_MS,
   TONES,
   WRITE_MODES,
 } from '@tolka/common';
@@ -26,6 +27,7 @@ import {
 import { findTermsInText, writeOutputs } from './writeOutputs.js';
 
 const OUTPUT_TRANSLATION_TIMEOUT_MS = 5000;
+const DEADLINE_MARGIN_MS = 100;
 
 export const writeToolSchema = z
   .object({
@@ -51,19 +53,15 @@ async function resolveLanguage({ inputText, languageCode, nativeLang }) {
 }
 
 /** The outputs are useful without their meaning, so a failure here gives null, not an error. */
-async function translateOutputs(translator, texts, sourceLang, targetLang) {
+async function translateOutputs(translator, request, remainingMs) {
+  const { sourceLang, targetLang } = request;
   if (!getLanguage(targetLang) || targetLang === sourceLang) {
     return null;
   }
   try {
     const { resultTexts } = await runWithTimeout(
-      signal =>
-        translateTexts(
-          translator,
-          { texts, sourceLang, targetLang, terms: [] },
-          signal,
-        ),
-      OUTPUT_TRANSLATION_TIMEOUT_MS,
+      signal => translateTexts(translator, { ...request, terms: [] }, signal),
+      Math.min(OUTPUT_TRANSLATION_TIMEOUT_MS, remainingMs),
     );
     return resultTexts;
   } catch (error) {
@@ -75,7 +73,7 @@ async function translateOutputs(translator, texts, sourceLang, targetLang) {
 }
 
 export async function writeTool(dependencies, request, caller) {
-  const { engines, hashKey } = dependencies;
+  const { engines, hashKey, timeoutMs = SERVICE_TIMEOUT_MS } = dependencies;
   const { mode, inputText, nativeLang } = request;
   assertTextLength('inputText', inputText, MAX_TEXT_LENGTH);
   const task = {
@@ -90,12 +88,16 @@ export async function writeTool(dependencies, request, caller) {
     cacheKey: createKeyedHash(hashKey, 'write', caller.uid, task, nativeLang),
     canStoreText: request.canStoreText,
     async compute({ signal }) {
+      const deadlineMs = performance.now() + timeoutMs - DEADLINE_MARGIN_MS;
       const outputs = await writeOutputs(engines.writer, task, signal);
       const outputTranslations = await translateOutputs(
         engines.translator,
-        outputs,
-        task.languageCode,
-        nativeLang,
+        {
+          texts: outputs,
+          sourceLang: task.languageCode,
+          targetLang: nativeLang,
+        },
+        Math.max(0, deadlineMs - performance.now()),
       );
       return { outputs, outputTranslations };
     },

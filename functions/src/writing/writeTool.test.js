@@ -81,6 +81,15 @@ test('returns the rewrite when its meaning cannot be translated', async () => {
   });
 });
 
+test('returns the rewrite when translating its meaning would pass the timeout', async () => {
+  const translator = { translate: () => new Promise(() => {}) };
+  const { write } = await createClient([[REWRITE]], {
+    translator,
+    timeoutMs: 3000,
+  });
+  expect((await write({ nativeLang: 'es' })).outputTranslations).toBeNull();
+});
+
 test('rewrites a long text in parts and keeps the breaks between them', async () => {
   const { write, server } = await createClient([({ text }) => [text]]);
   const inputText = `${'This is one sentence. '.repeat(100)}\n\n`.repeat(2);
