@@ -49,7 +49,7 @@ export const TurnBubble = memo(function TurnBubble({ turn, langA, langB }) {
     return (
       <View style={style}>
         {sourceText}
-        <TurnStatus key={turn.id} turn={turn} />
+        <TurnStatus turn={turn} />
       </View>
     );
   }
@@ -97,7 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
   bubble: {
     maxWidth: '88%',
     gap: 2,
-    marginBottom: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

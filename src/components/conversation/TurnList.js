@@ -1,43 +1,61 @@
-import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
+import { Chip } from '../Chip';
 import { TurnBubble } from './TurnBubble';
 
-const START_AT_END = { startRenderingFromBottom: true };
+// Paged, not virtualized: a virtualized list lays out its whole window again for each new turn.
+const PAGE_SIZE = 30;
 
-/** The `turns` of a session, oldest first. With `isLive`, it scrolls to the newest as that changes. */
+/** The `turns` of a session, oldest first. It opens on the newest, and follows them until the user pages back. */
 export function TurnList({ session: { langA, langB }, turns, isLive = false }) {
-  const listRef = useRef(null);
-  const lastTurn = turns.at(-1);
-  const renderItem = useCallback(
-    ({ item }) => <TurnBubble turn={item} langA={langA} langB={langB} />,
-    [langA, langB],
-  );
-  const showLastTurn = useCallback(() => {
-    if (isLive) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-  }, [isLive]);
+  const { t } = useTranslation('voice');
+  const scrollViewRef = useRef(null);
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  // The last turn at the time the user asked for earlier ones.
+  const pagedAtTurn = useRef(null);
 
-  useEffect(showLastTurn, [lastTurn, showLastTurn]);
+  function showEarlierTurns() {
+    pagedAtTurn.current = turns.at(-1);
+    setVisibleCount(visibleCount + PAGE_SIZE);
+  }
+
+  function showLastTurn() {
+    if (pagedAtTurn.current !== turns.at(-1)) {
+      scrollViewRef.current?.scrollToEnd({ animated: false });
+    }
+  }
 
   return (
-    <View style={styles.container} onLayout={showLastTurn}>
-      <FlashList
-        ref={listRef}
-        data={turns}
-        renderItem={renderItem}
-        keyExtractor={turn => turn.id}
-        maintainVisibleContentPosition={isLive ? START_AT_END : undefined}
-        contentContainerStyle={styles.content}
-      />
-    </View>
+    <ScrollView
+      ref={scrollViewRef}
+      onLayout={showLastTurn}
+      onContentSizeChange={showLastTurn}
+      style={styles.list}
+      contentContainerStyle={[styles.content, isLive && styles.bottomAligned]}
+    >
+      {turns.length > visibleCount && (
+        <Chip
+          label={t('conversation.showEarlier')}
+          onPress={showEarlierTurns}
+        />
+      )}
+      {turns.slice(-visibleCount).map(turn => (
+        <TurnBubble key={turn.id} turn={turn} langA={langA} langB={langB} />
+      ))}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
-  content: { paddingHorizontal: spacing.lg },
+  list: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+  },
+  bottomAligned: { justifyContent: 'flex-end' },
 });

@@ -16,6 +16,8 @@ import { addTurn } from '../../store/conversation/turnActions';
 import {
   clearHistory,
   flushRecords,
+  saveConversationSession,
+  saveConversationTurn,
   saveGlossaryEntry,
   selectAllTurns,
   selectConversationSessions,
@@ -254,4 +256,26 @@ test('Retry opens the paywall when the limit refuses the turn', async () => {
   await pressButton('Retry');
 
   expect(getRouteName()).toBe('Paywall');
+});
+
+test('a long saved session opens on its last page and can show earlier turns', async () => {
+  const { dispatch, navigate } = await renderConversation();
+  await dispatch(
+    saveConversationSession({ id: 'long', langA: 'en', langB: 'es' }),
+  );
+  const turns = Array.from({ length: 31 }, (_value, index) => ({
+    sessionId: 'long',
+    speaker: 'A',
+    sourceText: `Turn ${index}`,
+    resultText: 'Turno',
+    createdAt: index,
+  }));
+  await dispatch(dispatchAction =>
+    turns.map(saveConversationTurn).map(dispatchAction),
+  );
+  await navigate('SavedConversation', { sessionId: 'long' });
+
+  await pressButton('Show earlier turns');
+
+  expect(screen.getByText('Turn 0')).toBeOnTheScreen();
 });
