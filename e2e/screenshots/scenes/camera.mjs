@@ -37,7 +37,7 @@ export const scenes = {
   'no-camera': defineTabScene({ hasCamera: false }),
   result: definePhotoScene({}),
   selected: definePhotoScene({
-    act: phone => phone.page.getByTestId('patch-3').click(),
+    act: phone => phone.page.getByTestId('patch-3').dispatchEvent('click'),
   }),
   list: definePhotoScene({
     act: phone => phone.tapButton('Show more of the list'),

@@ -70,4 +70,8 @@ await saveFixture(
     )
     .join(''),
 );
+await saveFixture(
+  'shadow',
+  `${drawText('Bánh mì thịt nướng', 320, 160, 'text-anchor="middle" fill="#222"')}<linearGradient id="shadow"><stop offset="0.4" stop-opacity="0"/><stop offset="0.55" stop-opacity="0.6"/></linearGradient><rect width="640" height="300" fill="url(#shadow)"/>`,
+);
 await saveFixture('blank', '', { paper: '#d8d2c6' });

@@ -85,6 +85,12 @@ describe('recognition', () => {
     ]);
   });
 
+  test('reads the accents of a line that a shadow crosses', async () => {
+    expect(await recognizeTexts(readFixture('shadow'), 'vi')).toEqual([
+      'Bánh mì thịt nướng',
+    ]);
+  });
+
   test.each([90, 180, 270])(
     'reads a page that is rotated by %d°',
     async degrees => {

@@ -8,6 +8,8 @@ import { runWithTimeout } from '../quota/runWithTimeout.js';
 import { assertQuotaRemains, Counter, readUsage } from '../quota/usage.js';
 
 const MAX_IMAGE_BYTES = 7_000_000;
+// A cold start and a full page of small print together exceed the usual 15 s.
+const TIMEOUT_MS = 40_000;
 const RATE_LIMIT = { name: 'ocr', limit: 200, windowMs: 60 * 60 * 1000 };
 
 // Recognition takes both CPUs, so an instance serves one request at a time.
@@ -50,10 +52,14 @@ export function createOcrFunctions(dependencies) {
 
     const image = await decodeRequestImage(imageBase64);
     const blocks = await runWithTimeout(async signal => {
-      recognizerPromise ??= loadRecognizer();
+      recognizerPromise ??= loadRecognizer().catch(error => {
+        // The next request loads the models again.
+        recognizerPromise = undefined;
+        throw error;
+      });
       const recognizeText = await recognizerPromise;
       return recognizeText(image, sourceLang, signal);
-    }, dependencies.timeoutMs);
+    }, dependencies.timeoutMs ?? TIMEOUT_MS);
     if (blocks.length === 0) {
       throw new ServiceError(ErrorReason.NO_TEXT, 'the image has no text');
     }

@@ -1,5 +1,8 @@
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
+// ONNX Runtime reads this when its first session is created.
+process.env.ORT_DISABLE_TELEMETRY = '1';
+
 const THREAD_COUNT = 2;
 
 /** Loads a PaddleOCR model as a function from an RGB image to its output tensor. */

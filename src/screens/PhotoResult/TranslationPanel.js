@@ -24,6 +24,8 @@ import { BlockList } from './BlockList';
 import { Panel } from './Panel';
 
 const COLLAPSED_LIST_HEIGHT = 115;
+// Below this width, in font-scaled points, the language names need the count's room.
+const MIN_WIDTH_FOR_COUNT = 360;
 const EXPANDED_HEIGHT_SHARE = 0.45;
 
 function Notices({ row, hasPhoto }) {
@@ -62,7 +64,7 @@ export function TranslationPanel({
 }) {
   const { t } = useTranslation('camera');
   const copyText = useCopyText();
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
   const entries = useMemo(() => getListEntries(row.blocks), [row.blocks]);
   const countLabel = t('blockCount', { count: entries.length });
@@ -81,14 +83,16 @@ export function TranslationPanel({
       header={
         <>
           {languageButtons}
-          <AppText
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={1}
-            style={styles.count}
-          >
-            {countLabel}
-          </AppText>
+          {width / fontScale >= MIN_WIDTH_FOR_COUNT && (
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.count}
+            >
+              {countLabel}
+            </AppText>
+          )}
         </>
       }
     >

@@ -44,6 +44,7 @@ export class PhotoJob {
     this.listeners = new Set();
     this.blocksBySourceLang = new Map(row && [[sourceLang, row.blocks]]);
     this.rowIdsByPair = new Map(row && [[getPairKey(row), row.id]]);
+    this.attemptedPairs = new Set();
     // Incrementing runId abandons the run in progress at its next step.
     this.runId = 0;
     this.lastTranslatedState = null;
@@ -132,7 +133,8 @@ export class PhotoJob {
     if (!isCurrent()) {
       return;
     }
-    const knownId = this.rowIdsByPair.get(getPairKey(languages));
+    const pairKey = getPairKey(languages);
+    const knownId = this.rowIdsByPair.get(pairKey);
     if (selectTranslationById(getState(), knownId)) {
       this.setState({
         status: PhotoStatus.TRANSLATED,
@@ -149,8 +151,10 @@ export class PhotoJob {
     }
 
     this.setState({ status: PhotoStatus.TRANSLATING, blocks });
+    const isRepeat = this.attemptedPairs.has(pairKey);
+    this.attemptedPairs.add(pairKey);
     const fields = await dispatch(
-      translateBlocks(blocks, { ...languages, kind: this.kind }),
+      translateBlocks(blocks, { ...languages, kind: this.kind, isRepeat }),
     );
     if (!isCurrent()) {
       return;
@@ -164,7 +168,7 @@ export class PhotoJob {
         imageHeight: photo.height,
       }),
     );
-    this.rowIdsByPair.set(getPairKey(languages), id);
+    this.rowIdsByPair.set(pairKey, id);
     this.setState({ status: PhotoStatus.TRANSLATED, translationId: id });
   }
 }

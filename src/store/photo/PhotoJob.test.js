@@ -127,6 +127,19 @@ test('retries a failed translation without a second upload', async () => {
   expect(api.getRequests('ocr')).toHaveLength(1);
 });
 
+test('retries at the limit when the lost response used the last translation', async () => {
+  const { job, api } = await setUp();
+  interceptTranslate(api, () => {
+    api.state.quota.set({ ...api.state.quota.get(), translationsUsed: 20 });
+    throw new ApiError('TIMEOUT');
+  });
+  await job.translate();
+
+  await job.translate();
+
+  expect(job.getState().status).toBe(PhotoStatus.TRANSLATED);
+});
+
 test('ignores a slow response for a language that has since changed', async () => {
   const { job, api, getRows } = await setUp();
   interceptTranslate(api, () => job.translate(TO_SPANISH));

@@ -11,7 +11,7 @@ import { selectHasTranslationQuota } from '../session';
 import { selectRequestSettings } from '../translation/translateText';
 
 // The server's own timeout starts only after the upload, which a slow connection prolongs.
-const OCR_TIMEOUT_MS = 40_000;
+const OCR_TIMEOUT_MS = 60_000;
 
 function throwUnreadable() {
   throw new ApiError(FailureReason.IMAGE_UNREADABLE);
@@ -80,19 +80,22 @@ function selectSegmentBlocks(blocks) {
 }
 
 /**
- * Translates `blocks` in one counted request, and resolves to the fields of a History row. Each
- * of its blocks has a `translation`, which is null for a number or for text past the length limit.
+ * Translates `blocks` with `{sourceLang, targetLang, kind}` in one counted request, and resolves
+ * to the fields of a History row. Each of its blocks has a `translation`, which is null for a
+ * number or for text past the length limit.
  */
-export function translateBlocks(blocks, { sourceLang, targetLang, kind }) {
+export function translateBlocks(blocks, { isRepeat, ...request }) {
   return async (dispatch, getState) => {
     const segmentBlocks = selectSegmentBlocks(blocks);
     if (segmentBlocks.length === 0) {
       throw new ApiError(FailureReason.NO_TEXT);
     }
-    assertQuotaRemains(getState());
+    // An earlier attempt may have used the last of the quota; the server repeats it for free.
+    if (!isRepeat) {
+      assertQuotaRemains(getState());
+    }
     const segments = segmentBlocks.map(({ text }) => text);
     const sourceText = segments.join('\n');
-    const request = { sourceLang, targetLang, kind };
     const { resultSegments, detectedLang, missingTerms } = await dispatch(
       callServer('translate', {
         ...request,

@@ -7,7 +7,8 @@ import {
 } from '../geometry.js';
 import { cropBox } from '../image/cropBox.js';
 import { findComponents } from '../image/findComponents.js';
-import { INK_THRESHOLD, measureInk } from '../image/inkMap.js';
+import { INK_THRESHOLD } from '../image/inkMap.js';
+import { measureInk } from '../image/measureInk.js';
 import { sampleColors } from '../image/sampleColors.js';
 import { rankBy } from '../statistics.js';
 

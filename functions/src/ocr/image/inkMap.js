@@ -6,6 +6,7 @@ import {
 } from '../geometry.js';
 import { cropBox } from './cropBox.js';
 import { findComponents } from './findComponents.js';
+import { measureInk } from './measureInk.js';
 
 export const INK_THRESHOLD = 80;
 const LINE_THICKNESS = 48;
@@ -13,27 +14,6 @@ const LINE_THICKNESS = 48;
 const CROP_MARGIN = 0.4;
 const END_MARGIN_RATIO = 0.25;
 const MAX_DOT_SIZE_RATIO = 0.45;
-const NOISE_FLOOR = 0.15;
-
-/** Projects each pixel on the axis from backgroundColor to textColor. */
-export function measureInk(
-  { data, width, height },
-  { textColor, backgroundColor },
-) {
-  const axis = textColor.map((value, index) => value - backgroundColor[index]);
-  const squaredLength = Math.max(1, Math.hypot(...axis) ** 2);
-  const ink = new Uint8ClampedArray(width * height);
-  for (let index = 0; index < ink.length; index++) {
-    let product = 0;
-    for (let channel = 0; channel < 3; channel++) {
-      product +=
-        (data[index * 3 + channel] - backgroundColor[channel]) * axis[channel];
-    }
-    ink[index] =
-      (255 * (product / squaredLength - NOISE_FLOOR)) / (1 - 2 * NOISE_FLOOR);
-  }
-  return { data: ink, width, height };
-}
 
 /** True for a rule, a frame, or something else that continues outside the crop. */
 function isClutter({ left, top, right, bottom }, { width, height }) {

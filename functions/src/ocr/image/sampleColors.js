@@ -1,13 +1,16 @@
-import { getThickness } from '../geometry.js';
-import { getMedian, rankBy } from '../statistics.js';
+import { toImagePoint } from '../geometry.js';
+import { getMedian, getSum, rankBy } from '../statistics.js';
 import { cropBox } from './cropBox.js';
 
-const SAMPLE_THICKNESS = 28;
+const SAMPLE_HEIGHT = 24;
+const SEGMENT_ASPECT_RATIO = 2;
+const MAX_SEGMENT_COUNT = 5;
 // A tight box has strokes along its edges, so the sample reaches a little outside it.
 const GROWTH_RATIO = 0.15;
-const CLEAR_PIXEL_SHARE = 0.7;
+const EDGE_RATIO = 0.2;
 // Stroke centres are about this share of a line's pixels; the rest blend into the background.
 const STROKE_PIXEL_SHARE = 0.12;
+const CLEAR_PIXEL_SHARE = 0.7;
 
 function getMedianColor(colors) {
   return [0, 1, 2].map(channel =>
@@ -33,35 +36,60 @@ function getContrastingColor(colors, baseColor, share) {
   );
 }
 
-/** Returns a line's `{textColor, backgroundColor}` as `[red, green, blue]`. */
-export function sampleColors(image, box) {
-  const growth = getThickness(box) * GROWTH_RATIO;
-  const { data, width, height } = cropBox(
-    image,
-    { ...box, width: box.width + growth, height: box.height + growth },
-    Math.min(1, SAMPLE_THICKNESS / getThickness(box)),
-  );
-  const margin = Math.min(width, height) * 0.2;
-  const outerColors = [];
-  const innerColors = [];
-  for (let index = 0; index < width * height; index++) {
-    const x = index % width;
-    const y = Math.floor(index / width);
-    const edgeDistance = Math.min(x, y, width - 1 - x, height - 1 - y);
-    const color = [data[index * 3], data[index * 3 + 1], data[index * 3 + 2]];
-    (edgeDistance < margin ? outerColors : innerColors).push(color);
-  }
+function sampleSegment(image, box) {
+  const { data, width } = cropBox(image, box, SAMPLE_HEIGHT / box.height);
+  const colors = Array.from({ length: data.length / 3 }, (_, index) => [
+    data[index * 3],
+    data[index * 3 + 1],
+    data[index * 3 + 2],
+  ]);
+  const edgeLength = Math.round(SAMPLE_HEIGHT * EDGE_RATIO) * width;
+  const edgeColors = [
+    ...colors.slice(0, edgeLength),
+    ...colors.slice(-edgeLength),
+  ];
   const textColor = getContrastingColor(
-    innerColors,
-    getMedianColor(outerColors),
+    colors.slice(edgeLength, -edgeLength),
+    getMedianColor(edgeColors),
     STROKE_PIXEL_SHARE,
   );
   return {
     textColor,
     backgroundColor: getContrastingColor(
-      outerColors,
+      edgeColors,
       textColor,
       CLEAR_PIXEL_SHARE,
     ),
   };
+}
+
+/**
+ * Returns `{textColor, backgroundColor}`, each `[red, green, blue]`, of the text that runs along
+ * `box`. They come from its most typical segment, so that a shadow across the line does not count.
+ */
+export function sampleColors(image, box) {
+  const width = Math.min(box.width, box.height * SEGMENT_ASPECT_RATIO);
+  const segmentCount = Math.min(
+    MAX_SEGMENT_COUNT,
+    Math.round(box.width / width),
+  );
+  const samples = Array.from({ length: segmentCount }, (_, index) => {
+    const [centerX, centerY] = toImagePoint(box, [
+      ((index + 0.5) / segmentCount - 0.5) * box.width,
+      0,
+    ]);
+    return sampleSegment(image, {
+      ...box,
+      centerX,
+      centerY,
+      width,
+      height: box.height * (1 + GROWTH_RATIO),
+    });
+  });
+  const getContrast = ({ textColor, backgroundColor }) =>
+    getSum(textColor) - getSum(backgroundColor);
+  const polarity = Math.sign(getSum(samples.map(getContrast)));
+  return rankBy(samples, sample => polarity * getContrast(sample))[
+    Math.floor((segmentCount - 1) / 2)
+  ];
 }

@@ -5,6 +5,8 @@ import { getMatchingShare, HAN_CHARACTER, WORD_CHARACTER } from './symbols.js';
 
 // How many models stay in contention after each sample line.
 const SURVIVOR_COUNTS = [7, 4, 3, 2, 2];
+// In line thicknesses.
+const MAX_SAMPLED_LENGTH = 300;
 const MIN_CONVINCING_SCORE = 0.65;
 const MAX_STRAY_ACCENT_SHARE = 0.1;
 const SURE_SYMBOL_CONFIDENCE = 0.75;
@@ -126,6 +128,13 @@ async function chooseScriptModel(lines, models) {
   return (secondResult.score > result.score ? secondResult : result).model;
 }
 
+/** Returns every nth of `lines`, so that their total length is about MAX_SAMPLED_LENGTH at most. */
+function selectEvenly(lines) {
+  const length = getSum(lines.map(({ box }) => box.width / box.height));
+  const stride = Math.ceil(length / MAX_SAMPLED_LENGTH);
+  return lines.filter((_line, index) => index % stride === 0);
+}
+
 function findAccentedLines(lines) {
   const accentedLines = lines.filter(line =>
     line
@@ -138,11 +147,12 @@ function findAccentedLines(lines) {
     : [];
 }
 
-/** Returns the one of `models` for the script of `lines`, or a model for their own language. */
-export async function chooseModel(lines, models) {
+/** Returns the one of `models` for the script of `pageLines`, or a model for their own language. */
+export async function chooseModel(pageLines, models) {
   if (models.length === 1) {
     return models[0];
   }
+  const lines = selectEvenly(pageLines);
   const model = await chooseScriptModel(lines, models);
   const relatedModels = getRelatedModels(model);
   const sampleLines = model === LATIN_MODEL ? findAccentedLines(lines) : lines;

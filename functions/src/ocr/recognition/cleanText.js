@@ -4,6 +4,9 @@ const BAR = /\s*\|\s*/g;
 // A column's long-vowel mark is a vertical stroke.
 const MISREAD_LONG_VOWEL = /(?<=[ぁ-ヶ])[|1lI](?![\d\p{sc=Han}つ])/gu;
 const MISREAD_LETTERS = [
+  [/(?<=\d[.,]000)d$/g, 'đ'],
+  [/(?<=[\p{sc=Han}ぁ-ー]) ?\?/gu, '？'],
+  [/(?<=[\p{sc=Han}ぁ-ー]) ?!/gu, '！'],
   [/(?<=\p{Lu}{2})0(?=\p{Lu})/gu, 'O'],
   [/(?<=\d)[oO](?=[\d.,]*\d)/g, '0'],
 ];

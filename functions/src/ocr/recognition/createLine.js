@@ -11,6 +11,7 @@ const MARGIN_RATIO = 0.12;
 const RETRY_MARGIN_RATIOS = [0.25, 0.03];
 const PROBE_ASPECT_RATIO = 6;
 const SURE_CONFIDENCE = 0.93;
+const MIN_LENGTH_SHARE = 0.7;
 
 function memoize(compute) {
   const results = new Map();
@@ -39,11 +40,9 @@ export function createLine(page, detectedBox, { turnCount, isVertical }) {
   const { image, boxes, readWithPaddle, readWithTesseract } = page;
   const box = turnBox(detectedBox, turnCount);
   const getColors = memoize(() => sampleColors(image, box));
+  const otherBoxes = boxes.filter(other => other !== detectedBox);
   const getInk = memoize(() =>
-    extractInk(image, box, {
-      colors: getColors(),
-      otherBoxes: boxes.filter(other => other !== detectedBox),
-    }),
+    extractInk(image, box, { colors: getColors(), otherBoxes }),
   );
 
   function readInk(model, inkMap, marginRatio) {
@@ -102,7 +101,14 @@ export function createLine(page, detectedBox, { turnCount, isVertical }) {
         }
         readings.push(readInk(model, retryInk, marginRatio));
       }
-      return rankBy(readings, getConfidence)[0];
+      // A reading of only a part of the line can be sure, but is not the better one.
+      const maxLength = Math.max(1, ...readings.map(symbols => symbols.length));
+      return rankBy(
+        readings,
+        symbols =>
+          getConfidence(symbols) *
+          Math.min(1, symbols.length / (maxLength * MIN_LENGTH_SHARE)),
+      )[0];
     },
   };
 }

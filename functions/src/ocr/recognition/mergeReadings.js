@@ -7,8 +7,8 @@ import { getConfidence, getMatchingShare, HAN_CHARACTER } from './symbols.js';
 const PADDLE_CHARACTER = /[\p{sc=Han}\x21-\x7E]/u;
 // Paddle reads something, if only a lookalike, at each of these.
 const NEVER_SKIPPED_CHARACTER = /[\x21-\x7EÀ-ÿ„‚‘“”]/u;
-// Paddle reads each of these as two letters.
-const COMPOUND_LETTER = /[ươớ-ợứ-ựœæ]/i;
+// Paddle can read each of these as two characters.
+const COMPOUND_LETTER = /[ươớ-ợứ-ựœæぁ-ヶ]/i;
 const KANA = /[ぁ-ヶ]/;
 const NON_PADDLE_LETTER = /[^\p{sc=Han}\p{sc=Latin}\P{L}]/u;
 
@@ -56,7 +56,10 @@ function chooseSymbol(
   reliability,
 ) {
   if (!tesseractSymbol) {
-    const weight = COMPOUND_LETTER.test(previousText) ? LOOKALIKE_WEIGHT : 1;
+    const isFragment =
+      COMPOUND_LETTER.test(previousText) &&
+      !HAN_CHARACTER.test(paddleSymbol.text);
+    const weight = isFragment ? LOOKALIKE_WEIGHT : 1;
     const gapScore = TESSERACT_WEIGHT * reliability.tesseract ** 2;
     return paddleSymbol.confidence * weight >= gapScore
       ? paddleSymbol
@@ -73,7 +76,10 @@ function chooseSymbol(
   if (toBaseForm(paddleSymbol.text) === toBaseForm(text)) {
     return mergeEqualSymbols(paddleSymbol, tesseractSymbol);
   }
-  const weight = PADDLE_CHARACTER.test(text) ? 1 : LOOKALIKE_WEIGHT;
+  // On a line that Tesseract reads badly, Paddle's character is less likely to be a lookalike.
+  const weight = PADDLE_CHARACTER.test(text)
+    ? 1
+    : Math.max(LOOKALIKE_WEIGHT, 1.15 - reliability.tesseract);
   return paddleSymbol.confidence * weight >= score
     ? paddleSymbol
     : tesseractSymbol;

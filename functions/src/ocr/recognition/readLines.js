@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { turnBox } from '../geometry.js';
+import { getAspectRatio, turnBox } from '../geometry.js';
+import { getSum } from '../statistics.js';
 import { cleanText } from './cleanText.js';
 import { mergeReadings } from './mergeReadings.js';
 import { orientLines } from './orientLines.js';
@@ -12,6 +13,9 @@ const LINE_THRESHOLDS = [Infinity, 0.85, 0.72, 0.65, 0.6];
 // An image has text only if one of its lines also reaches these.
 const IMAGE_THRESHOLDS = [Infinity, 0.97, 0.92, 0.85, 0.8, 0.72];
 const SURE_PADDLE_SCORE = 0.85;
+const SURE_TESSERACT_CONFIDENCE = 0.88;
+// The total length of a page's lines, in line thicknesses; about 1,500 Latin characters.
+const MIN_DENSE_PAGE_LENGTH = 600;
 
 function reachesThreshold(symbols, thresholds) {
   const characters = symbols.filter(({ text }) => WORD_CHARACTER.test(text));
@@ -34,6 +38,14 @@ async function readLine(line, model) {
   );
 }
 
+/** Takes one pass of one engine if that is sure, so that a full page is read in seconds. */
+async function readLineOfDensePage(line, model) {
+  const symbols = line.readTesseractOnce(model);
+  return getConfidence(symbols) >= SURE_TESSERACT_CONFIDENCE
+    ? symbols
+    : mergeReadings(await line.readPaddle(), symbols, model);
+}
+
 /**
  * Reads `page.boxes` with the best of `models`. Returns the lines that hold text, each as
  * `{text, box, inkBox, isVertical, textColor, backgroundColor}`; the glyphs are upright in `box`.
@@ -44,13 +56,17 @@ export async function readLines(page, models, signal) {
   }
   const { lines, model } = await orientLines(page, models);
 
+  const isDense =
+    getSum(page.boxes.map(getAspectRatio)) >= MIN_DENSE_PAGE_LENGTH;
+  const read = isDense ? readLineOfDensePage : readLine;
+
   const textLines = [];
   let hasText = false;
   for (const line of lines) {
     // Both engines block the thread, so the timeout can only fire between lines.
     await setImmediate();
     signal?.throwIfAborted();
-    const symbols = await readLine(line, model);
+    const symbols = await read(line, model);
     hasText ||= reachesThreshold(symbols, IMAGE_THRESHOLDS);
     if (reachesThreshold(symbols, LINE_THRESHOLDS)) {
       textLines.push({
