@@ -75,3 +75,16 @@ test('speech that the server transcribes counts as one translation', async () =>
   await phone.findText('Hola, ¿cómo estás?');
   await phone.findText('20/20 today');
 });
+
+test('the preview’s microphone says its sample sentence', async () => {
+  const phone = await openTab('Voice', { isSpeechManual: false });
+
+  await holdMicrophone(phone, 'English');
+  await phone.findText('Hi, how are you?');
+  await phone.page.mouse.up();
+
+  await phone.findText('Hola, ¿cómo estás?');
+  await phone.page.waitForFunction(
+    () => window.tolka.services.audioPlayer.played.length === 1,
+  );
+});
