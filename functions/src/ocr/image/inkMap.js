@@ -11,20 +11,36 @@ import { measureInk } from './measureInk.js';
 export const INK_THRESHOLD = 80;
 const LINE_THICKNESS = 48;
 // Stacked accents and Thai vowel marks lie outside the detected box.
-const CROP_MARGIN = 0.4;
+const CROP_MARGIN = 0.5;
+// These are in line thicknesses; distances are from the centre line.
+const END_CROP_MARGIN = 0.2;
+const CORE_DISTANCE = 0.23;
+const MAX_MARK_DISTANCE = 0.72;
+const MIN_RULE_LENGTH = 1.8;
+const MAX_GLYPH_HEIGHT = 1.7;
+const MAX_SLIVER_LENGTH = 0.27;
+
 const END_MARGIN_RATIO = 0.25;
 const MAX_DOT_SIZE_RATIO = 0.45;
 
-/** True for a rule, a frame, or something else that continues outside the crop. */
+/** True for a rule, a frame, or something else that is far from the line or leaves the crop. */
 function isClutter({ left, top, right, bottom }, { width, height }) {
-  const isOutsideCore = bottom < height * 0.37 || top > height * 0.63;
+  const distance =
+    Math.max(top - height / 2, height / 2 - bottom) / LINE_THICKNESS;
+  const length = (right - left) / LINE_THICKNESS;
   const touchesEdge = top === 0 || bottom === height;
   const touchesEnd = left === 0 || right === width;
-  const isRule = right - left > height;
-  return isOutsideCore
-    ? touchesEdge || touchesEnd || isRule
-    : bottom - top === height ||
-        (touchesEnd && (touchesEdge || right - left < height * 0.15));
+  if (distance > CORE_DISTANCE) {
+    return (
+      touchesEdge ||
+      touchesEnd ||
+      length > MIN_RULE_LENGTH ||
+      distance > MAX_MARK_DISTANCE
+    );
+  }
+  const isFrame =
+    bottom - top > LINE_THICKNESS * MAX_GLYPH_HEIGHT && touchesEdge;
+  return isFrame || (touchesEnd && (touchesEdge || length < MAX_SLIVER_LENGTH));
 }
 
 /** Returns the box in the image that `bounds` of the crop came from. */
@@ -95,7 +111,7 @@ function isEndDot(glyph, { left, top, right, bottom }) {
 export function extractInk(image, box, { colors, otherBoxes }) {
   const cropRegion = {
     ...box,
-    width: box.width + box.height * CROP_MARGIN,
+    width: box.width + box.height * 2 * END_CROP_MARGIN,
     height: box.height * (1 + 2 * CROP_MARGIN),
   };
   const scale = LINE_THICKNESS / box.height;

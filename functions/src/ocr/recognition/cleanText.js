@@ -1,9 +1,9 @@
 const DOT_LEADER = /^[.·\s]{2,}|[.·\s]{2,}$/g;
 // A rule or a frame beside the text.
-const BAR = /\s*\|\s*/g;
+const FRAME_MARK = /\s*\||^[`_~^/\\]+|[`_^/\\]+$/g;
 // A column's long-vowel mark is a vertical stroke.
 const MISREAD_LONG_VOWEL = /(?<=[ぁ-ヶ])[|1lI](?![\d\p{sc=Han}つ])/gu;
-const MISREAD_LETTERS = [
+const SUBSTITUTIONS = [
   [/(?<=\d[.,]000)d$/g, 'đ'],
   [/(?<=[\p{sc=Han}ぁ-ー]) ?\?/gu, '？'],
   [/(?<=[\p{sc=Han}ぁ-ー]) ?!/gu, '！'],
@@ -16,9 +16,9 @@ export function cleanText(text, isVertical) {
   const lineText = isVertical
     ? text.replace(MISREAD_LONG_VOWEL, 'ー')
     : text.replace(DOT_LEADER, '');
-  return MISREAD_LETTERS.reduce(
+  return SUBSTITUTIONS.reduce(
     (corrected, [pattern, replacement]) =>
       corrected.replace(pattern, replacement),
-    lineText.replace(BAR, ' ').trim(),
+    lineText.replace(FRAME_MARK, '').trim(),
   );
 }
