@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [GROUP[/NAME_PART]...] [--sizes 320x568,390x844,430x932] [--locale es]
+// Usage: npm run screenshots -- [GROUP[/NAME_PART]...] [--sizes 320x568,390x844,430x932] [--locale es] [--font-scale 2]
 // Each file in scenes/ is a group and exports `scenes`: `{name: {options, prepare(phone)}}`.
 import { mkdir, readdir } from 'node:fs/promises';
 import path from 'node:path';
@@ -21,8 +21,11 @@ const { values: flags, positionals: filters } = parseArgs({
   options: {
     sizes: { type: 'string', default: '390x844' },
     locale: { type: 'string' },
+    'font-scale': { type: 'string' },
   },
 });
+
+const fontScale = flags['font-scale'] && Number(flags['font-scale']);
 
 async function loadScenes(group) {
   const groupFilters = filters
@@ -49,7 +52,7 @@ async function captureScene(
   const phone = await createPhone({
     browser,
     previewUrl,
-    options: scene.options,
+    options: { ...scene.options, fontScale },
     contextOptions: { viewport: { width, height }, deviceScaleFactor: 2 },
   });
   try {
@@ -79,7 +82,12 @@ async function captureScene(
 
 async function captureGroup(session, group) {
   const scenes = await loadScenes(group);
-  const directory = path.join(OUTPUT_DIRECTORY, flags.locale ?? '', group);
+  const directory = path.join(
+    OUTPUT_DIRECTORY,
+    flags.locale ?? '',
+    fontScale ? `font-scale-${fontScale}` : '',
+    group,
+  );
   for (const size of scenes.length > 0 ? flags.sizes.split(',') : []) {
     await mkdir(directory, { recursive: true });
     const captures = [];

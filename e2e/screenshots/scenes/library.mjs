@@ -55,6 +55,35 @@ export const scenes = {
   'history-off': defineScene('History', phone =>
     phone.dispatch({ type: 'preferences/setHistoryEnabled', payload: false }),
   ),
+  'history-loading': {
+    async prepare(phone) {
+      await phone.navigate('History');
+      await phone.dispatch({
+        type: 'persistence/restoreState',
+        payload: { records: { isLoaded: false } },
+      });
+    },
+  },
+  'history-write-failed': defineScene('History', async phone => {
+    await phone.page.evaluate(() => {
+      window.tolka.services.storage.setMany = () =>
+        Promise.reject(new Error('simulated full disk'));
+    });
+    await phone.saveRecords(
+      'saveTranslation',
+      createSampleTranslations().slice(0, 1),
+    );
+    await phone.getButton('Retry').waitFor();
+  }),
+  'glossary-unreadable': defineScene('Glossary', phone =>
+    phone.dispatch({
+      type: 'records/recordsRead',
+      payload: {
+        records: [],
+        problems: { 'records/glossary/1': 'UNREADABLE' },
+      },
+    }),
+  ),
   'glossary-empty': { prepare: phone => phone.navigate('Glossary') },
   glossary: defineScene('Glossary'),
   'glossary-search': defineScene('Glossary', searchFor('invioce')),

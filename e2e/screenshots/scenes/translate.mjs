@@ -118,7 +118,17 @@ export const scenes = {
   'language-search': {
     async prepare(phone) {
       await phone.tapButton('Source language: Detect language');
+      // Hovering waits for the sheet to stop moving.
+      await phone.page.getByRole('searchbox').hover();
       await phone.page.getByRole('searchbox').fill('chin');
     },
   },
+  crash: defineTypingScene('Good evening', 'Something went wrong', {
+    arrange: phone =>
+      phone.page.evaluate(() => {
+        window.tolka.services.Skeleton = () => {
+          throw new Error('simulated rendering failure');
+        };
+      }),
+  }),
 };
