@@ -1,14 +1,19 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { TextLink } from './TextLink';
 
 /** A warning strip at the top of a screen, with an optional action as `children`. */
 export function Banner({ icon, title, message, style, children }) {
   const styles = useStyles();
+  const isNarrow = useIsNarrowLayout();
+  useAnnouncement(title);
   return (
-    <View role="alert" aria-live="polite" style={[styles.banner, style]}>
+    <View role="alert" style={[styles.banner, style]}>
       <Icon icon={icon} color="warning" />
       <View style={styles.texts}>
         <AppText variant="label" color="warning">
@@ -17,9 +22,30 @@ export function Banner({ icon, title, message, style, children }) {
         <AppText variant="secondary" color="warning">
           {message}
         </AppText>
+        {isNarrow && <View style={styles.action}>{children}</View>}
       </View>
-      {children}
+      {!isNarrow && children}
     </View>
+  );
+}
+
+/** The action of a Banner, underlined because it has the colour of the banner's text. */
+export function BannerLink(props) {
+  const styles = useStyles();
+  return <TextLink color="warning" labelStyle={styles.link} {...props} />;
+}
+
+/** Holds the banners pinned above a list. It scrolls before large text leaves the list no room. */
+export function BannerArea({ children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={styles.area}
+      contentContainerStyle={styles.areaContent}
+    >
+      {children}
+    </ScrollView>
   );
 }
 
@@ -36,4 +62,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.warningSurface,
   },
   texts: { flex: 1 },
+  action: { alignItems: 'flex-start' },
+  link: { paddingVertical: spacing.xs, textDecorationLine: 'underline' },
+  area: { flexGrow: 0, flexShrink: 0, maxHeight: '30%' },
+  areaContent: { paddingHorizontal: spacing.lg },
 }));

@@ -1,13 +1,16 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 
 /**
- * A question that interrupts, shown for as long as it is mounted. `actions` are Button props;
- * a Cancel button, which calls `onCancel`, follows them.
+ * A question that interrupts, shown while it is mounted and its screen is focused. `actions` are
+ * Button props; a Cancel button, which calls `onCancel`, follows them.
  */
 export function Dialog({
   title,
@@ -19,8 +22,18 @@ export function Dialog({
 }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const paddingVertical = Math.max(insets.top, insets.bottom) + spacing.md;
+
+  // On iOS an open keyboard would cover the buttons.
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -28,8 +41,17 @@ export function Dialog({
       onRequestClose={onCancel}
     >
       <View style={styles.backdrop} />
-      <ScrollView contentContainerStyle={styles.container}>
-        <View role="alertdialog" aria-label={title} style={styles.dialog}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.container, { paddingVertical }]}
+      >
+        <View
+          role="alertdialog"
+          aria-label={title}
+          onAccessibilityEscape={onCancel}
+          style={styles.dialog}
+        >
           <AppText role="heading" variant="title">
             {title}
           </AppText>
@@ -62,7 +84,7 @@ const useStyles = createStyles(({ colors }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
   },
   dialog: {
     width: '100%',

@@ -1,25 +1,22 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '../theme';
 import { Button } from './Button';
 import { Logo } from './illustrations/Logo';
+import { EmptyList } from './ListPlaceholders';
 import { Screen } from './Screen';
-import { StateView } from './StateView';
 
 function CrashScreen({ onRestart }) {
   const { t } = useTranslation();
   return (
     <Screen>
-      <StateView
+      <EmptyList
         illustration={<Logo size={80} />}
         title={t('crash.title')}
         message={t('crash.message')}
-        style={styles.state}
       >
         <Button label={t('crash.restart')} onPress={onRestart} />
-      </StateView>
+      </EmptyList>
     </Screen>
   );
 }
@@ -40,7 +37,3 @@ export class ErrorBoundary extends Component {
     );
   }
 }
-
-const styles = StyleSheet.create({
-  state: { flex: 1, padding: spacing.xl },
-});

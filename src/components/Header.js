@@ -3,7 +3,7 @@ import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -17,12 +17,25 @@ export function Header({ title, isLarge = false, leading, children }) {
         variant={isLarge ? 'display' : 'title'}
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.title}
       >
         {title}
       </AppText>
       {children}
     </View>
+  );
+}
+
+/** A short status, such as a count, at the right of a Header. */
+export function HeaderCaption(props) {
+  return (
+    <AppText
+      variant="secondary"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      {...props}
+    />
   );
 }
 

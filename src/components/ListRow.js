@@ -2,6 +2,8 @@ import CheckIcon from 'lucide-react-native/icons/check';
 import ChevronRightIcon from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createStyles, spacing } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,7 +13,7 @@ import { Touchable } from './Touchable';
 
 /**
  * A row of a ListCard. With `onPress` it is a button that ends in a chevron, unless `trailing`
- * is given (null for nothing). `leading` replaces the icon tile.
+ * is given (null for nothing). `leading` replaces the icon tile, which large text omits.
  */
 export function ListRow({
   icon,
@@ -26,16 +28,27 @@ export function ListRow({
   ...props
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const Container = props.onPress ? Touchable : View;
   const chevron = props.onPress && (
     <Icon icon={ChevronRightIcon} color="textSecondary" size={18} />
   );
+  const valueText = value ? (
+    <AppText
+      variant="secondary"
+      color={valueColor}
+      style={!isNarrow && styles.value}
+    >
+      {value}
+    </AppText>
+  ) : null;
   return (
     <Container
       style={[styles.row, subtitle && styles.twoLineRow, style]}
       {...props}
     >
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {icon ? !isLargeText && <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <AppText
           variant="bodyMedium"
@@ -48,17 +61,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {isNarrow && valueText}
       </View>
-      {value ? (
-        <AppText
-          variant="secondary"
-          color={valueColor}
-          align="right"
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      ) : null}
+      {!isNarrow && valueText}
       {trailing === undefined ? chevron : trailing}
     </Container>
   );
@@ -70,6 +75,7 @@ export function ToggleRow({ isOn, onChange, ...props }) {
     <ListRow
       role="switch"
       aria-label={props.title}
+      accessibilityHint={props.subtitle}
       aria-checked={isOn}
       onPress={() => onChange(!isOn)}
       trailing={<ToggleTrack isOn={isOn} />}
@@ -103,6 +109,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.primarySurface },
   texts: { flex: 1 },
-  value: { maxWidth: '40%' },
+  value: { maxWidth: '40%', textAlign: 'right' },
   twoLineRow: { paddingVertical: 9 },
 }));

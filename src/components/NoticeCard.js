@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme';
 import { AppText } from './AppText';
 import { Card } from './Card';
@@ -15,9 +16,10 @@ export function NoticeCard({
   style,
   children,
 }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card style={[styles.card, style]}>
-      <IconTile icon={icon} tone={tone} />
+      {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
         <AppText
           role="heading"

@@ -6,7 +6,12 @@ import { useSelector } from 'react-redux';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { usePaywall } from '../hooks/usePaywall';
 import { selectIsPro, selectQuota } from '../store/session';
-import { createStyles, radius, useTheme } from '../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  useTheme,
+} from '../theme';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
@@ -59,7 +64,7 @@ export function QuotaChip() {
       <AppText
         variant="captionStrong"
         color={isExhausted ? 'warning' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.count}
       >
         {isNarrow ? `${used}/${limit}` : t('quota.today', { used, limit })}

@@ -2,8 +2,10 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useScrollEdge } from '../hooks/useScrollEdge';
 import { spacing } from '../theme';
 import { ListCardSegment } from './ListCard';
+import { useScrollEndPadding } from './Screen';
 import { SectionHeading } from './SectionHeading';
 
 const KEEP_SCROLL_OFFSET = { disabled: true };
@@ -23,6 +25,8 @@ function flattenSections(sections) {
 /** A virtualized list of cards. Each of `sections` (`{key, records}`) is one card under a heading. */
 export function SectionedList({ header, sections, getHeading, renderRecord }) {
   const items = useMemo(() => flattenSections(sections), [sections]);
+  const endPadding = useScrollEndPadding();
+  const scrollEdge = useScrollEdge();
 
   function renderItem({ item }) {
     return item.section ? (
@@ -49,12 +53,13 @@ export function SectionedList({ header, sections, getHeading, renderRecord }) {
       maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, endPadding]}
+      {...scrollEdge}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
   heading: { paddingTop: spacing.lg },
 });

@@ -1,38 +1,25 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import XIcon from 'lucide-react-native/icons/x';
 import { createContext, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackHandler } from '../hooks/useBackHandler';
-import { createStyles, radius, spacing } from '../theme';
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
+import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
+import { spacing } from '../theme';
+import {
+  InertBackdrop,
+  SheetBackdrop,
+  SheetBackground,
+  SheetHandle,
+  SheetHeader,
+} from './SheetParts';
+import { useSheetRegistration } from './SheetStack';
 
 /** True inside a Sheet. */
 export const SheetContext = createContext(false);
 
 const TALL_SNAP_POINTS = ['100%'];
-
-function SheetBackdrop({ canDismiss, style, ...props }) {
-  const styles = useStyles();
-  return (
-    <BottomSheetBackdrop
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={canDismiss ? 'close' : 'none'}
-      style={[style, styles.backdrop]}
-      {...props}
-    />
-  );
-}
 
 function PresentedSheet({
   title,
@@ -43,11 +30,12 @@ function PresentedSheet({
   onClose,
   children,
 }) {
-  const styles = useStyles();
-  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef(null);
   const isMounted = useRef(true);
+  const isCovered = useSheetRegistration();
+  const { scrollViewRef, contentRef, scrollToFocusedInput } =
+    useFocusedInputScroll();
 
   useEffect(() => {
     isMounted.current = true;
@@ -60,19 +48,7 @@ function PresentedSheet({
   useBackHandler(true, onClose);
 
   const header = (
-    <View style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
-        {title}
-      </AppText>
-      {accessory}
-      <IconButton
-        icon={XIcon}
-        variant="quiet"
-        label={t('close')}
-        onPress={onClose}
-        style={styles.close}
-      />
-    </View>
+    <SheetHeader title={title} accessory={accessory} onClose={onClose} />
   );
 
   return (
@@ -86,28 +62,32 @@ function PresentedSheet({
       topInset={insets.top + spacing.md}
       keyboardBehavior={isTall ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
-      backdropComponent={props => (
-        <SheetBackdrop canDismiss={canDismiss} {...props} />
-      )}
-      backgroundStyle={styles.background}
-      handleStyle={styles.handle}
-      handleIndicatorStyle={styles.handleIndicator}
+      backdropComponent={canDismiss ? SheetBackdrop : InertBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
       onDismiss={() => isMounted.current && onClose()}
     >
       <SheetContext value>
         {isTall && (
-          <View style={styles.pinned}>
+          <View
+            aria-hidden={isCovered}
+            onAccessibilityEscape={onClose}
+            style={styles.pinned}
+          >
             {header}
             {pinned}
           </View>
         )}
         <BottomSheetScrollView
+          ref={scrollViewRef}
+          onLayout={isTall ? undefined : scrollToFocusedInput}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={isTall ? 'on-drag' : 'none'}
           automaticallyAdjustKeyboardInsets={isTall}
         >
           <View
-            aria-modal={!isTall}
+            ref={contentRef}
+            aria-hidden={isCovered}
             onAccessibilityEscape={onClose}
             style={[
               styles.content,
@@ -133,22 +113,11 @@ export function Sheet(props) {
   return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  backdrop: { backgroundColor: colors.backdrop },
-  background: { backgroundColor: colors.surface, borderRadius: radius.sheet },
-  handle: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  handleIndicator: { width: 36, height: 5, backgroundColor: colors.outline },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.xs,
-  },
-  title: { flex: 1 },
-  close: { marginRight: -spacing.sm },
+const styles = StyleSheet.create({
   pinned: {
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
-}));
+});

@@ -11,9 +11,8 @@ import {
   StorageProblem,
 } from '../store/records';
 import { showToast } from '../store/toast';
-import { Banner } from './Banner';
+import { Banner, BannerLink } from './Banner';
 import { Dialog } from './Dialog';
-import { TextLink } from './TextLink';
 
 function DiscardLink({ count }) {
   const { t } = useTranslation('account');
@@ -31,8 +30,7 @@ function DiscardLink({ count }) {
 
   return (
     <>
-      <TextLink
-        color="warning"
+      <BannerLink
         label={t('storage.discard')}
         onPress={() => setIsConfirming(true)}
       />
@@ -71,8 +69,7 @@ export function StorageProblemBanner({ style }) {
       style={style}
     >
       {problem === StorageProblem.WRITE_FAILED && (
-        <TextLink
-          color="warning"
+        <BannerLink
           label={t('common:retry')}
           onPress={() => dispatch(flushRecords())}
         />

@@ -10,7 +10,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { createStyles, duration } from '../theme';
+import { createStyles, duration, MAX_HEADER_FONT_SCALE } from '../theme';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -81,7 +81,7 @@ export function SwipeToDelete({ onDelete, children }) {
             <AppText
               variant="captionStrong"
               color="onDangerFill"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {t('delete')}
             </AppText>

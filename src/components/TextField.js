@@ -1,6 +1,7 @@
 import { useContext, useState } from 'react';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { createStyles, radius, size, spacing } from '../theme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
@@ -23,6 +24,7 @@ export function TextField({
   const styles = useStyles();
   const isInSheet = useContext(SheetContext);
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(error);
 
   function handleFocus(event) {
     setIsFocused(true);
@@ -48,6 +50,7 @@ export function TextField({
         {icon && <Icon icon={icon} color="textSecondary" />}
         <AppTextInput
           aria-label={label}
+          accessibilityHint={error || hint}
           onFocus={handleFocus}
           onBlur={handleBlur}
           style={[styles.input, inputStyle]}
@@ -58,7 +61,6 @@ export function TextField({
       {error || hint ? (
         <AppText
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="secondary"
           color={error ? 'danger' : 'textSecondary'}
         >

@@ -3,12 +3,11 @@ import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import InfoIcon from 'lucide-react-native/icons/info';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { useAnnouncement } from '../hooks/useAnnouncement';
 import { hideToast, selectToast } from '../store/toast';
 import { createStyles, radius, size, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -32,12 +31,13 @@ function Toast({ toast }) {
   const message = t(messageKey, values);
   const durationMs =
     onUndo || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  useAnnouncement(message);
 
+  // Depending on `toast` repeats the announcement when the same message is shown again.
   useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(() => dispatch(hideToast()), durationMs);
     return () => clearTimeout(timer);
-  }, [dispatch, durationMs, toast]);
+  }, [dispatch, durationMs, message, toast]);
 
   function undo() {
     dispatch(hideToast());
@@ -46,7 +46,9 @@ function Toast({ toast }) {
 
   return (
     <FadeIn style={[styles.toast, !onUndo && styles.passThrough]}>
-      <Icon icon={ICONS[tone]} color="onInverseSurface" size={18} />
+      <View>
+        <Icon icon={ICONS[tone]} color="onInverseSurface" size={18} />
+      </View>
       <AppText variant="label" color="onInverseSurface" style={styles.message}>
         {message}
       </AppText>
@@ -68,7 +70,7 @@ export function ToastHost() {
         offset={{ opened: bottom - spacing.md }}
         style={[styles.host, { bottom }]}
       >
-        <View role="status">
+        <View role="status" style={styles.status}>
           <Toast toast={toast} />
         </View>
       </KeyboardStickyView>
@@ -84,6 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  status: { maxWidth: '100%' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',

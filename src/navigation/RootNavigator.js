@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useStore } from 'react-redux';
 
+import { SheetStackProvider, SheetUnderlay } from '../components/SheetStack';
 import { ToastHost } from '../components/ToastHost';
 import { selectIsOnboardingComplete } from '../store/onboarding/onboarding';
 import { useTheme } from '../theme';
@@ -55,17 +56,21 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
-      <BottomSheetModalProvider>
-        <Stack.Navigator
-          initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
-          screenOptions={{ headerShown: false }}
-        >
-          {ROUTES.map(route => (
-            <Stack.Screen key={route.name} {...route} />
-          ))}
-        </Stack.Navigator>
-        <ShareRouter />
-      </BottomSheetModalProvider>
+      <SheetStackProvider>
+        <BottomSheetModalProvider>
+          <SheetUnderlay>
+            <Stack.Navigator
+              initialRouteName={isOnboardingComplete ? 'Tabs' : 'Onboarding'}
+              screenOptions={{ headerShown: false }}
+            >
+              {ROUTES.map(route => (
+                <Stack.Screen key={route.name} {...route} />
+              ))}
+            </Stack.Navigator>
+          </SheetUnderlay>
+          <ShareRouter />
+        </BottomSheetModalProvider>
+      </SheetStackProvider>
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,5 +1,7 @@
 export const FONT_FAMILY = 'Inter';
 export const MAX_FONT_SCALE = 2;
+// For text that is large already, or that shares one line with controls.
+export const MAX_HEADER_FONT_SCALE = 1.3;
 
 function defineTextStyle(fontSize, lineHeight, fontWeight, letterSpacing = 0) {
   return {

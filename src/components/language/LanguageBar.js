@@ -8,7 +8,7 @@ import { useSelector } from 'react-redux';
 import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { selectNativeLang } from '../../store/preferences';
-import { size, spacing } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, size, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -57,7 +57,8 @@ function LanguageButton({
           variant="heading"
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.8}
+          minimumFontScale={0.7}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.bounded}
         >
           {name}
@@ -67,6 +68,7 @@ function LanguageButton({
             variant="caption"
             color="textSecondary"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             style={styles.shrinking}
           >
             {getCaption()}

@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { MAX_HEADER_FONT_SCALE } from '../../theme';
 import { AppText } from '../AppText';
 
 const PREVIEW_LENGTH = 120;
 
-function toPreview(text) {
+export function toPreview(text) {
   return text.slice(0, PREVIEW_LENGTH).replace(/\s+/g, ' ');
 }
 
-/** The two single-line texts of a list row: `title` above `subtitle`, each in its own direction. */
+/** The two truncated texts of a list row: `title` above `subtitle`, each in its own direction. */
 export function TextPair({ title, titleLang, subtitle, subtitleLang }) {
+  const lineCount = useIsLargeText() ? 2 : 1;
   return (
     <View style={styles.texts}>
       <AppText
         variant="heading"
-        numberOfLines={1}
+        numberOfLines={lineCount}
         languageCode={titleLang}
         align="left"
       >
@@ -23,13 +26,25 @@ export function TextPair({ title, titleLang, subtitle, subtitleLang }) {
       <AppText
         variant="secondary"
         color="textSecondary"
-        numberOfLines={1}
+        numberOfLines={lineCount}
         languageCode={subtitleLang}
         align="left"
       >
         {toPreview(subtitle)}
       </AppText>
     </View>
+  );
+}
+
+/** The short text beside a TextPair, such as its language pair. */
+export function RowCaption(props) {
+  return (
+    <AppText
+      variant="caption"
+      color="textSecondary"
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      {...props}
+    />
   );
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
@@ -46,6 +47,7 @@ export function TranslationCard({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const getLanguageName = useLanguageName();
+  const isLargeText = useIsLargeText();
   useAnnouncement(text);
 
   return (
@@ -65,7 +67,11 @@ export function TranslationCard({
         <FadeIn style={styles.texts}>
           <AppText
             selectable
-            variant={getTranslationVariant(text, languageCode)}
+            variant={
+              isLargeText
+                ? 'translationSmall'
+                : getTranslationVariant(text, languageCode)
+            }
             languageCode={languageCode}
           >
             {text}

@@ -55,7 +55,7 @@ export function DefaultLanguagesScreen() {
   const { t } = useTranslation('settings');
   const dispatch = useDispatch();
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('languages.title')} />
       <ScreenScrollView>
         <LanguageSetting

@@ -15,6 +15,7 @@ export const GlossaryRow = memo(function GlossaryRow({ entry, onEdit }) {
   const { t } = useTranslation('glossary');
   const dispatch = useDispatch();
   const deleteEntry = () => dispatch(deleteGlossaryEntryWithUndo(entry.id));
+  const deleteAction = useDeleteAction(deleteEntry);
 
   return (
     <SwipeToDelete onDelete={deleteEntry}>
@@ -24,7 +25,7 @@ export const GlossaryRow = memo(function GlossaryRow({ entry, onEdit }) {
             disabled={isSwiped}
             onPress={() => onEdit(entry)}
             style={styles.texts}
-            {...useDeleteAction(deleteEntry)}
+            {...deleteAction}
           >
             <AppText
               variant="heading"

@@ -6,10 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
+import { BannerArea } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
-import { BackHeader } from '../../components/Header';
+import { BackHeader, HeaderCaption } from '../../components/Header';
 import { IconButton } from '../../components/IconButton';
 import { GlossaryIllustration } from '../../components/illustrations/GlossaryIllustration';
 import { EmptyList, LoadingList } from '../../components/ListPlaceholders';
@@ -87,14 +87,14 @@ export function GlossaryScreen({ navigation, route }) {
   return (
     <Screen>
       <BackHeader title={t('title')}>
-        <AppText variant="secondary" color="textSecondary">
+        <HeaderCaption>
           {isPro
             ? t('termCount', { count })
             : t('termsOfLimit', {
                 used: count,
                 limit: FREE_GLOSSARY_ENTRY_COUNT,
               })}
-        </AppText>
+        </HeaderCaption>
         {count > 0 && (
           <IconButton
             icon={EllipsisIcon}
@@ -104,7 +104,9 @@ export function GlossaryScreen({ navigation, route }) {
           />
         )}
       </BackHeader>
-      <StorageProblemBanner style={styles.banner} />
+      <BannerArea>
+        <StorageProblemBanner style={styles.banner} />
+      </BannerArea>
       {count > 0 && (
         <>
           <View style={styles.list}>
@@ -160,6 +162,6 @@ export function GlossaryScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   menuButton: { marginRight: -spacing.sm },
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  banner: { marginBottom: spacing.md },
   list: { flex: 1 },
 });

@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import {
@@ -20,7 +19,12 @@ import {
 } from '../../components/language/LanguageBadge';
 import { SwipeToDelete, useDeleteAction } from '../../components/SwipeToDelete';
 import { Touchable } from '../../components/Touchable';
-import { TextPair } from '../../components/translation/TextPair';
+import {
+  RowCaption,
+  TextPair,
+  toPreview,
+} from '../../components/translation/TextPair';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOpenTranslation } from '../../hooks/useOpenTranslation';
 import {
   deleteConversationWithUndo,
@@ -41,6 +45,8 @@ const KIND_ICONS = {
 
 function RowFrame({ kind, texts, onOpen, onDelete, children }) {
   const { t } = useTranslation('history');
+  const isLargeText = useIsLargeText();
+  const deleteAction = useDeleteAction(onDelete);
   return (
     <SwipeToDelete onDelete={onDelete}>
       {isSwiped => (
@@ -50,9 +56,9 @@ function RowFrame({ kind, texts, onOpen, onDelete, children }) {
             disabled={isSwiped}
             onPress={onOpen}
             style={styles.main}
-            {...useDeleteAction(onDelete)}
+            {...deleteAction}
           >
-            <IconTile icon={KIND_ICONS[kind]} />
+            {!isLargeText && <IconTile icon={KIND_ICONS[kind]} />}
             <TextPair {...texts} />
           </Touchable>
           {children}
@@ -83,6 +89,7 @@ export const TranslationRow = memo(function TranslationRow({ row }) {
         aria-label={t(
           row.favourite ? 'removeFromPhrasebook' : 'saveToPhrasebook',
         )}
+        accessibilityHint={toPreview(row.resultText)}
         onPress={() => dispatch(setFavourite(row.id, !row.favourite))}
         style={styles.trailing}
       >
@@ -92,9 +99,9 @@ export const TranslationRow = memo(function TranslationRow({ row }) {
           isFilled={row.favourite}
           color={row.favourite ? 'primary' : 'textSecondary'}
         />
-        <AppText variant="caption" color="textSecondary">
+        <RowCaption>
           {formatLanguagePair(sourceLang, row.targetLang)}
-        </AppText>
+        </RowCaption>
       </Touchable>
     </RowFrame>
   );
@@ -116,9 +123,9 @@ export function ConversationRow({ conversation: { id, langA, langB } }) {
       onDelete={() => dispatch(deleteConversationWithUndo(id))}
     >
       <View style={styles.trailing}>
-        <AppText variant="caption" color="textSecondary">
+        <RowCaption>
           {`${abbreviateLanguage(langA)} ⇄ ${abbreviateLanguage(langB)}`}
-        </AppText>
+        </RowCaption>
       </View>
     </RowFrame>
   );

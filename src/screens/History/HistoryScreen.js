@@ -1,13 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { TRANSLATION_KINDS } from '@tolka/common';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { Banner } from '../../components/Banner';
+import { BannerArea } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FilterChips } from '../../components/Chip';
 import { ClearHistoryDialog } from '../../components/ClearHistoryDialog';
@@ -26,20 +25,20 @@ import { TextLink } from '../../components/TextLink';
 import { useServices } from '../../hooks/useServices';
 import { formatDate } from '../../i18n/formatDate';
 import { navigateToTab } from '../../navigation/navigateToTab';
-import { selectIsHistoryEnabled } from '../../store/preferences';
 import {
   selectAllTurns,
   selectAreRecordsLoaded,
   selectConversationSessions,
   selectTranslations,
 } from '../../store/records';
-import { spacing } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 import {
   ALL_KINDS,
   CONVERSATION_KIND,
   filterHistory,
   groupHistory,
 } from './groupHistory';
+import { HistoryOffBanner } from './HistoryOffBanner';
 import { ConversationRow, TranslationRow } from './HistoryRow';
 
 const FILTER_KINDS = [ALL_KINDS, ...TRANSLATION_KINDS, CONVERSATION_KIND];
@@ -106,41 +105,34 @@ export function HistoryScreen({ navigation }) {
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
   const deferredQuery = useDeferredValue(query);
   const isLoaded = useSelector(selectAreRecordsLoaded);
-  const isHistoryEnabled = useSelector(selectIsHistoryEnabled);
   const hasRecords = useSelector(
     state =>
       selectTranslations(state).length + selectConversations(state).length > 0,
   );
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('title')}>
         {hasRecords && (
           <TextLink
             label={t('clear.action')}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             onPress={() => setIsConfirmingClear(true)}
           />
         )}
       </BackHeader>
-      <View style={styles.top}>
-        <StorageProblemBanner />
-        {!isHistoryEnabled && (
-          <Banner
-            icon={EyeOffIcon}
-            title={t('off.title')}
-            message={t('off.message')}
-          />
-        )}
-        {hasRecords && (
+      <BannerArea>
+        <StorageProblemBanner style={styles.banner} />
+        <HistoryOffBanner style={styles.banner} />
+      </BannerArea>
+      {hasRecords && (
+        <>
           <SearchField
             placeholder={t('search')}
             value={query}
             onChangeText={setQuery}
+            style={styles.search}
           />
-        )}
-      </View>
-      {hasRecords && (
-        <>
           <FilterChips
             options={FILTER_KINDS.map(value => ({
               value,
@@ -178,8 +170,8 @@ export function HistoryScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  top: {
-    gap: spacing.md,
+  banner: { marginBottom: spacing.md },
+  search: {
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.sm,
   },

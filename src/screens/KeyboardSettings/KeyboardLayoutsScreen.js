@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
-import { BackHeader } from '../../components/Header';
-import { Screen } from '../../components/Screen';
+import { BackHeader, HeaderCaption } from '../../components/Header';
+import { Screen, useScrollEndPadding } from '../../components/Screen';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import {
   selectKeyboardPrefs,
   updateEnabledLayouts,
@@ -18,12 +18,11 @@ import { LayoutTile } from './LayoutTile';
 const MIN_TILE_WIDTH = 170;
 const INITIAL_ROW_COUNT = 5;
 
-/** Every layout as a tile that enables or disables it. */
-export function KeyboardLayoutsScreen() {
-  const { t } = useTranslation('keyboard');
+function LayoutGrid({ enabledLayouts }) {
   const dispatch = useDispatch();
   const prefs = useSelector(selectKeyboardPrefs);
-  const enabledLayouts = findLayouts(prefs.enabledLayouts);
+  const endPadding = useScrollEndPadding();
+  const scrollEdge = useScrollEdge();
   const { width, fontScale } = useWindowDimensions();
   const gridWidth = width - 2 * spacing.lg + spacing.md;
   const columnCount = Math.max(
@@ -43,39 +42,47 @@ export function KeyboardLayoutsScreen() {
   }
 
   return (
-    <Screen>
+    <FlatList
+      // FlatList cannot change numColumns while it is mounted.
+      key={columnCount}
+      data={LAYOUTS}
+      numColumns={columnCount}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      contentContainerStyle={[styles.content, endPadding]}
+      {...scrollEdge}
+      renderItem={({ item: layout }) => (
+        <LayoutTile
+          layout={layout}
+          vietnameseMethod={prefs.vietnameseMethod}
+          isEnabled={enabledLayouts.includes(layout)}
+          onPress={() => toggleLayout(layout)}
+          style={tileStyle}
+        />
+      )}
+    />
+  );
+}
+
+/** Every layout as a tile that enables or disables it. */
+export function KeyboardLayoutsScreen() {
+  const { t } = useTranslation('keyboard');
+  const enabledLayouts = findLayouts(
+    useSelector(selectKeyboardPrefs).enabledLayouts,
+  );
+  return (
+    <Screen isEdgeToEdge>
       <BackHeader title={t('layouts.heading')}>
-        <AppText variant="secondary" color="textSecondary">
+        <HeaderCaption>
           {t('layouts.enabledCount', { total: enabledLayouts.length })}
-        </AppText>
+        </HeaderCaption>
       </BackHeader>
-      <FlatList
-        // FlatList cannot change numColumns while it is mounted.
-        key={columnCount}
-        data={LAYOUTS}
-        numColumns={columnCount}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
-        contentContainerStyle={styles.content}
-        renderItem={({ item: layout }) => (
-          <LayoutTile
-            layout={layout}
-            vietnameseMethod={prefs.vietnameseMethod}
-            isEnabled={enabledLayouts.includes(layout)}
-            onPress={() => toggleLayout(layout)}
-            style={tileStyle}
-          />
-        )}
-      />
+      <LayoutGrid enabledLayouts={enabledLayouts} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingBottom: spacing.lg,
-  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   row: { gap: spacing.md },
 });

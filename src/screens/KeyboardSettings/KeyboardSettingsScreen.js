@@ -17,7 +17,7 @@ export function KeyboardSettingsScreen() {
   useKeyboardRefresh();
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('title')} />
       <ScreenScrollView>
         <ListCard>

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { PageTitle } from '../../components/PageTitle';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useServices';
 import {
   openKeyboardSettings,
@@ -25,6 +26,8 @@ export function KeyboardSetup({ doneLabel, onDone }) {
   const phase = useSetupPhase();
   const title = t(`phases.${phase}.title`);
   useAnnouncement(title);
+  // Once the keyboard is ready, a short screen needs the room for the field to try it in.
+  const hasDrawing = !useIsShortScreen() || phase !== 'ready';
 
   const settingsButton = {
     label: t('common:openSettings'),
@@ -45,7 +48,9 @@ export function KeyboardSetup({ doneLabel, onDone }) {
     <>
       <ScreenScrollView>
         <PageTitle title={title} message={t(`phases.${phase}.message`)} />
-        <SettingsPath key={phase} platform={platform} phase={phase} />
+        {hasDrawing && (
+          <SettingsPath key={phase} platform={platform} phase={phase} />
+        )}
         <SetupChecklist
           items={[
             { label: t('checklist.enable'), isDone: phase !== 'enable' },

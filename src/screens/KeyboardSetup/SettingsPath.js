@@ -48,12 +48,7 @@ export function SettingsPath({ platform, phase }) {
             {index > 0 && (
               <Icon icon={ChevronRightIcon} color="primary" size={13} />
             )}
-            <View
-              style={[
-                styles.crumb,
-                index === crumbs.length - 1 && styles.shrinking,
-              ]}
-            >
+            <View style={styles.crumb}>
               <AppText
                 variant="captionStrong"
                 color="primary"
@@ -90,8 +85,10 @@ const useStyles = createStyles(({ colors }) => ({
   crumbs: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
-    maxWidth: '100%',
+    justifyContent: 'center',
+    flexWrap: 'wrap',
+    columnGap: 2,
+    rowGap: spacing.xs,
   },
   crumb: {
     paddingHorizontal: 9,
@@ -99,7 +96,6 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.surface,
   },
-  shrinking: { flexShrink: 1 },
   phone: {
     width: '92%',
     maxWidth: 276,

@@ -9,7 +9,6 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -49,19 +48,18 @@ function HelpSheet({ platform, onClose }) {
           />
         ))}
       </ListCard>
-      <ButtonRow>
+
+      <Button
+        variant="tonal"
+        label={t('common:openSettings')}
+        onPress={() => closeAndDispatch(openKeyboardSettings)}
+      />
+      {platform === 'android' && (
         <Button
-          variant="tonal"
-          label={t('common:openSettings')}
-          onPress={() => closeAndDispatch(openKeyboardSettings)}
+          label={t('chooseKeyboard')}
+          onPress={() => closeAndDispatch(showKeyboardPicker)}
         />
-        {platform === 'android' && (
-          <Button
-            label={t('chooseKeyboard')}
-            onPress={() => closeAndDispatch(showKeyboardPicker)}
-          />
-        )}
-      </ButtonRow>
+      )}
     </Sheet>
   );
 }

@@ -18,7 +18,7 @@ export function LicencesScreen() {
   const { t } = useTranslation('settings');
   const [openNotice, setOpenNotice] = useState(null);
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('licences.title')} />
       <SectionedList
         sections={SECTIONS}

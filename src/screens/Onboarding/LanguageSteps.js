@@ -2,7 +2,7 @@ import { getLanguage } from '@tolka/common';
 import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
@@ -13,6 +13,7 @@ import { LanguageList } from '../../components/language/LanguageList';
 import { PageTitle } from '../../components/PageTitle';
 import { ScreenFooter, ScreenScrollView } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useServices } from '../../hooks/useServices';
 import {
   findDeviceLanguage,
@@ -28,7 +29,6 @@ import { createStyles, radius, spacing } from '../../theme';
 
 const POPULAR_TARGET_LANGS = ['en', 'es', 'ja', 'fr', 'zh-Hans'];
 const MAX_SUGGESTION_COUNT = 4;
-const MIN_HEIGHT_FOR_ARTWORK = 640;
 // Room below the search field for its first results, above the on-screen keyboard.
 const SEARCH_RESULTS_HEIGHT = 160;
 
@@ -44,7 +44,7 @@ function LanguageStep({
 }) {
   const styles = useStyles();
   const { t } = useTranslation('onboarding');
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const scrollViewRef = useRef(null);
   const [query, setQuery] = useState('');
 
@@ -64,9 +64,7 @@ function LanguageStep({
         ref={scrollViewRef}
         bottomOffset={SEARCH_RESULTS_HEIGHT}
       >
-        {height >= MIN_HEIGHT_FOR_ARTWORK && (
-          <View style={styles.artwork}>{artwork}</View>
-        )}
+        {!isShortScreen && <View style={styles.artwork}>{artwork}</View>}
         <PageTitle title={title} message={message} />
         <SearchField
           placeholder={t('common:language.search')}
@@ -86,7 +84,7 @@ function LanguageStep({
           {...listProps}
         />
       </ScreenScrollView>
-      <ScreenFooter style={styles.footer}>
+      <ScreenFooter>
         <Button label={t('common:continue')} onPress={onDone} />
       </ScreenFooter>
     </>
@@ -157,7 +155,6 @@ export function FrequentLanguageStep({ onDone }) {
 
 const useStyles = createStyles(({ colors }) => ({
   artwork: { alignItems: 'center' },
-  footer: { borderTopWidth: 1, borderTopColor: colors.border },
   pair: {
     flexDirection: 'row',
     alignItems: 'center',

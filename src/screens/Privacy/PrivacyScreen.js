@@ -52,7 +52,7 @@ export function PrivacyScreen() {
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('privacy.title')} />
       <ScreenScrollView>
         <ListCard heading={t('privacy.yourData')}>

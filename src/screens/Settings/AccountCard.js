@@ -14,15 +14,16 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePaywall } from '../../hooks/usePaywall';
 import { selectAccount, selectIsPro, selectQuota } from '../../store/session';
 import { createStyles, radius, size, spacing } from '../../theme';
 
-function UsageMeter({ label, used, limit }) {
+function UsageMeter({ label, used, limit, style }) {
   const styles = useStyles();
   const shownCount = Math.min(used, limit);
   return (
-    <View accessible style={styles.meter}>
+    <View accessible style={style}>
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -42,10 +43,16 @@ function PlanSummary() {
   const openPaywall = usePaywall();
   const isPro = useSelector(selectIsPro);
   const quota = useSelector(selectQuota);
+  const isLargeText = useIsLargeText();
+  const itemStyle = !isLargeText && styles.summaryItem;
   return (
-    <View style={styles.summary}>
+    <View style={[styles.summary, !isLargeText && styles.summaryRow]}>
       {isPro ? (
-        <AppText variant="secondary" color="textSecondary" style={styles.texts}>
+        <AppText
+          variant="secondary"
+          color="textSecondary"
+          style={!isLargeText && styles.texts}
+        >
           {t('account.unlimited')}
         </AppText>
       ) : (
@@ -54,11 +61,13 @@ function PlanSummary() {
             label={t('account.translations')}
             used={quota.translationsUsed}
             limit={FREE_TRANSLATIONS_PER_DAY}
+            style={itemStyle}
           />
           <UsageMeter
             label={t('account.writeTools')}
             used={quota.writeToolsUsed}
             limit={FREE_WRITE_TOOLS_PER_DAY}
+            style={itemStyle}
           />
         </>
       )}
@@ -123,13 +132,9 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   texts: { flex: 1 },
-  summary: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  meter: { flexGrow: 1, flexBasis: 64, alignSelf: 'flex-end' },
+  summary: { gap: spacing.md },
+  summaryRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  summaryItem: { flexGrow: 1, alignSelf: 'flex-end' },
   track: {
     height: 5,
     marginTop: spacing.xs,

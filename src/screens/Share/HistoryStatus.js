@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     minHeight: 24,
-    marginBottom: -spacing.md,
+    marginBottom: -spacing.xs,
   },
   text: { flexShrink: 1 },
 });

@@ -1,21 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { TextLink } from '../../components/TextLink';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
 // Text over `maxLength` characters or `lineCount` lines is collapsed to `lineCount` lines.
 const TALL_SCREEN_LIMITS = { maxLength: 160, lineCount: 4 };
 const SHORT_SCREEN_LIMITS = { maxLength: 80, lineCount: 2 };
-const MIN_TALL_SCREEN_HEIGHT = 700;
 
 /** The shared text under `heading`. Long text starts collapsed, so that its result is in view. */
 export function SourceCard({ heading, text, languageCode }) {
   const { t } = useTranslation('share');
-  const isScreenTall = useWindowDimensions().height >= MIN_TALL_SCREEN_HEIGHT;
+  const isScreenTall = !useIsShortScreen();
   const [isExpanded, setIsExpanded] = useState(false);
   const { maxLength, lineCount } = isScreenTall
     ? TALL_SCREEN_LIMITS

@@ -1,18 +1,30 @@
 import { findTermOccurrences } from '@tolka/common';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { AppText, getDirectionStyle } from '../../components/AppText';
 import { AppTextInput } from '../../components/AppTextInput';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { selectDraftResult } from '../../store/draft/draft';
 import { selectDetectedLang } from '../../store/draft/draftActions';
 import { selectSourceLang } from '../../store/preferences';
-import { createStyles, typography } from '../../theme';
+import { createStyles, MAX_FONT_SCALE, typography } from '../../theme';
 
-const MIN_HEIGHT = 3 * typography.input.lineHeight;
-const MAX_HEIGHT = 7 * typography.input.lineHeight;
+const LINE_COUNTS = { min: 3, max: 7 };
+const SHORT_SCREEN_LINE_COUNTS = { min: 2, max: 4 };
+
+/** Returns the input's `minHeight` and `maxHeight`, which leave room for the translation. */
+function useHeightLimits() {
+  const { fontScale } = useWindowDimensions();
+  const { min, max } = useIsShortScreen()
+    ? SHORT_SCREEN_LINE_COUNTS
+    : LINE_COUNTS;
+  const lineHeight =
+    typography.input.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
+  return { minHeight: min * lineHeight, maxHeight: max * lineHeight };
+}
 
 function UnderlinedText({ text, occurrences, languageCode }) {
   const styles = useStyles();
@@ -42,6 +54,7 @@ export function DraftInput({ text, onChangeText }) {
   const languageCode = useSelector(
     state => selectDetectedLang(state) ?? selectSourceLang(state),
   );
+  const heightLimits = useHeightLimits();
   const [isScrollable, setIsScrollable] = useState(false);
   const canUnderline = !isScrollable && result?.sourceText === text.trim();
   const occurrences = canUnderline
@@ -53,7 +66,9 @@ export function DraftInput({ text, onChangeText }) {
     <View
       style={styles.container}
       onLayout={event =>
-        setIsScrollable(event.nativeEvent.layout.height >= MAX_HEIGHT - 1)
+        setIsScrollable(
+          event.nativeEvent.layout.height >= heightLimits.maxHeight - 1,
+        )
       }
     >
       <AppTextInput
@@ -64,6 +79,7 @@ export function DraftInput({ text, onChangeText }) {
         onChangeText={onChangeText}
         style={[
           styles.input,
+          heightLimits,
           getDirectionStyle(languageCode),
           isUnderlined && styles.covered,
         ]}
@@ -81,12 +97,7 @@ export function DraftInput({ text, onChangeText }) {
 
 const useStyles = createStyles(({ colors }) => ({
   container: { flex: 1 },
-  input: {
-    ...typography.input,
-    minHeight: MIN_HEIGHT,
-    maxHeight: MAX_HEIGHT,
-    textAlignVertical: 'top',
-  },
+  input: { ...typography.input, textAlignVertical: 'top' },
   covered: { color: colors.surface },
   overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   missingTerm: { color: colors.warning, textDecorationLine: 'underline' },

@@ -21,7 +21,7 @@ import {
 import { pasteAndTranslate } from '../../store/draft/draftActions';
 import { translateDraft } from '../../store/draft/translateDraft';
 import { selectIsOnline } from '../../store/network';
-import { spacing } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, spacing } from '../../theme';
 import { DraftInput } from './DraftInput';
 
 const InputActions = memo(function InputActions({ hasText, isTooLong }) {
@@ -105,6 +105,7 @@ export function InputCard() {
           variant={isTooLong ? 'captionStrong' : 'caption'}
           color={isTooLong ? 'danger' : 'textSecondary'}
           align="right"
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.counter}
         >
           {t('counter', { length, limit: MAX_TEXT_LENGTH })}
@@ -118,7 +119,12 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingBottom: spacing.md },
   inputRow: { flexDirection: 'row' },
   clearSlot: { width: 44, marginTop: -spacing.sm, marginRight: -spacing.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   button: { flexShrink: 1 },
   counter: { flexGrow: 1, flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
 import { formatLanguagePair } from '../../components/language/LanguageBadge';
 import { ListCard } from '../../components/ListCard';
 import { SectionHeading } from '../../components/SectionHeading';
 import { TextLink } from '../../components/TextLink';
 import { Touchable } from '../../components/Touchable';
-import { TextPair } from '../../components/translation/TextPair';
+import { RowCaption, TextPair } from '../../components/translation/TextPair';
 import { useOpenTranslation } from '../../hooks/useOpenTranslation';
 import { selectDraftRowId } from '../../store/draft/draft';
 import { selectTranslations } from '../../store/records';
@@ -56,9 +55,9 @@ export function RecentTranslations({ onOpen }) {
                   subtitle={row.sourceText}
                   subtitleLang={sourceLang}
                 />
-                <AppText variant="caption" color="textSecondary">
+                <RowCaption>
                   {formatLanguagePair(sourceLang, row.targetLang)}
-                </AppText>
+                </RowCaption>
               </Touchable>
             );
           })}

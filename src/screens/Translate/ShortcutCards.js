@@ -10,16 +10,17 @@ import { Icon } from '../../components/Icon';
 import { GlossaryThumbnail } from '../../components/illustrations/GlossaryIllustration';
 import { HistoryThumbnail } from '../../components/illustrations/HistoryIllustration';
 import { Touchable } from '../../components/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { selectGlossaryEntries, selectTranslations } from '../../store/records';
 import { spacing } from '../../theme';
 
-function ShortcutCard({ routeName, thumbnail, title, caption }) {
+function ShortcutCard({ routeName, thumbnail, title, caption, style }) {
   const navigation = useNavigation();
   return (
     <Touchable
       aria-label={`${title}, ${caption}`}
       onPress={() => navigation.navigate(routeName)}
-      style={styles.flexible}
+      style={style}
     >
       <Card style={styles.card}>
         {thumbnail}
@@ -43,26 +44,31 @@ export function ShortcutCards() {
     state => selectTranslations(state).length,
   );
   const termCount = useSelector(state => selectGlossaryEntries(state).length);
+  const isLargeText = useIsLargeText();
+  const cardStyle = !isLargeText && styles.flexible;
   return (
-    <View style={styles.row}>
+    <View style={[styles.cards, !isLargeText && styles.row]}>
       <ShortcutCard
         routeName="History"
         thumbnail={<HistoryThumbnail />}
         title={t('history:title')}
         caption={t('translationCount', { count: translationCount })}
+        style={cardStyle}
       />
       <ShortcutCard
         routeName="Glossary"
         thumbnail={<GlossaryThumbnail />}
         title={t('glossary:title')}
         caption={t('termCount', { count: termCount })}
+        style={cardStyle}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
+  cards: { gap: spacing.md },
+  row: { flexDirection: 'row' },
   flexible: { flex: 1 },
   card: {
     flexGrow: 1,

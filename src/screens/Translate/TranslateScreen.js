@@ -26,6 +26,9 @@ import { InputCard } from './InputCard';
 import { RecentTranslations } from './RecentTranslations';
 import { ShortcutCards } from './ShortcutCards';
 
+// From the caret to the end of the translation's first line, which stays above the keyboard.
+const CARET_TO_TRANSLATION_HEIGHT = 188;
+
 function DraftLanguageBar() {
   const dispatch = useDispatch();
   return (
@@ -62,7 +65,10 @@ export function TranslateScreen({ navigation }) {
           style={styles.lastButton}
         />
       </Header>
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView
+        ref={scrollViewRef}
+        bottomOffset={CARET_TO_TRANSLATION_HEIGHT}
+      >
         <OfflineBanner />
         <DraftLanguageBar />
         <InputCard />
