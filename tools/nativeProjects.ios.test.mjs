@@ -91,13 +91,6 @@ describe.each([
     );
   });
 
-  test('bundles and registers the fonts', () => {
-    expect(target.resourcePaths).toContain('../assets/fonts');
-    expect([...info.UIAppFonts].sort()).toEqual(
-      FONT_NAMES.map(font => `fonts/${font}`),
-    );
-  });
-
   test('declares the interface languages and no cleartext exception', () => {
     expect(info.CFBundleLocalizations).toEqual(INTERFACE_LANGS);
     expect(info).not.toHaveProperty('NSAppTransportSecurity');
@@ -148,6 +141,27 @@ test.each([
   expect(extension.NSExtensionPointIdentifier).toBe(extensionPoint);
   expect(readSources(`ios/${name}`, /\.swift$/)).toContain(
     `class ${className}: ${superclass}`,
+  );
+});
+
+test.each(['Tolka', 'TolkaShareExtension'])(
+  '%s bundles and registers the fonts',
+  name => {
+    const { UIAppFonts } = readPlist('ios', name, 'Info.plist');
+
+    expect(targets[name].resourcePaths).toContain('../assets/fonts');
+    expect([...UIAppFonts].sort()).toEqual(
+      FONT_NAMES.map(font => `fonts/${font}`),
+    );
+  },
+);
+
+test('the keyboard, which draws with the system font, bundles no fonts', () => {
+  expect(targets.TolkaKeyboardExtension.resourcePaths).not.toContain(
+    '../assets/fonts',
+  );
+  expect(readPlist('ios/TolkaKeyboardExtension/Info.plist')).not.toHaveProperty(
+    'UIAppFonts',
   );
 });
 
