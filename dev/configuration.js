@@ -1,4 +1,4 @@
-import { getUrl, PROJECT_ID } from './stack/addresses.mjs';
+import { FUNCTIONS_URL, getUrl, PROJECT_ID } from './stack/addresses.mjs';
 
 export const DEV_CONFIGURATION = {
   firebase: {
@@ -7,7 +7,7 @@ export const DEV_CONFIGURATION = {
     appId: 'demo-app',
   },
   endpoints: {
-    functionsUrl: `${getUrl('functions')}/${PROJECT_ID}/us-central1`,
+    functionsUrl: FUNCTIONS_URL,
     tokenUrl: `${getUrl('auth')}/securetoken.googleapis.com/v1/token?key=demo-api-key`,
   },
   termsUrl: 'https://tolka.example/terms',

@@ -8,10 +8,7 @@ import {
   createMailerFromEnvironment,
   MAILER_SECRET_NAMES,
 } from './src/auth/createMailerFromEnvironment.js';
-import {
-  createStoresFromEnvironment,
-  STORE_SECRET_NAMES,
-} from './src/billing/createStoresFromEnvironment.js';
+import { createStoresFromEnvironment } from './src/billing/createStoresFromEnvironment.js';
 import { createFunctions } from './src/createFunctions.js';
 import { createEnginesFromEnvironment } from './src/engines/createEngines.js';
 
@@ -22,12 +19,9 @@ defineString('LANGUAGE_MODEL_URL');
 defineString('LANGUAGE_MODEL_NAME');
 defineString('MODEL_REGISTRY_URL');
 setGlobalOptions({
-  secrets: [
-    'HASH_KEY',
-    'ENGINE_TOKENS',
-    ...MAILER_SECRET_NAMES,
-    ...STORE_SECRET_NAMES,
-  ].map(name => defineSecret(name)),
+  secrets: ['HASH_KEY', 'ENGINE_TOKENS', ...MAILER_SECRET_NAMES].map(name =>
+    defineSecret(name),
+  ),
 });
 
 const app = initializeApp();

@@ -51,13 +51,15 @@ describe('the fake translator', () => {
 });
 
 describe('the fake writer', () => {
-  function write(request) {
+  function writeSample(request) {
     return writeOutputs(writer, { protectedTerms: [], ...request });
   }
 
   test('knows replies to the dinner invitation', async () => {
     const text = '¿Cenamos juntos el viernes?';
-    expect(await write({ mode: 'reply', text, languageCode: 'es' })).toEqual([
+    expect(
+      await writeSample({ mode: 'reply', text, languageCode: 'es' }),
+    ).toEqual([
       '¡Claro! ¿A qué hora quedamos?',
       'El viernes no puedo. ¿Y el sábado?',
       'Déjame mirarlo y te aviso.',
@@ -66,6 +68,6 @@ describe('the fake writer', () => {
 
   test.each(TONES)('marks an unknown text in the %s tone', async tone => {
     const request = { mode: 'tone', tone, text: 'はい', languageCode: 'ja' };
-    expect(await write(request)).toEqual([`[sample ${tone}] はい`]);
+    expect(await writeSample(request)).toEqual([`[sample ${tone}] はい`]);
   });
 });

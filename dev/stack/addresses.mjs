@@ -16,6 +16,8 @@ export function getUrl(serviceName) {
   return `http://${HOST}:${PORTS[serviceName]}`;
 }
 
+export const FUNCTIONS_URL = `${getUrl('functions')}/${PROJECT_ID}/us-central1`;
+
 /** Points the Admin SDK at the emulators and keeps it from probing for a metadata server. */
 export const EMULATOR_ENVIRONMENT = {
   GCLOUD_PROJECT: PROJECT_ID,

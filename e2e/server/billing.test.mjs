@@ -18,7 +18,7 @@ function createProof(accountToken) {
   });
 }
 
-async function subscribe(session) {
+async function purchaseSubscription(session) {
   const { accountToken } = await callFunction(session, 'preparePurchase');
   const purchase = { store: 'play', proof: createProof(accountToken) };
   await callFunction(session, 'verifyPurchase', purchase);
@@ -27,7 +27,7 @@ async function subscribe(session) {
 
 test('a guest keeps Pro after signing in to an existing account', async () => {
   const [guest, user] = await Promise.all([signInGuest(), signInUser()]);
-  await subscribe(guest);
+  await purchaseSubscription(guest);
 
   await callFunction(user, 'mergeGuestAccount', {
     guestIdToken: guest.idToken,
@@ -41,7 +41,7 @@ test('a guest keeps Pro after signing in to an existing account', async () => {
 
 test('a token that outlives its account cannot recreate the purchase link', async () => {
   const user = await signInUser();
-  const purchase = await subscribe(user);
+  const purchase = await purchaseSubscription(user);
   await callFunction(user, 'deleteAccount');
 
   const reason = await getErrorReason(

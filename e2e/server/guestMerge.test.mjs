@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { createAuthFunctions } from '../../functions/src/auth/createAuthFunctions.js';
-import { findUser } from '../../functions/src/deletion/authUsers.js';
+import { findUser } from '../../functions/src/users/authUsers.js';
 import {
   readCounts,
   seedCounts,
@@ -17,7 +17,7 @@ import { signInGuest, signInUser } from './support/sessions.mjs';
 const dependencies = createTestDependencies();
 const { mergeGuestAccount } = createAuthFunctions(dependencies);
 
-function mergeInto(caller, { idToken }) {
+function mergeGuestInto(caller, { idToken }) {
   return callAs(caller, mergeGuestAccount, { guestIdToken: idToken });
 }
 
@@ -26,7 +26,7 @@ test('adds the usage of the guest to the account, and deletes the guest', async 
   await seedCounts(dependencies, guest.uid, { translationsUsed: 7 });
   await seedCounts(dependencies, caller.uid, { translationsUsed: 2 });
 
-  const { quota } = await mergeInto(caller, guest);
+  const { quota } = await mergeGuestInto(caller, guest);
 
   expect(quota.translationsUsed).toBe(9);
   expect(await findUser(dependencies.auth, guest.uid)).toBeUndefined();
@@ -36,8 +36,8 @@ test('adds the usage once when the merge is repeated', async () => {
   const [guest, caller] = [await signInGuest(), createCaller()];
   await seedCounts(dependencies, guest.uid, { translationsUsed: 7 });
 
-  await mergeInto(caller, guest);
-  await Promise.allSettled([mergeInto(caller, guest)]);
+  await mergeGuestInto(caller, guest);
+  await Promise.allSettled([mergeGuestInto(caller, guest)]);
 
   expect((await readCounts(dependencies, caller.uid)).translationsUsed).toBe(7);
 });
@@ -45,7 +45,7 @@ test('adds the usage once when the merge is repeated', async () => {
 test('refuses the token of a registered account', async () => {
   const user = await signInUser();
 
-  expect(await getErrorReason(mergeInto(createCaller(), user))).toBe(
+  expect(await getErrorReason(mergeGuestInto(createCaller(), user))).toBe(
     'INVALID_ARGUMENT',
   );
 });
@@ -56,19 +56,22 @@ test('refuses the token of a guest who has since been linked', async () => {
     email: `${guest.installationId}@example.com`,
   });
 
-  expect(await getErrorReason(mergeInto(createCaller(), guest))).toBe(
+  expect(await getErrorReason(mergeGuestInto(createCaller(), guest))).toBe(
     'INVALID_ARGUMENT',
   );
 });
 
 test('refuses a guest as the caller', async () => {
-  const merge = mergeInto(createCaller({ isGuest: true }), await signInGuest());
+  const merge = mergeGuestInto(
+    createCaller({ isGuest: true }),
+    await signInGuest(),
+  );
 
   expect(await getErrorReason(merge)).toBe('INVALID_ARGUMENT');
 });
 
 test('refuses a malformed token', async () => {
-  const merge = mergeInto(createCaller(), { idToken: 'malformed' });
+  const merge = mergeGuestInto(createCaller(), { idToken: 'malformed' });
 
   expect(await getErrorReason(merge)).toBe('INVALID_ARGUMENT');
 });

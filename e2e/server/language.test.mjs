@@ -1,13 +1,14 @@
 // The language functions over HTTP, on the Functions emulator with the dev fakes.
 import { randomUUID } from 'node:crypto';
 
+import { getDayKey, getQuotaResetTime } from '@tolka/common';
 import { expect, test } from 'vitest';
 
+import { getQuotaReference } from '../../functions/src/quota/usage.js';
 import {
   getErrorDetails,
   getErrorReason,
 } from '../../functions/testing/callers.js';
-import { seedCounts } from '../../functions/testing/accountState.js';
 import { createTestDependencies } from '../../functions/testing/createTestDependencies.js';
 import { callFunction, signInGuest, signInUser } from './support/sessions.mjs';
 
@@ -17,6 +18,18 @@ const STATION_REQUEST = {
   targetLang: 'ja',
   kind: 'text',
 };
+
+/** The emulator has the real clock, so the next day is seeded too in case midnight passes. */
+function exhaustQuota(uid) {
+  const { firestore } = createTestDependencies();
+  return Promise.all(
+    [Date.now(), getQuotaResetTime(Date.now())].map(timeMs =>
+      getQuotaReference(firestore, uid, getDayKey(timeMs)).set({
+        translationsUsed: 20,
+      }),
+    ),
+  );
+}
 
 test('acceptance check 1: a guest’s first translation is Japanese and counts as 1', async () => {
   const session = await signInGuest();
@@ -31,9 +44,7 @@ test('acceptance check 1: a guest’s first translation is Japanese and counts a
 
 test('acceptance check 2: the server also refuses a 21st translation', async () => {
   const session = await signInUser();
-  await seedCounts(createTestDependencies(), session.uid, {
-    translationsUsed: 20,
-  });
+  await exhaustQuota(session.uid);
   expect(
     await getErrorDetails(callFunction(session, 'translate', STATION_REQUEST)),
   ).toMatchObject({
@@ -75,18 +86,6 @@ test('getCapabilities lists what the engines serve', async () => {
     transcriptionLanguages: expect.arrayContaining(['vi']),
     quota: expect.objectContaining({ translationsUsed: 0 }),
   });
-});
-
-test('getCapabilities tells a new guest the usage of their installation', async () => {
-  const previousGuest = await signInGuest();
-  await callFunction(previousGuest, 'translate', STATION_REQUEST);
-
-  const { quota } = await callFunction(
-    await signInGuest(previousGuest),
-    'getCapabilities',
-  );
-
-  expect(quota.translationsUsed).toBe(1);
 });
 
 test.each([

@@ -14,8 +14,8 @@ import {
   createCaller,
   getErrorReason,
 } from '../../functions/testing/callers.js';
+import { countOutcomes } from '../../functions/testing/concurrency.js';
 import { createTestDependencies } from '../../functions/testing/createTestDependencies.js';
-import { countOutcomes } from '../../functions/testing/createTranslationClient.js';
 
 const dependencies = createTestDependencies({ engines: createDevEngines({}) });
 const functions = createFunctions(dependencies);
@@ -37,7 +37,7 @@ const VALID_REQUESTS = {
 };
 const TERM = { sourceLang: 'en', sourceTerm: 'a', targetTerm: 'b' };
 
-function call(caller, functionName, overrides) {
+function callHandler(caller, functionName, overrides) {
   return callAs(caller, functions[functionName], {
     ...VALID_REQUESTS[functionName],
     ...overrides,
@@ -105,8 +105,8 @@ describe.each([
     ],
   },
 ])('$reason', ({ reason, cases }) => {
-  test.each(cases)('from %s for %s', async (functionName, name, overrides) => {
-    const response = call(createCaller(), functionName, overrides);
+  test.each(cases)('from %s for %s', async (functionName, _name, overrides) => {
+    const response = callHandler(createCaller(), functionName, overrides);
     expect(await getErrorReason(response)).toBe(reason);
   });
 });
@@ -116,8 +116,21 @@ test.each([
   ['translate', 'a lone surrogate', { text: 'Hi \uD83D', canStoreText: true }],
   ['translate', 'a path as draftId', { draftId: '../a/b' }],
   ['transcribe', '4 MB of audio', { audioBase64: 'A'.repeat(5.5e6) }],
-])('%s accepts %s', async (functionName, name, overrides) => {
-  const { quota } = await call(createCaller(), functionName, overrides);
+])('%s accepts %s', async (functionName, _name, overrides) => {
+  const { quota } = await callHandler(createCaller(), functionName, overrides);
+  expect(quota.translationsUsed).toBe(1);
+});
+
+test('getCapabilities tells a new guest the usage of their installation', async () => {
+  const previousGuest = createCaller({ isGuest: true });
+  await callHandler(previousGuest, 'translate');
+  const { installationId } = previousGuest;
+
+  const { quota } = await callHandler(
+    createCaller({ isGuest: true, installationId }),
+    'getCapabilities',
+  );
+
   expect(quota.translationsUsed).toBe(1);
 });
 
@@ -146,10 +159,10 @@ describe('200 users at once', () => {
     );
     const results = await Promise.allSettled(
       users.flatMap(({ caller }) => [
-        call(caller, 'translate'),
-        call(caller, 'translate'),
-        call(caller, 'transcribe'),
-        call(caller, 'writeTool'),
+        callHandler(caller, 'translate'),
+        callHandler(caller, 'translate'),
+        callHandler(caller, 'transcribe'),
+        callHandler(caller, 'writeTool'),
       ]),
     );
     expect(countOutcomes(results)).toEqual({

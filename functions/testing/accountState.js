@@ -1,8 +1,9 @@
 import { getDayKey } from '@tolka/common';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { getDeletionReference } from '../src/quota/accountDeletion.js';
-import { getQuotaReference, getUserReference } from '../src/quota/usage.js';
+import { getQuotaReference } from '../src/quota/usage.js';
+import { getDeletionReference } from '../src/users/accountDeletion.js';
+import { getUserReference } from '../src/users/getUserReference.js';
 
 const PLAN_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 

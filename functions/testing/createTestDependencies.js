@@ -2,9 +2,12 @@ import { getApps, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+// Noon, so that a test reaches the next quota day only when it means to.
+const START_TIME_MS = Date.UTC(2027, 2, 1, 12);
+
 /** Returns a clock that moves only through `advance(durationMs)`. */
-export function createTestClock(startTimeMs = Date.now()) {
-  let timeMs = startTimeMs;
+function createTestClock() {
+  let timeMs = START_TIME_MS;
   return {
     now: () => timeMs,
     advance(durationMs) {

@@ -6,8 +6,7 @@ import {
 } from '../src/engines/bergamot/modelFiles.js';
 import {
   fetchRegistry,
-  getDirection,
-  PIVOT_LANGUAGE,
+  listPivotDirections,
 } from '../src/engines/bergamot/modelRegistry.js';
 
 /**
@@ -18,10 +17,7 @@ export async function copyModels(options) {
   const { registryUrl, outputDirectory, languageCodes, onProgress } = options;
   const { baseUrl, entries } = await fetchRegistry(registryUrl);
   const directions = languageCodes
-    .flatMap(code => [
-      getDirection(PIVOT_LANGUAGE, code),
-      getDirection(code, PIVOT_LANGUAGE),
-    ])
+    .flatMap(listPivotDirections)
     .filter(direction => entries.has(direction));
   if (directions.length === 0) {
     throw new Error('the registry has no released model for these languages');

@@ -4,7 +4,7 @@
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { getUrl, PROJECT_ID } from '../../dev/stack/addresses.mjs';
+import { FUNCTIONS_URL, getUrl } from '../../dev/stack/addresses.mjs';
 import { ensureEmulators } from '../../dev/stack/ensureStack.mjs';
 import { buildKotlin, listSourceFiles } from './buildKotlin.mjs';
 import { runCommand } from './runCommand.mjs';
@@ -14,7 +14,7 @@ const commandOptions = {
   env: {
     ...process.env,
     TOLKA_AUTH_URL: getUrl('auth'),
-    TOLKA_FUNCTIONS_URL: `${getUrl('functions')}/${PROJECT_ID}/us-central1`,
+    TOLKA_FUNCTIONS_URL: FUNCTIONS_URL,
   },
 };
 

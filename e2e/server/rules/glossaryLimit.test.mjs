@@ -7,7 +7,7 @@ import { deleteDoc, doc, getDoc, writeBatch } from 'firebase/firestore';
 import { test } from 'vitest';
 
 import {
-  connect,
+  connectClient,
   createRecordData,
   GLOSSARY_FIELDS,
   seedDocument,
@@ -19,7 +19,7 @@ const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** The glossary holds the entry `live` and the tombstone `deleted`; its counter is `entryCount`. */
 async function setUpGlossary(entryCount, role) {
-  const { uid, firestore } = connect(role);
+  const { uid, firestore } = connectClient(role);
   const counter = doc(firestore, `users/${uid}/counters/glossary`);
   const getEntryPath = id => `users/${uid}/glossaryEntries/${id}`;
   await Promise.all([
@@ -35,7 +35,7 @@ async function setUpGlossary(entryCount, role) {
     ),
   ]);
 
-  function commit(fieldsById, counterFields) {
+  function commitEntries(fieldsById, counterFields) {
     const batch = writeBatch(firestore);
     for (const [id, fields] of Object.entries(fieldsById)) {
       batch.set(
@@ -60,23 +60,23 @@ async function setUpGlossary(entryCount, role) {
     });
   }
 
-  return { uid, counter, commit, seedProPlan };
+  return { uid, counter, commitEntries, seedProPlan };
 }
 
 test('a free user can add the 50th entry', async () => {
-  const { commit } = await setUpGlossary(LIMIT - 1);
+  const { commitEntries } = await setUpGlossary(LIMIT - 1);
 
-  await assertSucceeds(commit({ added: ENTRY }, { entryCount: LIMIT }));
+  await assertSucceeds(commitEntries({ added: ENTRY }, { entryCount: LIMIT }));
 });
 
 test('a free user cannot add the 51st entry', async () => {
-  const { commit } = await setUpGlossary(LIMIT);
+  const { commitEntries } = await setUpGlossary(LIMIT);
 
-  await assertFails(commit({ added: ENTRY }, { entryCount: LIMIT + 1 }));
+  await assertFails(commitEntries({ added: ENTRY }, { entryCount: LIMIT + 1 }));
 });
 
 test('a Pro user can add 50 entries above the limit in one commit', async () => {
-  const { commit, seedProPlan } = await setUpGlossary(LIMIT);
+  const { commitEntries, seedProPlan } = await setUpGlossary(LIMIT);
   await seedProPlan(DAY_MS);
   const entries = Array.from({ length: 50 }, (_, index) => [
     `added-${index}`,
@@ -84,29 +84,38 @@ test('a Pro user can add 50 entries above the limit in one commit', async () => 
   ]);
 
   await assertSucceeds(
-    commit(Object.fromEntries(entries), { entryCount: LIMIT + 50 }),
+    commitEntries(Object.fromEntries(entries), { entryCount: LIMIT + 50 }),
   );
 });
 
 test('a Pro user can add above the limit while a renewal is being reported', async () => {
-  const { commit, seedProPlan } = await setUpGlossary(LIMIT);
+  const { commitEntries, seedProPlan } = await setUpGlossary(LIMIT);
   await seedProPlan(-0.9 * RENEWAL_LEEWAY_MS);
 
-  await assertSucceeds(commit({ added: ENTRY }, { entryCount: LIMIT + 1 }));
+  await assertSucceeds(
+    commitEntries({ added: ENTRY }, { entryCount: LIMIT + 1 }),
+  );
 });
 
 test('a user whose paid period has ended cannot add above the limit', async () => {
-  const { commit, seedProPlan } = await setUpGlossary(LIMIT);
+  const { commitEntries, seedProPlan } = await setUpGlossary(LIMIT);
   await seedProPlan(-RENEWAL_LEEWAY_MS);
 
-  await assertFails(commit({ added: ENTRY }, { entryCount: LIMIT + 1 }));
+  await assertFails(commitEntries({ added: ENTRY }, { entryCount: LIMIT + 1 }));
 });
 
-test('a free user above the limit can edit and delete', async () => {
-  const { commit } = await setUpGlossary(70);
+test('a free user above the limit can edit', async () => {
+  const { commitEntries } = await setUpGlossary(70);
 
-  await assertSucceeds(commit({ live: { ...ENTRY, enabled: false } }));
-  await assertSucceeds(commit({ live: TOMBSTONE_FIELDS }, { entryCount: 69 }));
+  await assertSucceeds(commitEntries({ live: { ...ENTRY, enabled: false } }));
+});
+
+test('a free user above the limit can delete', async () => {
+  const { commitEntries } = await setUpGlossary(70);
+
+  await assertSucceeds(
+    commitEntries({ live: TOMBSTONE_FIELDS }, { entryCount: 69 }),
+  );
 });
 
 test.each([
@@ -154,9 +163,9 @@ test.each([
     { entryCount: 8 },
   ],
 ])('%s is refused', async (_description, fieldsById, counterFields) => {
-  const { commit } = await setUpGlossary(10);
+  const { commitEntries } = await setUpGlossary(10);
 
-  await assertFails(commit(fieldsById, counterFields));
+  await assertFails(commitEntries(fieldsById, counterFields));
 });
 
 test('the owner cannot delete the counter', async () => {
@@ -166,24 +175,24 @@ test('the owner cannot delete the counter', async () => {
 });
 
 test('the owner cannot write the counter once the account is being deleted', async () => {
-  const { uid, commit } = await setUpGlossary(10);
+  const { uid, commitEntries } = await setUpGlossary(10);
   await seedDocument(`accountDeletions/${uid}`, {});
 
-  await assertFails(commit({}, { entryCount: 10 }));
+  await assertFails(commitEntries({}, { entryCount: 10 }));
 });
 
 test.each(['other user', 'signed-out client', 'guest'])(
-  'a %s can neither read nor write the counter',
+  'the %s can neither read nor write the counter',
   async role => {
-    const { counter, commit } = await setUpGlossary(10, role);
+    const { counter, commitEntries } = await setUpGlossary(10, role);
 
     await assertFails(getDoc(counter));
-    await assertFails(commit({}, { entryCount: 10 }));
+    await assertFails(commitEntries({}, { entryCount: 10 }));
   },
 );
 
 test('a guest who was linked to a confirmed address can add an entry', async () => {
-  const { commit } = await setUpGlossary(1, 'linked guest');
+  const { commitEntries } = await setUpGlossary(1, 'linked guest');
 
-  await assertSucceeds(commit({ added: ENTRY }, { entryCount: 2 }));
+  await assertSucceeds(commitEntries({ added: ENTRY }, { entryCount: 2 }));
 });

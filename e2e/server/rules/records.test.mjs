@@ -13,7 +13,7 @@ import {
 import { describe, test } from 'vitest';
 
 import {
-  connect,
+  connectClient,
   createRecordData,
   GLOSSARY_FIELDS,
   seedDocument,
@@ -63,7 +63,7 @@ async function setUpRecord(
   role,
   storedFields = FIELDS_BY_COLLECTION[collectionPath],
 ) {
-  const { uid, firestore } = connect(role);
+  const { uid, firestore } = connectClient(role);
   const reference = doc(firestore, `users/${uid}/${collectionPath}/record`);
   await seedDocument(reference.path, createRecordData(uid, storedFields));
   const fields = { ...FIELDS_BY_COLLECTION[collectionPath], updatedAt: 2000 };
@@ -73,14 +73,19 @@ async function setUpRecord(
 }
 
 describe.each(Object.keys(FIELDS_BY_COLLECTION))('%s', collectionPath => {
-  test('the owner can list and update', async () => {
-    const { reference, writeRevision } = await setUpRecord(collectionPath);
+  test('the owner can list', async () => {
+    const { reference } = await setUpRecord(collectionPath);
 
     await assertSucceeds(getDocs(reference.parent));
+  });
+
+  test('the owner can update', async () => {
+    const { writeRevision } = await setUpRecord(collectionPath);
+
     await assertSucceeds(writeRevision());
   });
 
-  test.each(EXCLUDED_ROLES)('a %s can neither read nor write', async role => {
+  test.each(EXCLUDED_ROLES)('the %s can neither read nor write', async role => {
     const { reference, writeRevision } = await setUpRecord(
       collectionPath,
       role,
@@ -91,10 +96,15 @@ describe.each(Object.keys(FIELDS_BY_COLLECTION))('%s', collectionPath => {
     await assertFails(writeRevision());
   });
 
-  test('the owner deletes only by writing a tombstone', async () => {
-    const { uid, reference } = await setUpRecord(collectionPath);
+  test('the owner cannot delete the document', async () => {
+    const { reference } = await setUpRecord(collectionPath);
 
     await assertFails(deleteDoc(reference));
+  });
+
+  test('the owner can write a tombstone', async () => {
+    const { uid, reference } = await setUpRecord(collectionPath);
+
     await assertSucceeds(
       setDoc(reference, createRecordData(uid, TOMBSTONE_FIELDS)),
     );
@@ -124,7 +134,7 @@ describe.each(Object.keys(FIELDS_BY_COLLECTION))('%s', collectionPath => {
 test.each(['translations', 'conversationSessions', TURNS])(
   'the owner can create in %s',
   async collectionPath => {
-    const { uid, firestore } = connect();
+    const { uid, firestore } = connectClient();
     const data = createRecordData(uid, FIELDS_BY_COLLECTION[collectionPath]);
 
     await assertSucceeds(
@@ -176,15 +186,16 @@ describe('the query across all turns', () => {
     );
   }
 
-  test('is allowed for the owner', () => assertSucceeds(queryTurns(connect())));
+  test('is allowed for the owner', () =>
+    assertSucceeds(queryTurns(connectClient())));
 
-  test.each(EXCLUDED_ROLES)('is refused for a %s', role =>
-    assertFails(queryTurns(connect(role))),
+  test.each(EXCLUDED_ROLES)('is refused for the %s', role =>
+    assertFails(queryTurns(connectClient(role))),
   );
 
   test('is refused without a userId filter', () =>
-    assertFails(getDocs(collectionGroup(connect().firestore, 'turns'))));
+    assertFails(getDocs(collectionGroup(connectClient().firestore, 'turns'))));
 });
 
 test('nobody can list users', () =>
-  assertFails(getDocs(collection(connect().firestore, 'users'))));
+  assertFails(getDocs(collection(connectClient().firestore, 'users'))));

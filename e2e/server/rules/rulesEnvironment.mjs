@@ -45,7 +45,7 @@ const CONNECTORS = {
 };
 
 /** Returns a new `uid`, and a Firestore client that has `role` in relation to it. */
-export function connect(role = 'owner') {
+export function connectClient(role = 'owner') {
   const uid = randomUUID();
   return { uid, firestore: CONNECTORS[role](uid) };
 }

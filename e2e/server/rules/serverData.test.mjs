@@ -12,7 +12,7 @@ import {
 import { describe, expect, test } from 'vitest';
 
 import { EXPIRING_COLLECTIONS } from '../../../functions/src/deletion/purgeExpiredDocuments.js';
-import { connect, EMAIL, seedDocument } from './rulesEnvironment.mjs';
+import { connectClient, EMAIL, seedDocument } from './rulesEnvironment.mjs';
 
 const PROFILE = {
   version: 1,
@@ -38,7 +38,7 @@ const PRIVATE_PATHS = [
 ];
 
 function getReference(pathTemplate, role) {
-  const { uid, firestore } = connect(role);
+  const { uid, firestore } = connectClient(role);
   return doc(firestore, pathTemplate.replace('UID', uid));
 }
 
@@ -52,7 +52,7 @@ describe('the user document', () => {
     ));
 
   test.each(['other user', 'signed-out client'])(
-    'cannot be written by a %s',
+    'cannot be written by the %s',
     role => assertFails(setDoc(getReference('users/UID', role), PROFILE)),
   );
 
@@ -101,7 +101,7 @@ describe.each(OWNER_READABLE_PATHS)('%s', pathTemplate => {
   );
 
   test.each(['other user', 'signed-out client'])(
-    'cannot be read by a %s',
+    'cannot be read by the %s',
     role => assertFails(getDoc(getReference(pathTemplate, role))),
   );
 });

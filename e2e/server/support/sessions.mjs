@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getUrl, PROJECT_ID } from '../../../dev/stack/addresses.mjs';
-import { REGION } from '../../../functions/src/callable/defineCallable.js';
+import { FUNCTIONS_URL, getUrl } from '../../../dev/stack/addresses.mjs';
 
 async function postJson(url, body, headers = {}) {
   const response = await fetch(url, {
@@ -43,15 +42,11 @@ export function signInUser({ installationId } = {}) {
   );
 }
 
-export function getFunctionUrl(functionName) {
-  return `${getUrl('functions')}/${PROJECT_ID}/${REGION}/${functionName}`;
-}
-
 /** Calls a function on the emulator. A failure rejects with an error that has `details`. */
 export async function callFunction(session, functionName, data = {}) {
   const { idToken, installationId } = session;
   const { result } = await postJson(
-    getFunctionUrl(functionName),
+    `${FUNCTIONS_URL}/${functionName}`,
     { data: { installationId, ...data } },
     idToken ? { authorization: `Bearer ${idToken}` } : {},
   );

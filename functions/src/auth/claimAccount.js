@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
-import { findUser } from '../deletion/authUsers.js';
-import { assertAccountNotDeleted } from '../quota/accountDeletion.js';
+import { assertAccountNotDeleted } from '../users/accountDeletion.js';
+import { findUser } from '../users/authUsers.js';
 
 async function createAccount({ auth, firestore }, properties, caller) {
   const guest = caller.isGuest ? await findUser(auth, caller.uid) : undefined;
@@ -12,10 +12,10 @@ async function createAccount({ auth, firestore }, properties, caller) {
   return auth.updateUser(guest.uid, properties);
 }
 
-/** Whoever registered the address without confirming it loses every way back in. */
-function getEvictionProperties(user) {
+/** Revokes every credential of whoever registered the address without confirming it. */
+function getRevocationProperties(user) {
   return {
-    // The Admin SDK cannot clear a password, so it is replaced by one that nobody knows.
+    // The Admin SDK cannot clear a password, so it is replaced by a random one.
     password: randomBytes(32).toString('base64url'),
     providersToUnlink: user.providerData
       .map(provider => provider.providerId)
@@ -42,7 +42,7 @@ export async function claimAccount(dependencies, { email, password }, caller) {
   await assertAccountNotDeleted(firestore, user.uid);
   if (password || !user.emailVerified) {
     await auth.updateUser(user.uid, {
-      ...(!user.emailVerified && getEvictionProperties(user)),
+      ...(!user.emailVerified && getRevocationProperties(user)),
       ...properties,
     });
     await auth.revokeRefreshTokens(user.uid);

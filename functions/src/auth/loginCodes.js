@@ -9,10 +9,10 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { ServiceError } from '../callable/ServiceError.js';
-import { createKeyedHash } from '../quota/createKeyedHash.js';
-import { retryOnConflict } from '../quota/optimisticUpdate.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
+import { retryOnConflict } from '../utils/optimisticUpdate.js';
 
-export const MAX_FAILED_ATTEMPT_COUNT = 5;
+const MAX_FAILED_ATTEMPT_COUNT = 5;
 export const LOGIN_CODE_LIFETIME_MS = LOGIN_CODE_LIFETIME_MINUTES * 60_000;
 
 /** An address has at most one code. The document holds neither in readable form. */

@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { moveSubscription } from '../billing/moveSubscription.js';
 import { ServiceError } from '../callable/ServiceError.js';
-import { isRegisteredAccount } from '../deletion/authUsers.js';
 import { deleteUserData } from '../deletion/deleteUserData.js';
-import { assertAccountNotDeleted } from '../quota/accountDeletion.js';
 import { moveGuestUsage } from '../quota/moveGuestUsage.js';
+import { assertAccountNotDeleted } from '../users/accountDeletion.js';
+import { isRegisteredAccount } from '../users/authUsers.js';
 
 const INVALID_TOKEN_CODES = [
   'auth/argument-error',

@@ -3,15 +3,12 @@ import { describe, expect, test, vi } from 'vitest';
 
 import { seedAccountDeletion } from '../../testing/accountState.js';
 import { createCaller, getErrorReason } from '../../testing/callers.js';
+import { countOutcomes, runConcurrently } from '../../testing/concurrency.js';
 import { getLoginCodeReference, LOGIN_CODE_LIFETIME_MS } from './loginCodes.js';
 import { createAuthHarness, createEmail } from './testing/createAuthHarness.js';
 
 function getWrongCode(code) {
   return code.slice(0, -1) + ((Number(code.at(-1)) + 1) % 10);
-}
-
-function attemptConcurrently(count, attempt) {
-  return Promise.allSettled(Array.from({ length: count }, attempt));
 }
 
 function getTokenUid({ customToken }) {
@@ -23,13 +20,11 @@ describe('a code', () => {
     const { requestCode, verifyCode } = await createAuthHarness();
     const code = await requestCode();
 
-    const results = await attemptConcurrently(6, () =>
+    const results = await runConcurrently(6, () =>
       verifyCode(code, {}, createCaller()),
     );
 
-    expect(results.filter(({ status }) => status === 'fulfilled')).toHaveLength(
-      1,
-    );
+    expect(countOutcomes(results)).toEqual({ fulfilled: 1, INVALID_CODE: 5 });
   });
 
   test('expires after 10 minutes', async () => {
@@ -45,7 +40,7 @@ describe('a code', () => {
     const { requestCode, verifyCode } = await createAuthHarness();
     const code = await requestCode();
 
-    await attemptConcurrently(4, () => verifyCode(getWrongCode(code)));
+    await runConcurrently(4, () => verifyCode(getWrongCode(code)));
 
     await expect(verifyCode(code)).resolves.toHaveProperty('customToken');
   });
@@ -54,7 +49,7 @@ describe('a code', () => {
     const { requestCode, verifyCode } = await createAuthHarness();
     const code = await requestCode();
 
-    await attemptConcurrently(5, () => verifyCode(getWrongCode(code)));
+    await runConcurrently(5, () => verifyCode(getWrongCode(code)));
 
     expect(await getErrorReason(verifyCode(code))).toBe('INVALID_CODE');
   });
@@ -64,7 +59,7 @@ describe('a code', () => {
       await createAuthHarness();
     const code = await requestCode();
 
-    await attemptConcurrently(20, () =>
+    await runConcurrently(20, () =>
       verifyCode(getWrongCode(code), {}, createCaller()),
     );
 
@@ -130,28 +125,30 @@ describe('the account', () => {
   });
 
   test.each([
-    ['an unconfirmed registration', false, undefined, 1],
-    ['a confirmed account that resets its password', true, 'a new password', 1],
-    ['a confirmed account', true, undefined, 0],
-  ])(
-    'of %s has its sessions revoked accordingly',
-    async (_description, emailVerified, password, expectedCount) => {
-      const { requestCode, verifyCode, dependencies, email } =
-        await createAuthHarness();
-      await dependencies.auth.createUser({
-        email,
-        emailVerified,
-        password: 'old password',
-      });
-      const revokeRefreshTokens = vi
-        .spyOn(dependencies.auth, 'revokeRefreshTokens')
-        .mockClear();
+    ['loses its sessions if it was unconfirmed', false, undefined, 1],
+    [
+      'loses its sessions when its password is reset',
+      true,
+      'a new password',
+      1,
+    ],
+    ['keeps its sessions otherwise', true, undefined, 0],
+  ])('%s', async (_description, emailVerified, password, expectedCount) => {
+    const { requestCode, verifyCode, dependencies, email } =
+      await createAuthHarness();
+    await dependencies.auth.createUser({
+      email,
+      emailVerified,
+      password: 'old password',
+    });
+    const revokeRefreshTokens = vi
+      .spyOn(dependencies.auth, 'revokeRefreshTokens')
+      .mockClear();
 
-      await verifyCode(await requestCode(), { password });
+    await verifyCode(await requestCode(), { password });
 
-      expect(revokeRefreshTokens).toHaveBeenCalledTimes(expectedCount);
-    },
-  );
+    expect(revokeRefreshTokens).toHaveBeenCalledTimes(expectedCount);
+  });
 
   test('is refused while it is being deleted', async () => {
     const { requestCode, verifyCode, dependencies, email } =

@@ -3,7 +3,9 @@ import { createHash } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 
 export const BILLING_DOCUMENT_VERSION = 1;
-export const PURCHASES_COLLECTION = 'purchases';
+
+const PURCHASES_COLLECTION = 'purchases';
+const SUBSCRIPTIONS_COLLECTION = 'subscriptions';
 
 // Longer than a yearly period, so that a refund is on record while its proof is unexpired.
 const UNOWNED_PURCHASE_LIFETIME_MS = 400 * 24 * 60 * 60 * 1000;
@@ -15,7 +17,7 @@ export function getPurchaseReference(firestore, storeName, storeId) {
 }
 
 export function getSubscriptionReference(firestore, uid) {
-  return firestore.collection('subscriptions').doc(uid);
+  return firestore.collection(SUBSCRIPTIONS_COLLECTION).doc(uid);
 }
 
 export function queryOwnedPurchases(firestore, uid) {
@@ -24,7 +26,7 @@ export function queryOwnedPurchases(firestore, uid) {
 
 export function querySubscriptionByToken(firestore, accountToken) {
   return firestore
-    .collection('subscriptions')
+    .collection(SUBSCRIPTIONS_COLLECTION)
     .where('providerCustomerId', '==', accountToken)
     .limit(1);
 }

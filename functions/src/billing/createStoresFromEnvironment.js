@@ -11,16 +11,16 @@ const PLAY_API_URL = 'https://androidpublisher.googleapis.com';
 const PLAY_API_SCOPE = 'https://www.googleapis.com/auth/androidpublisher';
 const GOOGLE_KEYS_URL = 'https://www.googleapis.com/oauth2/v3/certs';
 
-/** Apple's data is verified with public keys, and Play's API takes the runtime service account. */
-export const STORE_SECRET_NAMES = [];
-
 function getEnvironments() {
   return (process.env.APP_STORE_ENVIRONMENTS || 'Production')
     .split(',')
     .map(environment => environment.trim());
 }
 
-/** Builds the real store verifiers. Settings and libraries load on first use. */
+/**
+ * Builds the real store verifiers, whose settings and libraries load on first use. They need no
+ * secret: Apple's data is verified with public keys, and Play takes the runtime service account.
+ */
 export function createStoresFromEnvironment() {
   let googleAuth;
   let keySet;

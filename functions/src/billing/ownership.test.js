@@ -18,14 +18,14 @@ async function setUp(buyerOptions) {
   return { store, buyer, other, transaction, readProFlags };
 }
 
-async function subscribe(buyerOptions) {
+async function setUpSubscription(buyerOptions) {
   const context = await setUp(buyerOptions);
   await context.store.verifyTransaction(context.buyer, context.transaction);
   return context;
 }
 
 test('gives an account the same accountToken for every purchase', async () => {
-  const { store, buyer } = await subscribe();
+  const { store, buyer } = await setUpSubscription();
 
   const result = await callAs(buyer, store.functions.preparePurchase);
 
@@ -33,7 +33,7 @@ test('gives an account the same accountToken for every purchase', async () => {
 });
 
 test('refuses the proof of another registered account', async () => {
-  const { store, other, transaction, readProFlags } = await subscribe();
+  const { store, other, transaction, readProFlags } = await setUpSubscription();
 
   const reason = await getErrorReason(
     store.verifyTransaction(other, transaction),
@@ -52,7 +52,7 @@ test('credits the buyer when another account presents the proof first', async ()
 });
 
 test('moves a guest’s purchase to the account that restores it', async () => {
-  const { store, other, transaction, readProFlags } = await subscribe({
+  const { store, other, transaction, readProFlags } = await setUpSubscription({
     isGuest: true,
   });
 
@@ -62,23 +62,25 @@ test('moves a guest’s purchase to the account that restores it', async () => {
 });
 
 test('renews a moved purchase for its new owner', async () => {
-  const { store, buyer, other, transaction, readProFlags } = await subscribe({
-    isGuest: true,
-  });
+  const { store, buyer, other, transaction, readProFlags } =
+    await setUpSubscription({
+      isGuest: true,
+    });
   await store.verifyTransaction(other, transaction);
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(store.createTransaction(buyer));
+  await store.sendNotification(store.createTransaction(buyer));
 
   expect(await readProFlags()).toEqual({ buyer: false, other: true });
 });
 
 test('does not move a guest’s purchase for the proof of an earlier period', async () => {
-  const { store, buyer, other, transaction, readProFlags } = await subscribe({
-    isGuest: true,
-  });
+  const { store, buyer, other, transaction, readProFlags } =
+    await setUpSubscription({
+      isGuest: true,
+    });
   store.clock.advance(PERIOD_MS);
-  await store.notify(store.createTransaction(buyer));
+  await store.sendNotification(store.createTransaction(buyer));
 
   await getErrorReason(store.verifyTransaction(other, transaction));
 
@@ -86,7 +88,7 @@ test('does not move a guest’s purchase for the proof of an earlier period', as
 });
 
 test('restores the purchase of a deleted account', async () => {
-  const { store, buyer, other, transaction } = await subscribe();
+  const { store, buyer, other, transaction } = await setUpSubscription();
   await deleteUserData(store.dependencies, buyer.uid);
 
   const result = await store.verifyTransaction(other, transaction);
@@ -95,24 +97,28 @@ test('restores the purchase of a deleted account', async () => {
 });
 
 test('keeps a purchase restored after a deletion from returning to the guest who bought it', async () => {
-  const { store, buyer, other, transaction, readProFlags } = await subscribe({
-    isGuest: true,
-  });
+  const { store, buyer, other, transaction, readProFlags } =
+    await setUpSubscription({
+      isGuest: true,
+    });
   const deleted = await store.createBuyer();
   await store.verifyTransaction(deleted, transaction);
-  await store.notify(transaction);
+  await store.sendNotification(transaction);
   await deleteUserData(store.dependencies, deleted.uid);
   await store.verifyTransaction(other, transaction);
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(store.createTransaction(buyer));
+  await store.sendNotification(store.createTransaction(buyer));
 
   expect(await readProFlags()).toEqual({ buyer: false, other: true });
 });
 
 test('remembers a refund after the account is deleted', async () => {
-  const { store, buyer, other, transaction } = await subscribe();
-  await store.notify({ ...transaction, revocationDate: store.clock.now() });
+  const { store, buyer, other, transaction } = await setUpSubscription();
+  await store.sendNotification({
+    ...transaction,
+    revocationDate: store.clock.now(),
+  });
   await deleteUserData(store.dependencies, buyer.uid);
 
   const result = await store.verifyTransaction(other, transaction);
@@ -121,7 +127,7 @@ test('remembers a refund after the account is deleted', async () => {
 });
 
 test('credits the account that resubscribes with the same Apple Account', async () => {
-  const { store, other, readProFlags } = await subscribe();
+  const { store, other, readProFlags } = await setUpSubscription();
   store.clock.advance(2 * PERIOD_MS);
 
   await store.verifyTransaction(other, store.createTransaction(other));
@@ -142,7 +148,7 @@ test('binds a purchase without an accountToken to one of two concurrent claimant
 });
 
 test('moveSubscription moves Pro from a guest to an account', async () => {
-  const { store, buyer, other, readProFlags } = await subscribe({
+  const { store, buyer, other, readProFlags } = await setUpSubscription({
     isGuest: true,
   });
 
@@ -155,7 +161,7 @@ test('moveSubscription moves Pro from a guest to an account', async () => {
 });
 
 test('moveSubscription keeps the longer plan of the two', async () => {
-  const { store, buyer, other } = await subscribe({ isGuest: true });
+  const { store, buyer, other } = await setUpSubscription({ isGuest: true });
   await store.verifyTransaction(
     other,
     store.createTransaction(other, {

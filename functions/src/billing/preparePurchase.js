@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { SubscriptionStatus } from '@tolka/common';
 
-import { assertAccountNotDeleted } from '../quota/accountDeletion.js';
+import { assertAccountNotDeleted } from '../users/accountDeletion.js';
 import {
   BILLING_DOCUMENT_VERSION,
   getSubscriptionReference,

@@ -1,4 +1,4 @@
-import { isRegisteredAccount } from '../deletion/authUsers.js';
+import { isRegisteredAccount } from '../users/authUsers.js';
 import {
   assignOwner,
   BILLING_DOCUMENT_VERSION,

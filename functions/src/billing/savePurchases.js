@@ -1,8 +1,8 @@
 import { SubscriptionStatus } from '@tolka/common';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { getDeletionReference } from '../quota/accountDeletion.js';
-import { getUserReference } from '../quota/usage.js';
+import { getDeletionReference } from '../users/accountDeletion.js';
+import { getUserReference } from '../users/getUserReference.js';
 import {
   BILLING_DOCUMENT_VERSION,
   getSubscriptionReference,

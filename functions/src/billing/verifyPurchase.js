@@ -2,8 +2,8 @@ import { ErrorReason, StoreName } from '@tolka/common';
 import { z } from 'zod';
 
 import { ServiceError } from '../callable/ServiceError.js';
-import { assertAccountNotDeleted } from '../quota/accountDeletion.js';
 import { enforceRateLimit } from '../quota/rateLimit.js';
+import { assertAccountNotDeleted } from '../users/accountDeletion.js';
 import { recordPurchase } from './recordPurchase.js';
 
 // A signed App Store transaction with its certificate chain is about 6,000 characters.

@@ -1,11 +1,11 @@
 import { CACHE_LIFETIME_MS } from '@tolka/common';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import { getUserReference } from '../users/getUserReference.js';
 import {
   retryOnConflict,
   writeIfUnchanged,
-} from '../quota/optimisticUpdate.js';
-import { getUserReference } from '../quota/usage.js';
+} from '../utils/optimisticUpdate.js';
 
 const CACHE_ENTRY_VERSION = 1;
 const MAX_BATCH_SIZE = 500;

@@ -24,7 +24,7 @@ const STATUS_CODES = {
 const envelopeSchema = z.object({ installationId: z.uuid() });
 
 /** Returns the parsed `data`, or throws INVALID_ARGUMENT with the path of the first bad field. */
-export function parseRequest(schema, data) {
+function parseRequest(schema, data) {
   const result = schema.safeParse(data);
   if (!result.success) {
     const [issue] = result.error.issues;

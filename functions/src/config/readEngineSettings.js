@@ -1,7 +1,7 @@
 import { LANGUAGE_CODES } from '@tolka/common';
 import { z } from 'zod';
 
-import { parseJson } from '../engines/requestEngineServer.js';
+import { parseJson } from '../utils/parseJson.js';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
 

@@ -71,6 +71,14 @@ async function listRemainingData({ firestore, auth, user }) {
   ];
 }
 
+function seedExpiredDocuments(collection, documentCount) {
+  const batch = collection.firestore.batch();
+  for (let index = 0; index < documentCount; index++) {
+    batch.set(collection.doc(), { expiresAt: Timestamp.fromMillis(0) });
+  }
+  return batch.commit();
+}
+
 const getPlayState = ({ server, user }) =>
   server.subscriptions.get(user.purchaseToken).subscriptionState;
 
@@ -135,7 +143,7 @@ test('does not recreate the account for a later store notification', async () =>
   const context = await setUp();
   await context.deleteAccount();
 
-  await context.notify(context.user.purchaseToken);
+  await context.sendNotification(context.user.purchaseToken);
 
   const user = await context.firestore.doc(`users/${context.user.uid}`).get();
   expect(user.exists).toBe(false);
@@ -180,11 +188,11 @@ test.each(EXPIRING_COLLECTIONS)(
   async collectionId => {
     const { firestore, clock, runPurge } = await setUp();
     const collection = firestore.collection(`parents/1/${collectionId}`);
-    const expireAfter = durationMs => ({
+    const createExpiry = durationMs => ({
       expiresAt: Timestamp.fromMillis(clock.now() + durationMs),
     });
-    await collection.doc('expired').set(expireAfter(-1));
-    await collection.doc('current').set(expireAfter(1));
+    await collection.doc('expired').set(createExpiry(-1));
+    await collection.doc('current').set(createExpiry(1));
     await collection.doc('permanent').set({ expiresAt: null });
 
     await runPurge();
@@ -211,11 +219,7 @@ test('purges the usage counters of earlier days', async () => {
 test('purges more than one page of documents', async () => {
   const { firestore, runPurge } = await setUp();
   const collection = firestore.collection('loginCodes');
-  const batch = firestore.batch();
-  Array.from({ length: PAGE_SIZE + 1 }, () =>
-    batch.set(collection.doc(), { expiresAt: Timestamp.fromMillis(0) }),
-  );
-  await batch.commit();
+  await seedExpiredDocuments(collection, PAGE_SIZE + 1);
 
   await runPurge();
 

@@ -1,7 +1,7 @@
 import { ErrorReason } from '@tolka/common';
 
 import { ServiceError } from '../callable/ServiceError.js';
-import { isRegisteredAccount } from './authUsers.js';
+import { isRegisteredAccount } from '../users/authUsers.js';
 import { deleteUserData } from './deleteUserData.js';
 
 export const MAX_SIGN_IN_AGE_MS = 5 * 60 * 1000;

@@ -3,9 +3,9 @@ import * as logger from 'firebase-functions/logger';
 
 import { deleteLoginCodes } from '../auth/loginCodes.js';
 import { releasePurchases } from '../billing/releasePurchases.js';
-import { getDeletionReference } from '../quota/accountDeletion.js';
-import { getUserReference } from '../quota/usage.js';
-import { findUser } from './authUsers.js';
+import { getDeletionReference } from '../users/accountDeletion.js';
+import { findUser } from '../users/authUsers.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 const DELETION_MARKER_VERSION = 1;
 

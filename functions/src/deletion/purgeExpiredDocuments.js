@@ -24,7 +24,7 @@ async function purgeCollection(firestore, collectionId, now) {
   do {
     page = await query.get();
     const writer = firestore.bulkWriter();
-    // The precondition spares a document that was renewed after the query read it.
+    // The precondition skips a document that was renewed after the query read it.
     const deletions = Promise.allSettled(
       page.docs.map(({ ref, updateTime }) =>
         writer.delete(ref, { lastUpdateTime: updateTime }),

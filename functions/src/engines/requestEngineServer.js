@@ -2,6 +2,7 @@ import { ErrorReason } from '@tolka/common';
 import { logger } from 'firebase-functions';
 
 import { ServiceError } from '../callable/ServiceError.js';
+import { parseJson } from '../utils/parseJson.js';
 import { EngineUnavailableError } from './engineErrors.js';
 
 // The server is working but rejects this input, as llama.cpp does when the context overflows.
@@ -42,15 +43,6 @@ export async function requestEngineServer(server, path, body, signal) {
       : new EngineUnavailableError(message);
   }
   return { contentType: response.headers.get('content-type') ?? '', bytes };
-}
-
-/** Returns `json` parsed with the zod `schema`, or undefined. A parse error would quote the text. */
-export function parseJson(schema, json) {
-  try {
-    return schema.parse(JSON.parse(json));
-  } catch {
-    return undefined;
-  }
 }
 
 /** Like requestEngineServer, for a response that must match the zod `schema`. */

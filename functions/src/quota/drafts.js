@@ -3,9 +3,9 @@
 import { DRAFT_LIFETIME_MS, MAX_DRAFT_REQUEST_COUNT } from '@tolka/common';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import { createKeyedHash } from './createKeyedHash.js';
-import { writeIfUnchanged } from './optimisticUpdate.js';
-import { getUserReference } from './usage.js';
+import { getUserReference } from '../users/getUserReference.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
+import { writeIfUnchanged } from '../utils/optimisticUpdate.js';
 
 export function getDraftReference({ firestore, hashKey }, uid, draftId) {
   return getUserReference(firestore, uid)

@@ -6,13 +6,13 @@ import {
   isRepeatedRequest,
   writeCacheEntry,
 } from '../cache/cacheEntries.js';
+import { writeIfUnchanged } from '../utils/optimisticUpdate.js';
 import {
   continueDraft,
   getDraftReference,
   isCoveredByDraft,
   startDraft,
 } from './drafts.js';
-import { writeIfUnchanged } from './optimisticUpdate.js';
 import {
   advanceRateLimit,
   enforceRateLimit,
@@ -66,14 +66,18 @@ function getNextRateLimit(usage) {
   );
 }
 
+function assertWithinRateLimit(usage) {
+  getNextRateLimit(usage);
+}
+
 function recordUncountedRequest(batch, usage) {
   const { rateLimitSnapshot } = getRequestState(usage);
   writeIfUnchanged(batch, rateLimitSnapshot, getNextRateLimit(usage));
 }
 
+/** Throws RATE_LIMITED before `compute` runs, and counts a failure against that rate limit. */
 async function computeResult(dependencies, caller, usage, compute) {
-  // Throws RATE_LIMITED before the engine does any work.
-  getNextRateLimit(usage);
+  assertWithinRateLimit(usage);
   try {
     return await runWithTimeout(
       signal => compute({ isPro: usage.isPro, signal }),

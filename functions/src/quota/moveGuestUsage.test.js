@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 
 import { readCounts, seedCounts } from '../../testing/accountState.js';
 import { createCaller } from '../../testing/callers.js';
+import { runConcurrently } from '../../testing/concurrency.js';
 import { createTestDependencies } from '../../testing/createTestDependencies.js';
-import { runConcurrently } from '../../testing/createTranslationClient.js';
 import { moveGuestUsage } from './moveGuestUsage.js';
 
 test('adds the guest’s counts to the account once', async () => {

@@ -2,8 +2,11 @@ import { ErrorReason } from '@tolka/common';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { ServiceError } from '../callable/ServiceError.js';
-import { createKeyedHash } from './createKeyedHash.js';
-import { retryOnConflict, writeIfUnchanged } from './optimisticUpdate.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
+import {
+  retryOnConflict,
+  writeIfUnchanged,
+} from '../utils/optimisticUpdate.js';
 
 /** The document holds no uid or address: `subject` only enters its id, as a keyed hash. */
 export function getRateLimitReference({ firestore, hashKey }, name, subject) {

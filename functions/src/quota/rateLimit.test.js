@@ -2,11 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from 'vitest';
 
+import { countOutcomes, runConcurrently } from '../../testing/concurrency.js';
 import { createTestDependencies } from '../../testing/createTestDependencies.js';
-import {
-  countOutcomes,
-  runConcurrently,
-} from '../../testing/createTranslationClient.js';
 import { enforceRateLimit } from './rateLimit.js';
 
 function createRule(limit) {

@@ -10,9 +10,16 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { ServiceError } from '../callable/ServiceError.js';
-import { assertNoDeletion, getDeletionReference } from './accountDeletion.js';
-import { createKeyedHash } from './createKeyedHash.js';
-import { retryOnConflict, writeIfUnchanged } from './optimisticUpdate.js';
+import {
+  assertNoDeletion,
+  getDeletionReference,
+} from '../users/accountDeletion.js';
+import { getUserReference } from '../users/getUserReference.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
+import {
+  retryOnConflict,
+  writeIfUnchanged,
+} from '../utils/optimisticUpdate.js';
 
 /** The fields of a quota document. */
 export const Counter = Object.freeze({
@@ -26,10 +33,6 @@ const FREE_LIMITS = {
   [Counter.WRITE_TOOLS]: FREE_WRITE_TOOLS_PER_DAY,
   [Counter.PREVIEWS]: FREE_PREVIEWS_PER_DAY,
 };
-
-export function getUserReference(firestore, uid) {
-  return firestore.collection('users').doc(uid);
-}
 
 export function getQuotaReference(firestore, uid, day) {
   return getUserReference(firestore, uid).collection('quotas').doc(day);

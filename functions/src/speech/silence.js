@@ -3,7 +3,7 @@ const SOUND_ANNOTATION = /\[[^\]]*\]|\([^)]*\)|\*[^*]*\*/g;
 const STOCK_PHRASE =
   /^(?:you|thanks? (?:you )?for watching|gracias por ver(?: el v[ií]deo)?|ご視聴ありがとうございました|시청해 ?주셔서 감사합니다|продолжение следует|hãy subscribe cho kênh.*|.*amara\.org.*)[\p{P}\s]*$/iu;
 
-// About -50 dBFS, well below a whisper at arm's length.
+// About -50 dBFS, which is below the level of whispered speech.
 const MAX_SILENT_AMPLITUDE = 100;
 const WAV_HEADER_LENGTH = 12;
 const CHUNK_HEADER_LENGTH = 8;

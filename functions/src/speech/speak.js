@@ -1,19 +1,19 @@
 import { ErrorReason } from '@tolka/common';
 import { z } from 'zod';
 
-import { ServiceError } from '../callable/ServiceError.js';
-import { enforceRateLimit } from '../quota/rateLimit.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
 import {
   assertTextLength,
   languageSchema,
   textSchema,
   withDefault,
-} from '../translation/requestFields.js';
+} from '../callable/requestFields.js';
+import { ServiceError } from '../callable/ServiceError.js';
+import { enforceRateLimit } from '../quota/rateLimit.js';
+import { runWithTimeout } from '../quota/runWithTimeout.js';
 
 // The app requests long text a few sentences at a time, so that playback starts early.
 const MAX_SPEECH_TEXT_LENGTH = 1000;
-export const SPEAK_RATE_LIMIT = {
+const SPEAK_RATE_LIMIT = {
   name: 'speak',
   limit: 300,
   windowMs: 10 * 60 * 1000,

@@ -1,16 +1,16 @@
 import { ErrorReason } from '@tolka/common';
 import { z } from 'zod';
 
-import { ServiceError } from '../callable/ServiceError.js';
-import { EXTENSIONS_BY_MIME_TYPE } from '../engines/speech/createTranscriber.js';
-import { createKeyedHash } from '../quota/createKeyedHash.js';
-import { runMeteredRequest } from '../quota/meteredRequest.js';
-import { Counter } from '../quota/usage.js';
 import {
   draftIdSchema,
   languageSchema,
   withDefault,
-} from '../translation/requestFields.js';
+} from '../callable/requestFields.js';
+import { ServiceError } from '../callable/ServiceError.js';
+import { EXTENSIONS_BY_MIME_TYPE } from '../engines/speech/createTranscriber.js';
+import { runMeteredRequest } from '../quota/meteredRequest.js';
+import { Counter } from '../quota/usage.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
 import { extractSpeech, isSilentWav } from './silence.js';
 
 // Twice the size of the longest recording as 16 kHz mono WAV.

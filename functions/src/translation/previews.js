@@ -12,12 +12,12 @@ import { enforceRateLimit } from '../quota/rateLimit.js';
 import {
   Counter,
   getQuota,
-  getUserReference,
   hasQuotaRemaining,
   incrementCounter,
   readUsage,
   updateUsage,
 } from '../quota/usage.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 // How long a keyboard may go on retrying one commit without its being counted again.
 const COMMIT_RECORD_LIFETIME_MS = 30 * 24 * 60 * 60 * 1000;

@@ -2,11 +2,9 @@ import { expect, test } from 'vitest';
 
 import { seedCounts, seedProPlan } from '../../testing/accountState.js';
 import { getErrorReason } from '../../testing/callers.js';
-import {
-  createTranslationClient,
-  runConcurrently,
-} from '../../testing/createTranslationClient.js';
-import { getUserReference } from '../quota/usage.js';
+import { runConcurrently } from '../../testing/concurrency.js';
+import { createTranslationClient } from '../../testing/createTranslationClient.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 const PREVIEW = { isPreview: true, kind: 'keyboard' };
 

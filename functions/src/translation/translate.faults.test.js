@@ -1,4 +1,4 @@
-// The known faults of translators, each played by a scripted Chat Completions server.
+// The known faults of translators, each reproduced by a scripted Chat Completions server.
 import { describe, expect, test } from 'vitest';
 
 import { seedProPlan } from '../../testing/accountState.js';
@@ -76,12 +76,15 @@ describe('defective output', () => {
     ['the wrong number of lines', ['Deja las llaves', 'al vecino']],
     ['an invented placeholder', ['Deja las llaves al vecino {{3}}']],
     ['a repetition loop', ['la llave '.repeat(50)]],
-  ])('%s is retried once, then refused and not counted', async (name, step) => {
-    const client = await createScriptedClient(step);
-    expect(await getErrorReason(client.translate(text))).toBe('REFUSED');
-    expect(client.server.requests).toHaveLength(2);
-    expect(await client.readTranslationsUsed()).toBe(0);
-  });
+  ])(
+    '%s is retried once, then refused and not counted',
+    async (_name, step) => {
+      const client = await createScriptedClient(step);
+      expect(await getErrorReason(client.translate(text))).toBe('REFUSED');
+      expect(client.server.requests).toHaveLength(2);
+      expect(await client.readTranslationsUsed()).toBe(0);
+    },
+  );
 
   test('is not cached', async () => {
     const { translate } = await createScriptedClient([text], [text], ['Deja']);
@@ -204,7 +207,7 @@ describe('glossary', () => {
     ['lacks it too', ['デッキを送って。']],
     ['fails', new Response(null, { status: 503 })],
     ['stalls', STALL],
-  ])('flags the term when the retry %s', async (name, retryStep) => {
+  ])('flags the term when the retry %s', async (_name, retryStep) => {
     const { translate } = await createScriptedClient(
       ['資料を送って。'],
       retryStep,
@@ -222,18 +225,21 @@ describe('glossary', () => {
     ['Un cafe\u0301 solo', 'es', { CAFÉ: 'Mokka' }, ['CAFÉ']],
     ['資料を送って', 'ja', { 資料: 'Folien' }, ['資料']],
     ['See example.com/deck now', 'en', { deck: 'Folien' }, []],
-  ])('in %j applies the right terms', async (text, sourceLang, terms, used) => {
-    const { translate, server } = await createScriptedClient(({ texts }) => [
-      `Übersetzt ${texts[0].match(/\{\{0\}\}/) ?? ''}`,
-    ]);
-    const { missingTerms } = await translate(text, {
-      sourceLang,
-      targetLang: 'de',
-      glossary: createGlossary(terms, sourceLang),
-    });
-    expect(server.inputs[0].glossary).toEqual(missingTerms);
-    expect(missingTerms.map(term => term.sourceTerm)).toEqual(used);
-  });
+  ])(
+    'applies only the terms that occur in %j',
+    async (text, sourceLang, terms, expectedTerms) => {
+      const { translate, server } = await createScriptedClient(({ texts }) => [
+        `Übersetzt ${texts[0].match(/\{\{0\}\}/) ?? ''}`,
+      ]);
+      const { missingTerms } = await translate(text, {
+        sourceLang,
+        targetLang: 'de',
+        glossary: createGlossary(terms, sourceLang),
+      });
+      expect(server.inputs[0].glossary).toEqual(missingTerms);
+      expect(missingTerms.map(term => term.sourceTerm)).toEqual(expectedTerms);
+    },
+  );
 
   test('ignores entries of another source language', async () => {
     const { translate, server } = await createScriptedClient(['Un regalo']);
@@ -245,7 +251,7 @@ describe('glossary', () => {
   });
 
   describe('of 60 matching entries', () => {
-    const words = Array.from({ length: 60 }, (value, index) => `term${index}`);
+    const words = Array.from({ length: 60 }, (_value, index) => `term${index}`);
     const glossary = createGlossary(
       Object.fromEntries(words.map(word => [word, word])),
     );

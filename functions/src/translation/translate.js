@@ -4,12 +4,12 @@ import {
   FREE_GLOSSARY_ENTRY_COUNT,
 } from '@tolka/common';
 
-import { createKeyedHash } from '../quota/createKeyedHash.js';
 import {
   runMeteredRequest,
   runPreviewRequest,
 } from '../quota/meteredRequest.js';
 import { Counter, getQuota, readUsage } from '../quota/usage.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
 import { resolveSource } from './detection/resolveSource.js';
 import { translateTexts } from './pipeline/translateTexts.js';
 import { createPreviewId } from './previews.js';

@@ -11,14 +11,11 @@ import {
   getErrorDetails,
   getErrorReason,
 } from '../../testing/callers.js';
-import {
-  countOutcomes,
-  createTranslationClient,
-  runConcurrently,
-} from '../../testing/createTranslationClient.js';
+import { countOutcomes, runConcurrently } from '../../testing/concurrency.js';
+import { createTranslationClient } from '../../testing/createTranslationClient.js';
 import { UNCOUNTED_RATE_LIMIT } from '../quota/meteredRequest.js';
 import { getRateLimitReference } from '../quota/rateLimit.js';
-import { getUserReference } from '../quota/usage.js';
+import { getUserReference } from '../users/getUserReference.js';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -151,9 +148,9 @@ describe('cache', () => {
   });
 
   test.each([
-    ['a matching term', 'deck', 2],
-    ['a term that is not in the text', 'boat', 1],
-  ])('is keyed by %s accordingly', async (name, sourceTerm, expectedCount) => {
+    ['is keyed by a term that is in the text', 'deck', 2],
+    ['is not keyed by a term that is not in the text', 'boat', 1],
+  ])('%s', async (_name, sourceTerm, expectedCount) => {
     const client = createTranslationClient();
     await client.translate('The deck');
     await client.translate('The deck', {

@@ -17,7 +17,7 @@ import {
   termSchema,
   textSchema,
   withDefault,
-} from './requestFields.js';
+} from '../callable/requestFields.js';
 
 const MAX_PREFERRED_LANGUAGE_COUNT = 60;
 

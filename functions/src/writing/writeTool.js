@@ -8,13 +8,6 @@ import {
 } from '@tolka/common';
 import { z } from 'zod';
 
-import { ServiceError } from '../callable/ServiceError.js';
-import { createKeyedHash } from '../quota/createKeyedHash.js';
-import { runMeteredRequest } from '../quota/meteredRequest.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
-import { Counter } from '../quota/usage.js';
-import { detectSupportedLanguage } from '../translation/detection/resolveSource.js';
-import { translateTexts } from '../translation/pipeline/translateTexts.js';
 import {
   assertKnownLanguage,
   assertTextLength,
@@ -23,7 +16,14 @@ import {
   termSchema,
   textSchema,
   withDefault,
-} from '../translation/requestFields.js';
+} from '../callable/requestFields.js';
+import { ServiceError } from '../callable/ServiceError.js';
+import { runMeteredRequest } from '../quota/meteredRequest.js';
+import { runWithTimeout } from '../quota/runWithTimeout.js';
+import { Counter } from '../quota/usage.js';
+import { detectSupportedLanguage } from '../translation/detection/resolveSource.js';
+import { translateTexts } from '../translation/pipeline/translateTexts.js';
+import { createKeyedHash } from '../utils/createKeyedHash.js';
 import { findTermsInText, writeOutputs } from './writeOutputs.js';
 
 const OUTPUT_TRANSLATION_TIMEOUT_MS = 5000;

@@ -8,7 +8,7 @@ import { DAY_MS, PERIOD_MS } from '../testing/createBillingHarness.js';
 const ACTIVE = { isPro: true, status: 'active' };
 const EXPIRED = { isPro: false, status: 'expired' };
 
-async function subscribe() {
+async function setUpSubscription() {
   const store = await createAppStoreHarness();
   const buyer = await store.createBuyer();
   const transaction = store.createTransaction(buyer);
@@ -20,25 +20,25 @@ test('grants Pro to the buyer when the app never reported the purchase', async (
   const store = await createAppStoreHarness();
   const buyer = await store.createBuyer();
 
-  const status = await store.notify(store.createTransaction(buyer));
+  const status = await store.sendNotification(store.createTransaction(buyer));
 
   expect(status).toBe(200);
   expect(await store.readPlan(buyer)).toEqual(ACTIVE);
 });
 
 test('extends Pro on renewal', async () => {
-  const { store, buyer } = await subscribe();
+  const { store, buyer } = await setUpSubscription();
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(store.createTransaction(buyer));
+  await store.sendNotification(store.createTransaction(buyer));
 
   expect(await store.readPlan(buyer)).toEqual(ACTIVE);
 });
 
 test('keeps Pro until the period ends after a cancellation', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
 
-  await store.notify(transaction, { autoRenewStatus: 0 });
+  await store.sendNotification(transaction, { autoRenewStatus: 0 });
 
   expect(await store.readPlan(buyer)).toEqual({
     isPro: true,
@@ -47,8 +47,8 @@ test('keeps Pro until the period ends after a cancellation', async () => {
 });
 
 test('keeps a cancellation when the app restores the purchase afterwards', async () => {
-  const { store, buyer, transaction } = await subscribe();
-  await store.notify(transaction, { autoRenewStatus: 0 });
+  const { store, buyer, transaction } = await setUpSubscription();
+  await store.sendNotification(transaction, { autoRenewStatus: 0 });
   const signedDate = store.clock.now() + 1;
 
   await store.verifyTransaction(buyer, { ...transaction, signedDate });
@@ -57,10 +57,10 @@ test('keeps a cancellation when the app restores the purchase afterwards', async
 });
 
 test('keeps Pro during the grace period', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(transaction, {
+  await store.sendNotification(transaction, {
     isInBillingRetryPeriod: true,
     gracePeriodExpiresDate: transaction.expiresDate + 16 * DAY_MS,
   });
@@ -72,10 +72,10 @@ test('keeps Pro during the grace period', async () => {
 });
 
 test('ends Pro on a failed renewal without a grace period', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(transaction, { isInBillingRetryPeriod: true });
+  await store.sendNotification(transaction, { isInBillingRetryPeriod: true });
 
   expect(await store.readPlan(buyer)).toEqual({
     isPro: false,
@@ -84,16 +84,16 @@ test('ends Pro on a failed renewal without a grace period', async () => {
 });
 
 test('ends Pro on expiry', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
   store.clock.advance(PERIOD_MS);
 
-  await store.notify(transaction, { autoRenewStatus: 0 });
+  await store.sendNotification(transaction, { autoRenewStatus: 0 });
 
   expect(await store.readPlan(buyer)).toEqual(EXPIRED);
 });
 
 test('keeps Pro while the notification of a renewal is on its way', async () => {
-  const { store, buyer } = await subscribe();
+  const { store, buyer } = await setUpSubscription();
 
   store.clock.advance(PERIOD_MS + RENEWAL_LEEWAY_MS - 1);
 
@@ -101,7 +101,7 @@ test('keeps Pro while the notification of a renewal is on its way', async () => 
 });
 
 test('ends Pro after the period when no notification arrives', async () => {
-  const { store, buyer } = await subscribe();
+  const { store, buyer } = await setUpSubscription();
 
   store.clock.advance(PERIOD_MS + RENEWAL_LEEWAY_MS);
 
@@ -109,8 +109,11 @@ test('ends Pro after the period when no notification arrives', async () => {
 });
 
 test('does not restore Pro for a proof replayed after its refund', async () => {
-  const { store, buyer, transaction } = await subscribe();
-  await store.notify({ ...transaction, revocationDate: store.clock.now() });
+  const { store, buyer, transaction } = await setUpSubscription();
+  await store.sendNotification({
+    ...transaction,
+    revocationDate: store.clock.now(),
+  });
 
   await store.verifyTransaction(buyer, transaction);
 
@@ -118,21 +121,27 @@ test('does not restore Pro for a proof replayed after its refund', async () => {
 });
 
 test('keeps the current period when an earlier one is refunded', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
   store.clock.advance(PERIOD_MS);
-  await store.notify(store.createTransaction(buyer));
+  await store.sendNotification(store.createTransaction(buyer));
 
-  await store.notify({ ...transaction, revocationDate: store.clock.now() });
+  await store.sendNotification({
+    ...transaction,
+    revocationDate: store.clock.now(),
+  });
 
   expect(await store.readPlan(buyer)).toEqual(ACTIVE);
 });
 
 test('ignores an older notification that arrives after a refund', async () => {
-  const { store, buyer, transaction } = await subscribe();
+  const { store, buyer, transaction } = await setUpSubscription();
   const delayedNotification = await store.createNotification(transaction);
-  await store.notify({ ...transaction, revocationDate: store.clock.now() });
+  await store.sendNotification({
+    ...transaction,
+    revocationDate: store.clock.now(),
+  });
 
-  await store.deliver(delayedNotification);
+  await store.postNotification(delayedNotification);
 
   expect(await store.readPlan(buyer)).toEqual(EXPIRED);
 });
@@ -144,7 +153,7 @@ test('accepts a notification that has no transaction', async () => {
     signedDate: store.clock.now(),
   });
 
-  expect(await store.deliver({ signedPayload })).toBe(200);
+  expect(await store.postNotification({ signedPayload })).toBe(200);
 });
 
 test('rejects a notification from a foreign signer', async () => {
@@ -152,15 +161,15 @@ test('rejects a notification from a foreign signer', async () => {
   const foreignSigner = await createAppleSigner();
   const signedPayload = await foreignSigner.sign({ signedDate: Date.now() });
 
-  expect(await store.deliver({ signedPayload })).toBe(400);
+  expect(await store.postNotification({ signedPayload })).toBe(400);
 });
 
 test.each([
   ['no body', undefined],
   ['an object as signedPayload', { signedPayload: {} }],
   ['a 10 MB signedPayload', { signedPayload: 'a'.repeat(1e7) }],
-])('rejects a request with %s', async (description, body) => {
+])('rejects a request with %s', async (_description, body) => {
   const store = await createAppStoreHarness();
 
-  expect(await store.deliver(body)).toBe(400);
+  expect(await store.postNotification(body)).toBe(400);
 });

@@ -1,7 +1,7 @@
 import { APPLICATION_ID, findPlanId, PRODUCT_IDS } from '@tolka/common';
 import { z } from 'zod';
 
-import { parseJson } from '../../engines/requestEngineServer.js';
+import { parseJson } from '../../utils/parseJson.js';
 import { assertValidPurchase } from '../assertValidPurchase.js';
 import { verifyPushToken } from './verifyPushToken.js';
 

@@ -12,7 +12,11 @@ const PURCHASES_PATH = '/androidpublisher/v3/applications/app.tolka/purchases';
 async function setUp(purchaseOptions) {
   const play = await createPlayHarness();
   const buyer = await play.createBuyer();
-  return { play, buyer, purchaseToken: play.buy(buyer, purchaseOptions) };
+  return {
+    play,
+    buyer,
+    purchaseToken: play.makePurchase(buyer, purchaseOptions),
+  };
 }
 
 const listRequests = ({ server }) =>
@@ -36,7 +40,7 @@ test('grants Pro and then acknowledges the purchase', async () => {
 test('acknowledges a purchase that only a notification reported', async () => {
   const { play, buyer, purchaseToken } = await setUp();
 
-  await play.notify(purchaseToken);
+  await play.sendNotification(purchaseToken);
 
   expect((await play.readPlan(buyer)).isPro).toBe(true);
   expect(listRequests(play).at(-1)).toMatch(/:acknowledge$/);
@@ -47,7 +51,7 @@ test('does not acknowledge a purchase that no account holds', async () => {
     externalAccountIdentifiers: undefined,
   });
 
-  await play.notify(purchaseToken);
+  await play.sendNotification(purchaseToken);
 
   expect(listRequests(play)).toHaveLength(1);
 });
@@ -55,7 +59,7 @@ test('does not acknowledge a purchase that no account holds', async () => {
 test.each([
   ['a pending payment', { state: 'PENDING' }],
   ['another product', { productId: 'app.tolka.tip' }],
-])('rejects the token of %s', async (description, purchaseOptions) => {
+])('rejects the token of %s', async (_description, purchaseOptions) => {
   const { play, buyer, purchaseToken } = await setUp(purchaseOptions);
 
   const result = play.verifyProof(buyer, purchaseToken);
@@ -93,7 +97,7 @@ test('asks for redelivery of a notification during an outage', async () => {
   const { play, purchaseToken } = await setUp();
   play.server.outageStatus = 500;
 
-  expect(await play.notify(purchaseToken)).toBe(503);
+  expect(await play.sendNotification(purchaseToken)).toBe(503);
 });
 
 test.each([
@@ -109,7 +113,7 @@ test.each([
   play.clock.advance(PERIOD_MS);
   play.updateSubscription(subscriber.purchaseToken, { state, remainingMs });
 
-  await play.notify(subscriber.purchaseToken);
+  await play.sendNotification(subscriber.purchaseToken);
 
   expect(await play.readPlan(subscriber)).toEqual(expectedPlan);
 });
@@ -119,7 +123,7 @@ test('ends Pro when a purchase is refunded and revoked', async () => {
   const subscriber = await play.createSubscriber();
   play.updateSubscription(subscriber.purchaseToken, { state: 'EXPIRED' });
 
-  await play.notify(subscriber.purchaseToken, {
+  await play.sendNotification(subscriber.purchaseToken, {
     type: 'voidedPurchaseNotification',
   });
 
@@ -129,13 +133,13 @@ test('ends Pro when a purchase is refunded and revoked', async () => {
 test('credits a linked purchase to the owner of the one it replaces', async () => {
   const play = await createPlayHarness();
   const subscriber = await play.createSubscriber();
-  const purchaseToken = play.buy(subscriber, {
+  const purchaseToken = play.makePurchase(subscriber, {
     externalAccountIdentifiers: undefined,
     linkedPurchaseToken: subscriber.purchaseToken,
     remainingMs: 12 * PERIOD_MS,
   });
 
-  await play.notify(purchaseToken);
+  await play.sendNotification(purchaseToken);
 
   play.clock.advance(2 * PERIOD_MS);
   expect((await play.readPlan(subscriber)).isPro).toBe(true);
@@ -146,7 +150,10 @@ test('grants nothing for a token that a linked purchase replaced', async () => {
   const subscriber = await play.createSubscriber();
   const other = await play.createBuyer();
   const linkedPurchaseToken = subscriber.purchaseToken;
-  await play.verifyProof(other, play.buy(other, { linkedPurchaseToken }));
+  await play.verifyProof(
+    other,
+    play.makePurchase(other, { linkedPurchaseToken }),
+  );
 
   const result = await play.verifyProof(subscriber, linkedPurchaseToken);
 
@@ -156,7 +163,9 @@ test('grants nothing for a token that a linked purchase replaced', async () => {
 test('accepts a test notification', async () => {
   const play = await createPlayHarness();
 
-  expect(await play.notify(undefined, { type: 'testNotification' })).toBe(200);
+  expect(
+    await play.sendNotification(undefined, { type: 'testNotification' }),
+  ).toBe(200);
 });
 
 test.each([
@@ -165,17 +174,17 @@ test.each([
   ['an unverified address', { email_verified: false }],
   ['another issuer', { iss: 'https://example.com' }],
   ['an expiry in the past', { exp: 1 }],
-])('rejects a push token with %s', async (description, claims) => {
+])('rejects a push token with %s', async (_description, claims) => {
   const { play, purchaseToken } = await setUp();
 
-  expect(await play.notify(purchaseToken, { claims })).toBe(401);
+  expect(await play.sendNotification(purchaseToken, { claims })).toBe(401);
 });
 
 test('rejects a push token with a foreign signature', async () => {
   const { play, purchaseToken } = await setUp();
   const { privateKey } = await generateKeyPair('RS256');
 
-  expect(await play.notify(purchaseToken, { privateKey })).toBe(401);
+  expect(await play.sendNotification(purchaseToken, { privateKey })).toBe(401);
 });
 
 test.each([
@@ -184,10 +193,10 @@ test.each([
   ['10 MB of data', { message: { data: 'A'.repeat(1e7) } }],
 ])(
   'drops a push with %s, so that it is not redelivered',
-  async (name, body) => {
+  async (_name, body) => {
     const { play, purchaseToken } = await setUp();
 
-    expect(await play.notify(purchaseToken, { body })).toBe(200);
+    expect(await play.sendNotification(purchaseToken, { body })).toBe(200);
     expect(listRequests(play)).toEqual([]);
   },
 );

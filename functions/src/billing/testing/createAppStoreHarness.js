@@ -56,7 +56,7 @@ export async function createAppStoreHarness(chainOverrides) {
     return { signedPayload: await signer.sign({ data, signedDate }) };
   }
 
-  const deliver = body =>
+  const postNotification = body =>
     postRequest(functions.appStoreNotifications, { body });
   const verifyProof = (caller, proof) =>
     callAs(caller, functions.verifyPurchase, { store: 'appStore', proof });
@@ -66,9 +66,9 @@ export async function createAppStoreHarness(chainOverrides) {
     signer,
     createTransaction,
     createNotification,
-    deliver,
-    notify: async (transaction, renewalInfo) =>
-      deliver(await createNotification(transaction, renewalInfo)),
+    postNotification,
+    sendNotification: async (transaction, renewalInfo) =>
+      postNotification(await createNotification(transaction, renewalInfo)),
     verifyProof,
     verifyTransaction: async (caller, transaction) =>
       verifyProof(caller, await signer.sign(transaction)),

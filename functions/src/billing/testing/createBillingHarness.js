@@ -19,7 +19,7 @@ export async function postRequest(endpoint, { headers = {}, body }) {
   return response.statusCode;
 }
 
-/** Returns the billing functions over `dependencies`, with helpers that call them as a user. */
+/** Returns the billing functions over `dependencies`, and functions that create and inspect a buyer. */
 export function createBillingHarness(dependencies) {
   const { firestore, auth, clock } = dependencies;
   const functions = createBillingFunctions(dependencies);

@@ -88,7 +88,7 @@ export async function createPlayHarness() {
   }
 
   /** Makes an unacknowledged purchase as `buyer` and returns its purchase token. */
-  function buy(buyer, options = {}) {
+  function makePurchase(buyer, options = {}) {
     const purchaseToken = randomUUID();
     updateSubscription(purchaseToken, {
       acknowledgementState: 'ACKNOWLEDGEMENT_STATE_PENDING',
@@ -100,7 +100,7 @@ export async function createPlayHarness() {
     return purchaseToken;
   }
 
-  async function notify(purchaseToken, options = {}) {
+  async function sendNotification(purchaseToken, options = {}) {
     const { claims, privateKey, type = 'subscriptionNotification' } = options;
     const message = { packageName: APPLICATION_ID, [type]: { purchaseToken } };
     const data = Buffer.from(JSON.stringify(message)).toString('base64');
@@ -117,7 +117,7 @@ export async function createPlayHarness() {
   /** Creates a buyer with a verified, active subscription. */
   async function createSubscriber(buyerOptions) {
     const buyer = await harness.createBuyer(buyerOptions);
-    const purchaseToken = buy(buyer);
+    const purchaseToken = makePurchase(buyer);
     await verifyProof(buyer, purchaseToken);
     return { ...buyer, purchaseToken };
   }
@@ -125,9 +125,9 @@ export async function createPlayHarness() {
   return {
     ...harness,
     server,
-    buy,
+    makePurchase,
     updateSubscription,
-    notify,
+    sendNotification,
     verifyProof,
     createSubscriber,
   };

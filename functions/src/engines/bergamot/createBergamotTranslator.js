@@ -20,7 +20,7 @@ import {
 } from './modelRegistry.js';
 import { translateWithTerms } from './translateWithTerms.js';
 
-// Between two batches, other requests get their turn and an aborted one stops.
+// Other requests can use the worker between two batches, and an aborted request stops there.
 const BATCH_SIZE = 16;
 
 function findDirections({ entries }, { sourceLang, targetLang }) {

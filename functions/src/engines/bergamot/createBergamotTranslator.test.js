@@ -26,7 +26,7 @@ function createTranslator({ registryUrl }, cacheDirectory) {
   return translator;
 }
 
-async function translate(translator, text, overrides) {
+async function translateSample(translator, text, overrides) {
   const [output] = await translator.translate(
     {
       texts: [text],
@@ -44,7 +44,7 @@ describe('translation', () => {
   test('pivots through English into a model with two vocabularies', async () => {
     const translator = createTranslator(await startRegistry(MODELS));
     const languages = { sourceLang: 'es', targetLang: 'ja' };
-    expect(await translate(translator, 'Hola', languages)).toMatch(
+    expect(await translateSample(translator, 'Hola', languages)).toMatch(
       /^[あ-ん ]+$/,
     );
   });
@@ -71,7 +71,7 @@ describe('translation', () => {
   test('rejects a pair that has no model', async () => {
     const translator = createTranslator(await startRegistry(MODELS));
     await expect(
-      translate(translator, 'Hello', { targetLang: 'de' }),
+      translateSample(translator, 'Hello', { targetLang: 'de' }),
     ).rejects.toMatchObject({ reason: 'UNSUPPORTED_LANGUAGE' });
   });
 
@@ -80,7 +80,7 @@ describe('translation', () => {
       'en-es': { ...ASCII_MODEL, model: Buffer.alloc(1024, 7) },
     });
     await expect(
-      translate(createTranslator(registry), 'Hello'),
+      translateSample(createTranslator(registry), 'Hello'),
     ).rejects.toMatchObject(UNAVAILABLE);
   });
 });
@@ -89,7 +89,9 @@ describe('downloads', () => {
   test('are shared by concurrent requests', async () => {
     const registry = await startRegistry(MODELS);
     const translator = createTranslator(registry);
-    await Promise.all(['A', 'B', 'C'].map(text => translate(translator, text)));
+    await Promise.all(
+      ['A', 'B', 'C'].map(text => translateSample(translator, text)),
+    );
     expect(registry.countRequests(MODEL_PATH)).toBe(1);
     expect(registry.countRequests('/models.json')).toBe(1);
   });
@@ -97,12 +99,12 @@ describe('downloads', () => {
   test.each([
     ['has the wrong hash', gzipSync('other bytes')],
     ['is cut off', gzipSync(ASCII_MODEL.model).subarray(0, 500)],
-  ])('do not cache a model that %s', async (name, body) => {
+  ])('do not cache a model that %s', async (_name, body) => {
     const registry = await startRegistry(MODELS);
     const cacheDirectory = await createTemporaryDirectory();
     registry.bodies.set(MODEL_PATH, body);
     await expect(
-      translate(createTranslator(registry, cacheDirectory), 'Hello'),
+      translateSample(createTranslator(registry, cacheDirectory), 'Hello'),
     ).rejects.toMatchObject(UNAVAILABLE);
     expect(await readdir(cacheDirectory, { recursive: true })).not.toContain(
       'en-es/model.gz',
@@ -116,28 +118,28 @@ describe('downloads', () => {
       const translator = createTranslator(registry);
       const body = registry.bodies.get(path);
       registry.bodies.delete(path);
-      await expect(translate(translator, 'Hi')).rejects.toMatchObject(
+      await expect(translateSample(translator, 'Hi')).rejects.toMatchObject(
         UNAVAILABLE,
       );
       registry.bodies.set(path, body);
-      expect(await translate(translator, 'Hi')).not.toBe('');
+      expect(await translateSample(translator, 'Hi')).not.toBe('');
     },
   );
 
   test('are not repeated by a new process with the same cache', async () => {
     const registry = await startRegistry(MODELS);
     const cacheDirectory = await createTemporaryDirectory();
-    await translate(createTranslator(registry, cacheDirectory), 'Hello');
-    await translate(createTranslator(registry, cacheDirectory), 'Hello');
+    await translateSample(createTranslator(registry, cacheDirectory), 'Hello');
+    await translateSample(createTranslator(registry, cacheDirectory), 'Hello');
     expect(registry.countRequests(MODEL_PATH)).toBe(1);
   });
 
   test('replace a cached file that has become corrupt', async () => {
     const registry = await startRegistry(MODELS);
     const cacheDirectory = await createTemporaryDirectory();
-    await translate(createTranslator(registry, cacheDirectory), 'Hello');
+    await translateSample(createTranslator(registry, cacheDirectory), 'Hello');
     await writeFile(join(cacheDirectory, MODEL_PATH), 'corrupt');
-    await translate(createTranslator(registry, cacheDirectory), 'Hello');
+    await translateSample(createTranslator(registry, cacheDirectory), 'Hello');
     expect(registry.countRequests(MODEL_PATH)).toBe(2);
   });
 });

@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 
 /**
  * Keeps at most `maxSize` workers from `startWorker(key)`. Concurrent users of a key share one
- * start, the least recently used idle worker makes room, and a worker that fails is discarded.
+ * start, the least recently used idle worker is evicted first, and a worker that fails is discarded.
  */
 export function createWorkerPool({ maxSize, startWorker }) {
   // In order of last use.
@@ -16,7 +16,8 @@ export function createWorkerPool({ maxSize, startWorker }) {
     }
   }
 
-  function makeRoom() {
+  /** Evicts an idle worker if the pool is full, and returns whether another worker can start. */
+  function ensureCapacity() {
     const idleEntry = [...slots].find(([, slot]) => slot.userCount === 0);
     if (slots.size >= maxSize && idleEntry) {
       discardSlot(...idleEntry);
@@ -25,7 +26,7 @@ export function createWorkerPool({ maxSize, startWorker }) {
   }
 
   async function acquireSlot(key, signal) {
-    while (!slots.has(key) && !makeRoom()) {
+    while (!slots.has(key) && !ensureCapacity()) {
       await once(events, 'release', { signal });
     }
     const slot = slots.get(key) ?? {

@@ -13,34 +13,36 @@ function createRecordingPool(maxSize) {
   });
   return {
     events,
-    run: (key, task = () => {}) => pool.runTask(key, task),
+    runTask: (key, task = () => {}) => pool.runTask(key, task),
   };
 }
 
-test('stops the least recently used worker to make room', async () => {
-  const { run, events } = createRecordingPool(2);
-  await run('a');
-  await run('b');
-  await run('a');
-  await run('c');
+test('evicts the least recently used worker when the pool is full', async () => {
+  const { runTask, events } = createRecordingPool(2);
+  await runTask('a');
+  await runTask('b');
+  await runTask('a');
+  await runTask('c');
   expect(events).toEqual(['start a', 'start b', 'stop b', 'start c']);
 });
 
 test('waits for a busy worker instead of stopping it', async () => {
-  const { run, events } = createRecordingPool(1);
+  const { runTask, events } = createRecordingPool(1);
   await Promise.all([
-    run('a', async () => {
+    runTask('a', async () => {
       await new Promise(setImmediate);
       events.push('finish a');
     }),
-    run('b'),
+    runTask('b'),
   ]);
   expect(events).toEqual(['start a', 'finish a', 'stop a', 'start b']);
 });
 
 test('replaces a worker whose task has failed', async () => {
-  const { run, events } = createRecordingPool(2);
-  await expect(run('a', () => Promise.reject(new Error()))).rejects.toThrow();
-  await run('a');
+  const { runTask, events } = createRecordingPool(2);
+  await expect(
+    runTask('a', () => Promise.reject(new Error())),
+  ).rejects.toThrow();
+  await runTask('a');
   expect(events).toEqual(['start a', 'stop a', 'start a']);
 });

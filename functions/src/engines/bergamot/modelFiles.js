@@ -47,7 +47,7 @@ export async function writeFileAtomically(filePath, contents) {
  * Returns the verified, unpacked contents of a registry `file`. With a `cacheDirectory`, the
  * archive is kept there under its registry path, and only after it has been verified.
  */
-export async function loadModelFile(file, { baseUrl, cacheDirectory }) {
+async function loadModelFile(file, { baseUrl, cacheDirectory }) {
   const cachedContents =
     cacheDirectory && (await readCachedFile(cacheDirectory, file));
   if (cachedContents) {

@@ -43,6 +43,14 @@ export function getDirection(sourceLang, targetLang) {
     .join('-');
 }
 
+/** Returns the directions from the pivot language into `languageCode` and back. */
+export function listPivotDirections(languageCode) {
+  return [
+    getDirection(PIVOT_LANGUAGE, languageCode),
+    getDirection(languageCode, PIVOT_LANGUAGE),
+  ];
+}
+
 function selectReleasedEntry(entries = []) {
   const getRank = entry => RELEASE_STATUSES.indexOf(entry.releaseStatus);
   return entries
@@ -63,10 +71,7 @@ export async function fetchRegistry(registryUrl) {
     throw new Error(`the model registry returned HTTP ${response.status}`);
   }
   const { baseUrl, models } = registrySchema.parse(await response.json());
-  const directions = LANGUAGE_CODES.flatMap(code => [
-    getDirection(code, PIVOT_LANGUAGE),
-    getDirection(PIVOT_LANGUAGE, code),
-  ]);
+  const directions = LANGUAGE_CODES.flatMap(listPivotDirections);
   return {
     baseUrl: new URL(baseUrl?.replace(/\/?$/, '/') ?? './', registryUrl),
     entries: new Map(
@@ -82,7 +87,6 @@ export function listRegistryLanguages({ entries }) {
   return LANGUAGE_CODES.filter(
     code =>
       code === PIVOT_LANGUAGE ||
-      (entries.has(getDirection(code, PIVOT_LANGUAGE)) &&
-        entries.has(getDirection(PIVOT_LANGUAGE, code))),
+      listPivotDirections(code).every(direction => entries.has(direction)),
   );
 }

@@ -7,7 +7,7 @@ const WORKER_TIMEOUT_MS = 30_000;
 const MODEL_KEY = { from: 'source', to: 'target' };
 
 class LocalBacking extends TranslatorBacking {
-  // The base class would fetch a registry from its own default host.
+  // The base class would fetch a registry from its default host. The misspelling is the library's.
   async loadModelRegistery() {
     return [];
   }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { translateWithTerms } from './translateWithTerms.js';
 
-async function translate(targetLang, targetTerm, outputsByInput) {
+async function translateSample(targetLang, targetTerm, outputsByInput) {
   const [output] = await translateWithTerms(
     ['Send the deck.'],
     {
@@ -17,12 +17,16 @@ async function translate(targetLang, targetTerm, outputsByInput) {
 
 test('writes the target term into a source of the same script', async () => {
   const outputs = { 'Send the Folien.': 'Schick die Folien.' };
-  expect(await translate('de', 'Folien', outputs)).toBe('Schick die Folien.');
+  expect(await translateSample('de', 'Folien', outputs)).toBe(
+    'Schick die Folien.',
+  );
 });
 
 test('carries the term as a name into another script', async () => {
   const outputs = { 'Send the Zabix.': 'Zabixを送って。' };
-  expect(await translate('ja', 'スライド', outputs)).toBe('スライドを送って。');
+  expect(await translateSample('ja', 'スライド', outputs)).toBe(
+    'スライドを送って。',
+  );
 });
 
 test('tries the target term when the name is transliterated', async () => {
@@ -30,7 +34,9 @@ test('tries the target term when the name is transliterated', async () => {
     'Send the Zabix.': 'ザビックスを送って。',
     'Send the スライド.': 'スライドを送る。',
   };
-  expect(await translate('ja', 'スライド', outputs)).toBe('スライドを送る。');
+  expect(await translateSample('ja', 'スライド', outputs)).toBe(
+    'スライドを送る。',
+  );
 });
 
 test('translates the sentence as written when both strategies fail', async () => {
@@ -39,5 +45,7 @@ test('translates the sentence as written when both strategies fail', async () =>
     'Send the スライド.': '送る。',
     'Send the deck.': 'デッキを送る。',
   };
-  expect(await translate('ja', 'スライド', outputs)).toBe('デッキを送る。');
+  expect(await translateSample('ja', 'スライド', outputs)).toBe(
+    'デッキを送る。',
+  );
 });

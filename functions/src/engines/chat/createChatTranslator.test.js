@@ -11,7 +11,7 @@ import { createChatTranslator } from './createChatTranslator.js';
 const REFUSAL = createCompletion({ content: null, refusal: 'No.' });
 const OVERLOADED = Response.json({ error: { code: 503 } }, { status: 503 });
 
-function translate(translator, texts = ['Hello']) {
+function translateSample(translator, texts = ['Hello']) {
   return translator.translate(
     { texts, sourceLang: 'en', targetLang: 'es', terms: [] },
     new AbortController().signal,
@@ -23,7 +23,9 @@ test.each(['', '/', '/v1', '/v1/'])(
   async suffix => {
     const server = await startChatServer(['Hola']);
     const url = server.url + suffix;
-    await translate(createChatTranslator({ url, model: 'm', token: 'abc' }));
+    await translateSample(
+      createChatTranslator({ url, model: 'm', token: 'abc' }),
+    );
     expect(server.requests[0]).toMatchObject({
       path: '/v1/chat/completions',
       headers: { authorization: 'Bearer abc' },
@@ -35,9 +37,11 @@ test.each(['', '/', '/v1', '/v1/'])(
 test.each([
   ['sentences', 'This is one sentence. '.repeat(220).trim()],
   ['words without punctuation', 'one more word '.repeat(350).trim()],
-])('divides 5,000 characters of %s among requests', async (name, text) => {
+])('divides 5,000 characters of %s among requests', async (_name, text) => {
   const server = await startChatServer(({ texts }) => texts);
-  expect(await translate(createChatTranslator(server), [text])).toEqual([text]);
+  expect(await translateSample(createChatTranslator(server), [text])).toEqual([
+    text,
+  ]);
   expect(server.requests).toHaveLength(4);
 });
 
@@ -57,9 +61,11 @@ test.each([
     new Response(null, { status: 307, headers: { location: '/other' } }),
     'ENGINE_UNAVAILABLE',
   ],
-])('reports %s after one request', async (name, response, reason) => {
+])('reports %s after one request', async (_name, response, reason) => {
   const server = await startChatServer(response);
-  await expect(translate(createChatTranslator(server))).rejects.toMatchObject({
+  await expect(
+    translateSample(createChatTranslator(server)),
+  ).rejects.toMatchObject({
     reason,
   });
   expect(server.requests).toHaveLength(1);
@@ -68,35 +74,46 @@ test.each([
 describe('with a fallback', () => {
   const fallback = { translate: async () => ['Hola (fallback)'] };
 
-  function withFallback(server, timeoutMs) {
+  function createTranslatorWithFallback(server, timeoutMs) {
     const primary = createChatTranslator(server);
     return createFallbackTranslator(primary, fallback, timeoutMs);
   }
 
   test('uses the server while it works', async () => {
     const server = await startChatServer(['Hola']);
-    expect(await translate(withFallback(server))).toEqual(['Hola']);
+    expect(await translateSample(createTranslatorWithFallback(server))).toEqual(
+      ['Hola'],
+    );
   });
 
   test('falls back when the server is overloaded', async () => {
     const server = await startChatServer(OVERLOADED);
-    expect(await translate(withFallback(server))).toEqual(['Hola (fallback)']);
+    expect(await translateSample(createTranslatorWithFallback(server))).toEqual(
+      ['Hola (fallback)'],
+    );
   });
 
   test('falls back when the server refuses connections', async () => {
     const server = await startChatServer(['Hola']);
     server.stop();
-    expect(await translate(withFallback(server))).toEqual(['Hola (fallback)']);
+    expect(await translateSample(createTranslatorWithFallback(server))).toEqual(
+      ['Hola (fallback)'],
+    );
   });
 
   test('falls back when the server stalls', async () => {
-    const translator = withFallback(await startChatServer(STALL), 50);
-    expect(await translate(translator)).toEqual(['Hola (fallback)']);
+    const translator = createTranslatorWithFallback(
+      await startChatServer(STALL),
+      50,
+    );
+    expect(await translateSample(translator)).toEqual(['Hola (fallback)']);
   });
 
   test('does not fall back on a refusal', async () => {
-    const translator = withFallback(await startChatServer(REFUSAL));
-    await expect(translate(translator)).rejects.toMatchObject({
+    const translator = createTranslatorWithFallback(
+      await startChatServer(REFUSAL),
+    );
+    await expect(translateSample(translator)).rejects.toMatchObject({
       reason: 'REFUSED',
     });
   });

@@ -27,7 +27,7 @@ describe.skipIf(shouldSkip)('llama-server', () => {
   });
   afterAll(() => server?.stop());
 
-  function complete(overrides, serverOverrides) {
+  function requestOutputs(overrides, serverOverrides) {
     return requestCompletion(
       { ...server, ...serverOverrides },
       {
@@ -63,14 +63,14 @@ describe.skipIf(shouldSkip)('llama-server', () => {
   });
 
   test('reports output that stops at max_tokens as invalid', async () => {
-    await expect(complete({ maxTokens: 5 })).rejects.toThrow(
+    await expect(requestOutputs({ maxTokens: 5 })).rejects.toThrow(
       new InvalidOutputError('finish_reason is length, not stop'),
     );
   });
 
   test('refuses input that overflows the context', async () => {
     await expect(
-      complete({ input: { texts: ['word '.repeat(2000)] } }),
+      requestOutputs({ input: { texts: ['word '.repeat(2000)] } }),
     ).rejects.toMatchObject({
       reason: 'REFUSED',
       message: expect.stringContaining('HTTP 400'),
@@ -78,7 +78,7 @@ describe.skipIf(shouldSkip)('llama-server', () => {
   });
 
   test('reports a wrong token as an unavailable engine', async () => {
-    await expect(complete({}, { token: 'wrong' })).rejects.toMatchObject({
+    await expect(requestOutputs({}, { token: 'wrong' })).rejects.toMatchObject({
       reason: 'ENGINE_UNAVAILABLE',
     });
   });

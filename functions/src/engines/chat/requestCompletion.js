@@ -3,8 +3,9 @@ import { z } from 'zod';
 
 import { ServiceError } from '../../callable/ServiceError.js';
 import { getWeightedLength } from '../../translation/detection/scripts.js';
+import { parseJson } from '../../utils/parseJson.js';
 import { InvalidOutputError } from '../engineErrors.js';
-import { parseJson, requestEngineJson } from '../requestEngineServer.js';
+import { requestEngineJson } from '../requestEngineServer.js';
 
 const BASE_TOKEN_COUNT = 256;
 // Enough for the scripts that tokenize worst, such as Tamil.
@@ -24,10 +25,6 @@ const completionSchema = z.object({
     )
     .min(1),
 });
-
-function createRefusalError() {
-  return new ServiceError(ErrorReason.REFUSED, 'the language model refused');
-}
 
 export function estimateMaxTokens(text) {
   return Math.ceil(
@@ -75,7 +72,7 @@ export async function requestCompletion(server, request, signal) {
     finishReason === 'content_filter' ||
     parseJson(z.object({ isRefused: z.literal(true) }), content)
   ) {
-    throw createRefusalError();
+    throw new ServiceError(ErrorReason.REFUSED, 'the language model refused');
   }
   if (finishReason !== 'stop') {
     throw new InvalidOutputError(`finish_reason is ${finishReason}, not stop`);

@@ -117,10 +117,9 @@ export async function detectLanguage(
   ) {
     return { code: null, isReliable };
   }
-  const [markedCode] =
-    Object.entries(LANGUAGE_MARKS).find(([, mark]) =>
-      mark.test(composedText),
-    ) ?? [];
+  const markedCode = Object.keys(LANGUAGE_MARKS).find(code =>
+    LANGUAGE_MARKS[code].test(composedText),
+  );
   const code =
     !isReliable && markedCode
       ? markedCode

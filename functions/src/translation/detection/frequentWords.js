@@ -1,4 +1,4 @@
-// The n-gram detector has little to go on in a few short words, which are usually frequent ones.
+// The n-gram detector is unreliable on a few short words, which are usually frequent ones.
 // The lists are model-written.
 const WORDS_BY_LANGUAGE = {
   de: 'der die das den dem ein eine einen und oder ist sind bin hat habe haben ich du sie wir mir mich dich mein dein nicht kein mit von zu zum zur für auf im wo was wie wann wer kann gut sehr auch hier bis noch',

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 
 import { resolveSource } from './resolveSource.js';
 
-function resolve(request) {
+function resolveRequest(request) {
   return resolveSource({
     sourceLang: 'auto',
     targetLang: 'th',
@@ -28,7 +28,7 @@ describe('text', () => {
     ['أين المحطة؟', 'ar'],
     ['見て https://example.com/a-long-english-path-name', 'ja'],
   ])('detects %j as %s', async (text, expectedCode) => {
-    expect((await resolve({ text })).sourceLang).toBe(expectedCode);
+    expect((await resolveRequest({ text })).sourceLang).toBe(expectedCode);
   });
 
   test.each([
@@ -46,7 +46,9 @@ describe('text', () => {
   ])(
     'detects %j for a user of %j as %s',
     async (text, preferredLangs, code) => {
-      expect((await resolve({ text, preferredLangs })).sourceLang).toBe(code);
+      expect((await resolveRequest({ text, preferredLangs })).sourceLang).toBe(
+        code,
+      );
     },
   );
 
@@ -56,12 +58,12 @@ describe('text', () => {
       targetLang: 'en',
       preferredLangs: ['en'],
     };
-    expect((await resolve(request)).sourceLang).not.toBe('en');
+    expect((await resolveRequest(request)).sourceLang).not.toBe('en');
   });
 
   test('reports text that is already in the target language', async () => {
     await expect(
-      resolve({ text: 'Where is the station?', targetLang: 'en' }),
+      resolveRequest({ text: 'Where is the station?', targetLang: 'en' }),
     ).rejects.toMatchObject({
       reason: 'SAME_LANGUAGE',
       details: { detectedLang: 'en' },
@@ -72,7 +74,7 @@ describe('text', () => {
     'სად არის სადგური?',
     'Magandang umaga, nasaan po ang pinakamalapit na istasyon ng tren?',
   ])('reports the unsupported language of %j', async text => {
-    await expect(resolve({ text })).rejects.toMatchObject({
+    await expect(resolveRequest({ text })).rejects.toMatchObject({
       reason: 'UNSUPPORTED_LANGUAGE',
     });
   });
@@ -88,7 +90,7 @@ describe('segments', () => {
       'OPEN',
       '枝豆',
     ];
-    expect(await resolve({ segments, targetLang: 'en' })).toEqual({
+    expect(await resolveRequest({ segments, targetLang: 'en' })).toEqual({
       sourceLang: 'ja',
       texts: ['醤油ラーメン', '枝豆'],
     });
@@ -99,7 +101,7 @@ describe('segments', () => {
       'Bitte die Enten nicht füttern',
       'Please do not feed the ducks',
     ];
-    expect(await resolve({ segments, targetLang: 'en' })).toEqual({
+    expect(await resolveRequest({ segments, targetLang: 'en' })).toEqual({
       sourceLang: 'de',
       texts: ['Bitte die Enten nicht füttern'],
     });
@@ -109,8 +111,8 @@ describe('segments', () => {
     [['Please do not feed the ducks', '12'], 'SAME_LANGUAGE'],
     [['850円', '', '12:30'], 'NO_TEXT'],
   ])('rejects %j with %s', async (segments, reason) => {
-    await expect(resolve({ segments, targetLang: 'en' })).rejects.toMatchObject(
-      { reason },
-    );
+    await expect(
+      resolveRequest({ segments, targetLang: 'en' }),
+    ).rejects.toMatchObject({ reason });
   });
 });

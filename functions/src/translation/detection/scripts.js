@@ -21,7 +21,7 @@ const patternsByGroup = new Map(
   }),
 );
 
-/** Returns the length of `text` in Latin letters' worth: a CJK character says more than one. */
+/** Returns the length of `text` with each CJK character weighted as several Latin letters. */
 export function getWeightedLength(text) {
   const wideCount = text.match(WIDE_CHARACTER)?.length ?? 0;
   return text.length + wideCount * (WIDE_CHARACTER_WEIGHT - 1);

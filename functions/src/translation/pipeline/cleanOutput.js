@@ -41,13 +41,12 @@ export function decodeEntities(text) {
 
 /** Removes what an engine added around its output: a preamble, note, fence, quotes or entities. */
 export function cleanOutput(output, sourceText) {
-  const decodedOutput =
-    sourceText.search(ENTITY) === -1 ? decodeEntities(output) : output;
-  return ADDITIONS.filter(
-    ({ sourceMark }) => !sourceMark.test(sourceText),
-  ).reduce(
-    (text, { addition, replacement }) =>
-      text.replace(addition, replacement).trim(),
-    decodedOutput.trim(),
-  );
+  const hasSourceEntities = sourceText.search(ENTITY) !== -1;
+  let text = (hasSourceEntities ? output : decodeEntities(output)).trim();
+  for (const { sourceMark, addition, replacement } of ADDITIONS) {
+    if (!sourceMark.test(sourceText)) {
+      text = text.replace(addition, replacement).trim();
+    }
+  }
+  return text;
 }

@@ -25,6 +25,9 @@ const CLOSE_LANGUAGE_GROUPS = [
   ['cs', 'sk'],
   ['zh-Hans', 'zh-Hant'],
 ];
+// One untranslated line outweighs any number of missing terms, and a term outweighs a question.
+const PENALTIES = { untranslated: 10_000, missingTerm: 2, lostQuestion: 1 };
+
 const OTHER_CHINESE_VARIANT = { 'zh-Hans': 'zh-Hant', 'zh-Hant': 'zh-Hans' };
 const QUESTION_MARK = /[?？؟;\u037E]|[かの]。?$/;
 
@@ -128,8 +131,8 @@ export function getPenalty(verification) {
     return Infinity;
   }
   return (
-    (isUntranslated ? 10_000 : 0) +
-    (isQuestionLost ? 1 : 0) +
-    missingTerms.length * 2
+    (isUntranslated ? PENALTIES.untranslated : 0) +
+    (isQuestionLost ? PENALTIES.lostQuestion : 0) +
+    missingTerms.length * PENALTIES.missingTerm
   );
 }

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { getPenalty, verifyTranslation } from './verifyTranslation.js';
 
-function verify(sourceLang, targetLang, text, output) {
+function verifyOutput(sourceLang, targetLang, text, output) {
   return verifyTranslation({ text, terms: [] }, output, {
     sourceLang,
     targetLang,
@@ -27,7 +27,7 @@ test.each([
     '抱歉让您久等了',
   ],
 ])('accepts %s to %s: %j as %j', (...translation) => {
-  expect(getPenalty(verify(...translation))).toBe(0);
+  expect(getPenalty(verifyOutput(...translation))).toBe(0);
 });
 
 test.each([
@@ -37,11 +37,11 @@ test.each([
   ['ja', 'zh-Hans', '駅はどこ', '駅はどこ'],
   ['zh-Hant', 'ja', '請問最近的車站在哪裡', '請問最近的車站在哪裡'],
 ])('finds %s to %s untranslated: %j as %j', (...translation) => {
-  expect(verify(...translation).isUntranslated).toBe(true);
+  expect(verifyOutput(...translation).isUntranslated).toBe(true);
 });
 
 test('finds an output that stops after its first words corrupt', () => {
   const text =
     'We won the match, so dinner is at eight and everyone from the club is invited.';
-  expect(verify('en', 'es', text, 'Ganamos').isCorrupt).toBe(true);
+  expect(verifyOutput('en', 'es', text, 'Ganamos').isCorrupt).toBe(true);
 });

@@ -7,7 +7,7 @@ import {
 } from '@tolka/common';
 import { z } from 'zod';
 
-import { ServiceError } from '../callable/ServiceError.js';
+import { ServiceError } from './ServiceError.js';
 
 export const MAX_TERM_COUNT = 1000;
 

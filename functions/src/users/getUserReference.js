@@ -1,0 +1,3 @@
+export function getUserReference(firestore, uid) {
+  return firestore.collection('users').doc(uid);
+}
