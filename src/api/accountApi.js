@@ -13,7 +13,7 @@ import { withTimeout } from './withTimeout';
 // The token service answers this for a token that was revoked or whose user was deleted.
 const INVALID_TOKEN_STATUS = 400;
 
-async function requestIdToken(tokenUrl, refreshToken) {
+async function fetchIdToken(tokenUrl, refreshToken) {
   const response = await fetch(tokenUrl, {
     method: 'POST',
     headers: { 'Content-Type': 'application/x-www-form-urlencoded' },
@@ -51,7 +51,7 @@ export function createAccountApi({ auth }) {
 
     /** Resolves to an ID token of a user who is no longer signed in, or to null if that user is gone. */
     exchangeRefreshToken: (tokenUrl, refreshToken) =>
-      withTimeout(requestIdToken(tokenUrl, refreshToken)),
+      withTimeout(fetchIdToken(tokenUrl, refreshToken)),
 
     async signInWithPassword(email, password) {
       if (!(await runAuthRequest(signInIfConfirmed(auth, email, password)))) {

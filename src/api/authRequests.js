@@ -25,7 +25,7 @@ export function runAuthRequest(request) {
   return withTimeout(request.catch(throwApiError));
 }
 
-async function requestIdToken(auth, uid) {
+async function refreshIdToken(auth, uid) {
   await auth.authStateReady();
   const isSignedIn = () => auth.currentUser?.uid === uid;
   try {
@@ -49,5 +49,5 @@ async function requestIdToken(auth, uid) {
  * that was revoked or whose account was deleted ends here.
  */
 export function renewSession(auth, uid) {
-  return runAuthRequest(requestIdToken(auth, uid));
+  return runAuthRequest(refreshIdToken(auth, uid));
 }

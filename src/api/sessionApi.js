@@ -1,3 +1,4 @@
+import { SubscriptionStatus } from '@tolka/common';
 import { onIdTokenChanged, signInAnonymously } from 'firebase/auth';
 import { doc, onSnapshot } from 'firebase/firestore';
 
@@ -56,7 +57,7 @@ export function createSessionApi({ auth, firestore }) {
     watchSubscription(uid, onSubscription) {
       return watchDocument(
         `subscriptions/${uid}`,
-        ({ status = 'none', store = null, planId = null }) =>
+        ({ status = SubscriptionStatus.NONE, store = null, planId = null }) =>
           onSubscription({ status, store, planId }),
       );
     },

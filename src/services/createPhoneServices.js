@@ -46,7 +46,7 @@ export function createPhoneServices(configuration, onAuthCreated) {
     Skeleton,
     ...createCameraServices(),
     ...createVoiceServices(),
-    ...createExtensionServices({ auth, configuration }),
+    ...createExtensionServices(auth),
     ...createBillingServices(),
   };
 }

@@ -3,7 +3,7 @@ import { NativeModules } from 'react-native';
 import { createKeyboardBridge } from './keyboardBridge';
 import { createPlatformShareInbox } from './platformShareInbox';
 
-export function createExtensionServices({ auth }) {
+export function createExtensionServices(auth) {
   return {
     keyboardBridge: createKeyboardBridge(NativeModules.TolkaExtensions),
     shareInbox: createPlatformShareInbox(),

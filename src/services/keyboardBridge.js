@@ -1,4 +1,4 @@
-import { createTaskQueue } from './createTaskQueue';
+import { createTaskQueue } from '../utils/createTaskQueue';
 import {
   decodeDocument,
   DocumentName,

@@ -1,5 +1,5 @@
+import { createTaskQueue } from '../utils/createTaskQueue';
 import { classifyText } from './classifyText';
-import { createTaskQueue } from './createTaskQueue';
 
 export const MAX_SHARED_IMAGE_COUNT = 20;
 

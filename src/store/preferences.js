@@ -22,7 +22,7 @@ export const preferencesSlice = createSlice({
     appearance: 'system',
   },
   reducers: {
-    /** Sets the user's own language. If it was the frequent target, the two change places. */
+    /** Sets the user's own language. If it was the frequent target, the two are swapped. */
     setNativeLang(state, { payload: code }) {
       if (code === state.frequentLang) {
         state.frequentLang = state.nativeLang;

@@ -93,6 +93,12 @@ export const {
   selectCapabilities,
 } = sessionSlice.selectors;
 
+/** Returns the uid that records sync to, or null for a guest. */
+export function selectSyncUid(state) {
+  const account = selectAccount(state);
+  return account && !account.isGuest ? account.uid : null;
+}
+
 /** Returns today's `{day, translationsUsed, writeToolsUsed}`. */
 export const selectQuota = createSelector(
   [state => state.session.quota, selectDayKey],

@@ -47,7 +47,7 @@ function startClock({ store, services: { clock, appState } }) {
 }
 
 /** Signs in and loads the engines' capabilities, retrying with backoff until both succeed. */
-function connect(store) {
+function startConnecting(store) {
   let timer;
   let isStopped = false;
   async function attemptConnection(retryDelayMs) {
@@ -87,7 +87,7 @@ export function startSession({ store, services }) {
   function reconnect() {
     stopConnecting?.();
     stopConnecting = selectIsOnline(store.getState())
-      ? connect(store)
+      ? startConnecting(store)
       : undefined;
   }
 

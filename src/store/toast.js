@@ -6,7 +6,7 @@ export const toastSlice = createSlice({
   reducers: {
     /**
      * Shows `{messageKey, values, tone, onUndo}`. `messageKey` is `namespace:key`, `tone` is
-     * `success` (the default) or `danger`, and `onUndo` adds an Undo button.
+     * `success` (the default), `info` or `danger`, and `onUndo` adds an Undo button.
      */
     showToast(state, { payload }) {
       state.current = payload;

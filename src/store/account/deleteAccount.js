@@ -1,7 +1,6 @@
 import { ApiError, FailureReason } from '../../api/ApiError';
 import { callServer } from '../callServer';
-import { selectSyncUid } from '../records/changeRecords';
-import { selectUid } from '../session';
+import { selectSyncUid, selectUid } from '../session';
 import { showToast } from '../toast';
 import { signOutAccount } from './signOut';
 import { DELETION_KEY } from './storageKeys';
@@ -31,9 +30,11 @@ export function recoverDeletion() {
     const isDeleted =
       hasSessionEnded &&
       [null, deletion.uid].includes(selectSyncUid(getState()));
-    await (isDeleted
-      ? dispatch(finishDeletion())
-      : storage.removeItem(DELETION_KEY));
+    if (isDeleted) {
+      await dispatch(finishDeletion());
+    } else {
+      await storage.removeItem(DELETION_KEY);
+    }
     return isDeleted;
   };
 }

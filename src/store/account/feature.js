@@ -1,6 +1,6 @@
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { selectIsOnline } from '../network';
-import { selectSyncUid } from '../records/changeRecords';
-import { selectUid } from '../session';
+import { selectSyncUid, selectUid } from '../session';
 import { showToast } from '../toast';
 import {
   combineStops,
@@ -11,15 +11,13 @@ import { recoverDeletion } from './deleteAccount';
 
 /** Runs at start, on reconnecting and when the user changes; each of those retries a failure. */
 function startDeletionRecovery(store) {
-  let lastAttempt = Promise.resolve();
+  const enqueue = createTaskQueue();
   return runSelectorEffect(
     store,
     state => selectIsOnline(state) && selectUid(state),
     uid => {
       if (uid) {
-        lastAttempt = lastAttempt
-          .then(() => store.dispatch(recoverDeletion()))
-          .catch(() => {});
+        enqueue(() => store.dispatch(recoverDeletion())).catch(() => {});
       }
     },
   );

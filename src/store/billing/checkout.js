@@ -44,7 +44,7 @@ function confirmPayment(purchase) {
 
 /** Buys `planId` and resolves to an Outcome. */
 export function purchasePlan(planId) {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, _getState, { billing }) => {
     try {
       const { accountToken } = await dispatch(callServer('preparePurchase'));
       // Play would sell a second plan to a subscriber who reinstalled and did not restore.
@@ -67,11 +67,10 @@ export function purchasePlan(planId) {
 
 /** Binds the store account's purchases to this account, and resolves to an Outcome. */
 export function restorePurchases() {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, _getState, { billing }) => {
     try {
-      return RESTORE_OUTCOMES[
-        await dispatch(verifyPurchases(await billing.restore()))
-      ];
+      const purchases = await billing.restore();
+      return RESTORE_OUTCOMES[await dispatch(verifyPurchases(purchases))];
     } catch (error) {
       return error.reason === FailureReason.OFFLINE
         ? Outcome.OFFLINE
@@ -82,7 +81,7 @@ export function restorePurchases() {
 
 /** Opens the store's subscription settings. */
 export function manageSubscription() {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, _getState, { billing }) => {
     try {
       await billing.manage();
     } catch {

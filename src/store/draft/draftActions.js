@@ -15,10 +15,10 @@ import { translateDraft } from './translateDraft';
 /** Returns the language detected in the draft, or null. */
 export function selectDetectedLang(state) {
   const { result, failure } = selectDraft(state);
-  const isDetecting = selectSourceLang(state) === AUTO_LANGUAGE;
-  return (
-    (isDetecting && (failure?.detectedLang ?? result?.detectedLang)) || null
-  );
+  if (selectSourceLang(state) !== AUTO_LANGUAGE) {
+    return null;
+  }
+  return failure?.detectedLang ?? result?.detectedLang ?? null;
 }
 
 /** Sets the language pair and translates the draft again. */

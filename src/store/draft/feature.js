@@ -31,7 +31,7 @@ function startAutomaticTranslation(store) {
     }, TYPING_PAUSE_MS);
   }
 
-  function retryAfter(selectIsUnblocked, reason) {
+  function retryWhenUnblocked(selectIsUnblocked, reason) {
     return watchSelector(store, selectIsUnblocked, isUnblocked => {
       if (
         isUnblocked &&
@@ -52,8 +52,8 @@ function startAutomaticTranslation(store) {
       state => selectDraft(state).lastRequest,
       request => request && clearTimeout(timer),
     ),
-    retryAfter(selectIsOnline, FailureReason.OFFLINE),
-    retryAfter(selectHasTranslationQuota, FailureReason.QUOTA_EXCEEDED),
+    retryWhenUnblocked(selectIsOnline, FailureReason.OFFLINE),
+    retryWhenUnblocked(selectHasTranslationQuota, FailureReason.QUOTA_EXCEEDED),
     () => clearTimeout(timer),
   ]);
 }

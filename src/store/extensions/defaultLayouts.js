@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { writeKeyboardPrefs } from './keyboardActions';
 
 /** The layout in keyboard/data/layouts that suits each language. Any other language gets English. */
-export const LAYOUT_IDS_BY_LANGUAGE = {
+const LAYOUT_IDS_BY_LANGUAGE = {
   ar: 'ar',
   de: 'de',
   es: 'es',

@@ -1,3 +1,4 @@
+import { createTaskQueue } from '../../utils/createTaskQueue';
 import { selectNativeLang } from '../preferences';
 import { selectAreRecordsLoaded } from '../records';
 import {
@@ -13,9 +14,9 @@ import { selectSharedState } from './selectSharedState';
 
 /** Runs `task` now and whenever the app becomes active, which is also when a failure is retried. */
 function runOnActivation(appState, task) {
-  let lastRun = Promise.resolve();
+  const enqueue = createTaskQueue();
   function scheduleRun() {
-    lastRun = lastRun.then(task).catch(() => {});
+    enqueue(task).catch(() => {});
   }
   scheduleRun();
   return {

@@ -1,18 +1,12 @@
 import { v7 as createTimeOrderedUuid } from 'uuid';
 
-import { selectAccount } from '../session';
+import { selectSyncUid } from '../session';
 import { findMissingField, resolveFields } from './collections';
 import { flushRecords } from './persistRecords';
 import { schedulePhotoDeletion } from './photos';
 import { createRevision, createTombstone, SyncState } from './revisions';
 import { selectLiveRecord, selectRecordsById } from './selectors';
 import { recordActions } from './slice';
-
-/** Returns the uid that records sync to, or null for a guest. */
-export function selectSyncUid(state) {
-  const account = selectAccount(state);
-  return account && !account.isGuest ? account.uid : null;
-}
 
 /** Puts `records` in the state as they are, and stores them in the background. */
 export function putRecords(collection, records) {

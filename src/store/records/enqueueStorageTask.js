@@ -1,8 +1,12 @@
-const lastTasks = new WeakMap();
+import { createTaskQueue } from '../../utils/createTaskQueue';
+
+const queuesByStorage = new WeakMap();
 
 /** Runs `task` after every task queued earlier for `storage`, so that writes cannot reorder. */
 export function enqueueStorageTask(storage, task) {
-  const result = (lastTasks.get(storage) ?? Promise.resolve()).then(task);
-  lastTasks.set(storage, Promise.allSettled([result]));
-  return result;
+  if (!queuesByStorage.has(storage)) {
+    queuesByStorage.set(storage, createTaskQueue());
+  }
+  const enqueue = queuesByStorage.get(storage);
+  return enqueue(task);
 }

@@ -1,10 +1,10 @@
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { Collection, COLLECTIONS } from './collections';
 import { enqueueStorageTask } from './enqueueStorageTask';
 import { deletePhotos } from './photos';
 import { isNewerRevision } from './revisions';
 import { selectRecordsById, selectStorageProblem } from './selectors';
 import { recordActions } from './slice';
-import { splitIntoChunks } from './splitIntoChunks';
 import {
   decodeRecord,
   getStorageKey,
@@ -12,15 +12,14 @@ import {
   RECENT_KEYS_KEY,
 } from './storageFormat';
 
-function readKeys(collection, keys) {
+function readRecordsByKey(collection, keys) {
   return async (dispatch, getState, { storage }) => {
     const records = [];
     const problems = {};
     for (const chunk of splitIntoChunks(keys, MAX_KEYS_PER_CALL)) {
       const values = await storage.getMany(chunk);
-      for (const key of chunk.filter(
-        chunkKey => typeof values[chunkKey] === 'string',
-      )) {
+      const storedKeys = chunk.filter(key => typeof values[key] === 'string');
+      for (const key of storedKeys) {
         const { record, problem } = decodeRecord(key, values[key]);
         if (problem) {
           problems[key] = problem;
@@ -48,17 +47,19 @@ function filterKeys(keys, collection) {
   return keys.filter(key => key.startsWith(prefix));
 }
 
-async function readAllRecords(dispatch, getState, { storage }) {
+async function readAllRecords(dispatch, _getState, { storage }) {
   const recentKeys = (await storage.getItem(RECENT_KEYS_KEY)) ?? '';
   await dispatch(
-    readKeys(
+    readRecordsByKey(
       Collection.TRANSLATIONS,
       filterKeys(recentKeys.split('\n'), Collection.TRANSLATIONS),
     ),
   );
   const allKeys = await storage.getAllKeys();
   for (const collection of COLLECTIONS) {
-    await dispatch(readKeys(collection, filterKeys(allKeys, collection)));
+    await dispatch(
+      readRecordsByKey(collection, filterKeys(allKeys, collection)),
+    );
   }
 }
 

@@ -1,10 +1,10 @@
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { showToast } from '../toast';
 import { Collection } from './collections';
 import { enqueueStorageTask } from './enqueueStorageTask';
 import { SyncState } from './revisions';
 import { selectRecordsById, selectTranslations } from './selectors';
 import { recordActions } from './slice';
-import { splitIntoChunks } from './splitIntoChunks';
 import {
   CHECKPOINT_KEY,
   encodeRecord,
@@ -90,7 +90,7 @@ async function writeDirtyRecords(dispatch, getState, { storage }) {
  * failure the records stay in memory and the next call retries them.
  */
 export function flushRecords() {
-  return (dispatch, getState, { storage }) =>
+  return (dispatch, _getState, { storage }) =>
     enqueueStorageTask(storage, () => dispatch(writeDirtyRecords));
 }
 
@@ -106,7 +106,7 @@ export function discardUnreadableRecords() {
 
 /** Removes every record and photo from the device without deleting anything on the server. */
 export function eraseRecords() {
-  return (dispatch, getState, { storage, photoFiles }) =>
+  return (dispatch, _getState, { storage, photoFiles }) =>
     enqueueStorageTask(storage, async () => {
       const allKeys = await storage.getAllKeys();
       await removeKeys(

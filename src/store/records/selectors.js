@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { groupBy } from '../../utils/groupBy';
 import { Collection } from './collections';
 import { StorageProblem } from './storageFormat';
 
@@ -49,16 +50,9 @@ export const selectAllTurns = createNewestFirstSelector(
   'createdAt',
 );
 
-const selectTurnsBySessionId = createSelector(selectAllTurns, turns => {
-  const turnsBySessionId = new Map();
-  for (const turn of [...turns].reverse()) {
-    if (!turnsBySessionId.has(turn.sessionId)) {
-      turnsBySessionId.set(turn.sessionId, []);
-    }
-    turnsBySessionId.get(turn.sessionId).push(turn);
-  }
-  return turnsBySessionId;
-});
+const selectTurnsBySessionId = createSelector(selectAllTurns, turns =>
+  groupBy([...turns].reverse(), turn => turn.sessionId),
+);
 
 /** Returns the turns of one session, oldest first. */
 export function selectConversationTurns(state, sessionId) {

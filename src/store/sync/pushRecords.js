@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '../../utils/splitIntoChunks';
 import { putRecords } from '../records/changeRecords';
 import { Collection, COLLECTIONS } from '../records/collections';
 import { SyncState } from '../records/revisions';
 import { selectRecordsById } from '../records/selectors';
-import { splitIntoChunks } from '../records/splitIntoChunks';
 import { showToast } from '../toast';
 import { applyDocuments } from './applyDocuments';
 import {
@@ -14,7 +14,7 @@ import { selectOutbox } from './selectors';
 
 const BATCH_SIZE = 50;
 
-/** Glossary deletions go first, to make room, and one by one, as the counter's rule requires. */
+/** Glossary deletions go first, to free capacity, and one by one, as the counter's rule requires. */
 function planBatches(collection, records) {
   const isSingle = record =>
     collection === Collection.GLOSSARY && record.isDeleted;
@@ -47,7 +47,7 @@ function markRejected(collection, records) {
 
 /** A rejected batch is halved until the rejected records are alone, so they block no others. */
 function pushBatch(run, collection, records) {
-  return async (dispatch, getState, { api }) => {
+  return async (dispatch, _getState, { api }) => {
     const { documents, isRejected } = await api.sync.pushDocuments({
       uid: run.uid,
       collectionName: collection,
@@ -64,10 +64,8 @@ function pushBatch(run, collection, records) {
     } else if (records.length === 1) {
       dispatch(markRejected(collection, records));
     } else {
-      for (const half of splitIntoChunks(
-        records,
-        Math.ceil(records.length / 2),
-      )) {
+      const halves = splitIntoChunks(records, Math.ceil(records.length / 2));
+      for (const half of halves) {
         await dispatch(pushBatch(run, collection, half));
       }
     }

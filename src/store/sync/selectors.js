@@ -1,11 +1,11 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { selectIsOnline } from '../network';
-import { selectSyncUid } from '../records/changeRecords';
 import { Collection, COLLECTIONS } from '../records/collections';
 import { selectGlossaryCapacity } from '../records/glossary';
 import { SyncState } from '../records/revisions';
 import { selectRecordsById } from '../records/selectors';
+import { selectSyncUid } from '../session';
 
 export const SyncStatus = Object.freeze({
   SYNCED: 'synced',

@@ -63,7 +63,7 @@ function createScheduler(store) {
   return { scheduleSync, stop };
 }
 
-function keepSynced({ store, services }) {
+function startScheduledSync({ store, services }) {
   const { scheduleSync, stop } = createScheduler(store);
   const syncEverything = () => scheduleSync(0, { retriesRejected: true });
 
@@ -78,7 +78,7 @@ function keepSynced({ store, services }) {
         scheduleSync(CHANGE_DELAY_MS);
       }
     }),
-    // A deleted entry may make room for one that the free limit rejected.
+    // A deleted entry may free capacity for one that the free limit rejected.
     watchSelector(store, selectGlossaryEntries, (entries, previousEntries) => {
       if (entries.length < previousEntries.length) {
         scheduleSync(CHANGE_DELAY_MS, { retriesRejected: true });
@@ -90,6 +90,6 @@ function keepSynced({ store, services }) {
 /** Syncs in the background whenever an account is signed in and online. */
 export function startSync({ store, services }) {
   return runSelectorEffect(store, selectActiveSyncUid, uid =>
-    uid ? keepSynced({ store, services }) : undefined,
+    uid ? startScheduledSync({ store, services }) : undefined,
   );
 }
