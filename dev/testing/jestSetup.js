@@ -11,6 +11,11 @@ jest.mock('react-native-keyboard-controller', () =>
 );
 require('@shopify/flash-list/jestSetup');
 
+// Quotas reset at UTC midnight and History groups rows by day, so each file starts at noon.
+const getRealTime = Date.now;
+const offsetMs = new Date().setUTCHours(12, 0, 0, 0) - getRealTime();
+Date.now = () => getRealTime() + offsetMs;
+
 configure({ asyncUtilTimeout: 10_000 });
 setUpTests();
 // @gorhom/bottom-sheet triggers a Reanimated warning in each of its hooks.

@@ -2,25 +2,15 @@ import { act, render, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../src/App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { createStore } from '../../src/store/createStore';
 import { selectAreRecordsLoaded } from '../../src/store/records';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { seedStorage } from '../fakes/seedStorage';
+import { createTestStore } from './createTestStore';
 
 /**
- * Renders the whole app on fakes. `options` go to createFakeServices, `storedSlices` to
- * seedStorage, and `route` (`[name, params]`) is opened first. To restart the app, unmount it and
- * pass the same `services`.
+ * Renders the whole app on the store of `createTestStore(options)`, and opens `route`
+ * (`[name, params]`). To restart the app, unmount it and pass the same `services`.
  */
-export async function renderApp({
-  route,
-  storedSlices,
-  services: givenServices,
-  ...options
-} = {}) {
-  const services = givenServices ?? createFakeServices(options);
-  await seedStorage(services.storage, storedSlices);
-  const store = createStore(services);
+export async function renderApp({ route, ...options } = {}) {
+  const { store, services } = await createTestStore(options);
   const { unmount } = render(<App services={services} store={store} />);
   await waitFor(() => {
     expect(

@@ -1,3 +1,4 @@
+import { flushPromises } from './flushPromises';
 import { startTestStore } from './startTestStore';
 
 export function createInboxRow(fields) {
@@ -11,10 +12,6 @@ export function createInboxRow(fields) {
     createdAtMs: Date.now(),
     ...fields,
   };
-}
-
-export function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
 }
 
 /** Starts the store. `dispatch` and `activate` also wait for the bridge to become idle. */

@@ -1,9 +1,7 @@
-import { createStore } from '../../src/store/createStore';
 import { selectAreRecordsLoaded } from '../../src/store/records';
 import { startStore } from '../../src/store/startStore';
 import { watchSelector } from '../../src/store/watchSelector';
-import { createFakeServices } from '../fakes/createFakeServices';
-import { seedStorage } from '../fakes/seedStorage';
+import { createTestStore } from './createTestStore';
 
 const stopFunctions = new Set();
 
@@ -11,15 +9,9 @@ afterEach(() => {
   stopFunctions.forEach(stop => stop());
 });
 
-/** Starts the real store on fakes, without screens, until the test ends. Options are renderApp's. */
-export async function startTestStore({
-  storedSlices,
-  services: givenServices,
-  ...options
-} = {}) {
-  const services = givenServices ?? createFakeServices(options);
-  await seedStorage(services.storage, storedSlices);
-  const store = createStore(services);
+/** Runs the store of `createTestStore(options)`, without screens, until the test ends. */
+export async function startTestStore(options) {
+  const { store, services } = await createTestStore(options);
   const recordsLoaded = new Promise(resolve =>
     watchSelector(store, selectAreRecordsLoaded, resolve),
   );

@@ -1,11 +1,8 @@
 import { createFakeShareSender } from '../../dev/fakes/createFakeShareSender';
 import { createObservable } from '../../dev/fakes/createObservable';
+import { flushPromises } from '../../dev/testing/flushPromises';
 import textVectors from '../../keyboard/test-vectors/shared/share-text.json';
 import { createShareInbox, MAX_SHARED_IMAGE_COUNT } from './shareInbox';
-
-function flushPromises() {
-  return new Promise(resolve => setImmediate(resolve));
-}
 
 function createInbox(initialShare) {
   const { sender, ...modules } = createFakeShareSender({ initialShare });

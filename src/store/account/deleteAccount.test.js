@@ -1,4 +1,4 @@
-import { flushPromises } from '../../../dev/testing/startExtensionsApp';
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { startTestStore } from '../../../dev/testing/startTestStore';
 import { ApiError } from '../../api/ApiError';
 import { flushRecords, saveTranslation, selectTranslations } from '../records';
@@ -10,7 +10,7 @@ import {
 import { selectToast } from '../toast';
 import { deleteAccount } from '.';
 
-/** `handleDeletion(endSession)` plays the server. The phone holds one History row. */
+/** `handleDeletion(endSession)` is the server's handler. The phone holds one History row. */
 async function startPhone(handleDeletion) {
   const phone = await startTestStore({ account: ACCOUNT });
   const { api } = phone.services;

@@ -1,6 +1,6 @@
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import {
   createInboxRow,
-  flushPromises,
   startExtensionsApp,
 } from '../../../dev/testing/startExtensionsApp';
 import defaultPrefs from '../../../keyboard/test-vectors/shared/default-prefs.json';

@@ -1,3 +1,4 @@
+import { createSyncServer } from '../../../dev/fakes/createSyncServer';
 import { signOutAccount } from '../account';
 import { setHistoryEnabled } from '../preferences';
 import {
@@ -24,7 +25,6 @@ import {
   selectSyncStatus,
 } from './selectors';
 import { syncRecords } from './syncRecords';
-import { createSyncServer } from '../../../dev/fakes/createSyncServer';
 import { connectDevice, readRecords, syncInOrder } from './testing/syncDevices';
 
 function saveRow(id, fields) {
@@ -187,7 +187,9 @@ describe('pushing', () => {
     const { first, second } = await connectPhones({
       isRefused: ({ id }) => id === 'b',
     });
-    ['a', 'b', 'c'].forEach(id => first.dispatch(saveRow(id)));
+    first.dispatch(saveRow('a'));
+    first.dispatch(saveRow('b'));
+    first.dispatch(saveRow('c'));
 
     await syncInOrder(first, second);
 
@@ -273,7 +275,7 @@ describe('accounts', () => {
     const { first } = await connectPhones();
     const { api } = first.services;
     const { pullDocuments } = api.sync;
-    api.account = { signOut: async () => {} };
+    api.account = { signOut: jest.fn() };
     api.sync.pullDocuments = async request => {
       await first.dispatch(signOutAccount());
       await pullDocuments(request);
@@ -281,6 +283,7 @@ describe('accounts', () => {
 
     await first.dispatch(syncRecords());
 
+    expect(api.account.signOut).toHaveBeenCalled();
     expect(listIds(first)).toEqual([]);
     expect(first.storedValues.size).toBe(0);
   });

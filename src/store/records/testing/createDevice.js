@@ -62,6 +62,7 @@ export function createDevice({
     clock,
     storage: createMemoryStorage(storedValues),
     appState: { subscribe: () => () => {} },
+    documents: { deleteSharedFiles: async () => {} },
     photoFiles: {
       listFileNames: async () => [...fileNames],
       deleteFile: async fileName => fileNames.delete(fileName),
