@@ -11,6 +11,7 @@ import { showToast } from './toast';
  */
 
 const WRITE_DELAY_MS = 300;
+const UNREADABLE_KEY_PREFIX = 'unreadable/';
 
 /** Merges `{sliceName: storedFields}` into the root state. */
 export const restoreState = createAction('persistence/restoreState');
@@ -79,7 +80,7 @@ export async function loadPersistedSlices({ store, storage, slices }) {
         reportProblem(store, problem);
       }
       if (problem === 'unreadable') {
-        await storage.setItem(`unreadable/${key}`, serialized);
+        await storage.setItem(UNREADABLE_KEY_PREFIX + key, serialized);
       }
       if (problem !== 'newerFormat') {
         writableSlices.push(slice);
@@ -92,7 +93,18 @@ export async function loadPersistedSlices({ store, storage, slices }) {
   return { restoredNames: Object.keys(valuesByName), writableSlices };
 }
 
-/** Writes each slice shortly after it changes, and at once when the app leaves the foreground. */
+/** Removes the copies of unreadable slices, which can hold the user's text. */
+export async function removeUnreadableSlices(storage) {
+  const keys = await storage.getAllKeys();
+  await storage.removeMany(
+    keys.filter(key => key.startsWith(UNREADABLE_KEY_PREFIX)),
+  );
+}
+
+/**
+ * Writes each slice shortly after it changes, and at once when the app leaves the foreground. A
+ * write that failed is repeated at the next of those occasions.
+ */
 export function startPersistence({
   store,
   services: { storage, appState },
@@ -101,6 +113,7 @@ export function startPersistence({
   const writtenValues = new Map(
     slices.map(slice => [slice, selectStoredValue(slice, store.getState())]),
   );
+  const failedSlices = new Set();
   let timer = null;
 
   async function writeSlice(slice) {
@@ -111,14 +124,20 @@ export function startPersistence({
     writtenValues.set(slice, value);
     const key = getStorageKey(slice);
     try {
-      await (value === null
-        ? storage.removeItem(key)
-        : storage.setItem(
-            key,
-            JSON.stringify({ version: getCurrentVersion(slice), value }),
-          ));
+      if (value === null) {
+        await storage.removeItem(key);
+      } else {
+        const version = getCurrentVersion(slice);
+        await storage.setItem(key, JSON.stringify({ version, value }));
+      }
+      failedSlices.delete(slice);
     } catch {
-      reportProblem(store, 'writeFailed');
+      writtenValues.delete(slice);
+      // Reporting changes the store, which schedules another write, so it happens only once.
+      if (!failedSlices.has(slice)) {
+        failedSlices.add(slice);
+        reportProblem(store, 'writeFailed');
+      }
     }
   }
 

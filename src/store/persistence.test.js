@@ -1,5 +1,7 @@
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { flushPromises } from '../../dev/testing/flushPromises';
 import { startTestStore } from '../../dev/testing/startTestStore';
+import { signOutAccount } from './account';
 import { createStore } from './createStore';
 import { loadPersistedSlices } from './persistence';
 import {
@@ -63,7 +65,7 @@ test('never overwrites a newer format', async () => {
   expect(services.storage.items.get(KEY)).toBe(serialized);
 });
 
-test('keeps a copy of an unreadable value and says so', async () => {
+test('keeps a copy of an unreadable value and shows a toast', async () => {
   const { store, services } = await startTestStore({
     services: createServicesWith('{"vers'),
   });
@@ -80,9 +82,36 @@ test('shows an error when the disk is full', async () => {
 
   store.dispatch(setAppearance('dark'));
   stop();
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(selectToast(store.getState()).messageKey).toBe(
     'common:storage.writeFailed',
   );
+});
+
+test('repeats a failed write when the app leaves the foreground', async () => {
+  const { store, services } = await startTestStore();
+  const setItem = jest
+    .spyOn(services.storage, 'setItem')
+    .mockRejectedValue(new Error('disk is full'));
+  store.dispatch(setAppearance('dark'));
+  services.appState.setActive(false);
+  await flushPromises();
+  setItem.mockRestore();
+
+  services.appState.setActive(false);
+
+  expect(JSON.parse(services.storage.items.get(KEY)).value.appearance).toBe(
+    'dark',
+  );
+});
+
+test('removes the copy of an unreadable value on sign-out', async () => {
+  const { store, services } = await startTestStore({
+    services: createServicesWith('{"vers'),
+  });
+
+  await store.dispatch(signOutAccount());
+
+  expect(services.storage.items.has(`unreadable/${KEY}`)).toBe(false);
 });
