@@ -5,11 +5,8 @@ import { createPhoneServices } from '../src/services/createPhoneServices';
 import { DEV_CONFIGURATION } from './configuration';
 import { createFakeBillingServices } from './fakes/billingServices';
 import { connectEmulators } from './firebase';
-import { HOST } from './stack/addresses.mjs';
 
 // The iOS Simulator shares the computer's loopback; on Android, `adb reverse` forwards the ports.
-const services = createPhoneServices(DEV_CONFIGURATION, auth =>
-  connectEmulators(auth, HOST),
-);
+const services = createPhoneServices(DEV_CONFIGURATION, connectEmulators);
 
-registerApp({ ...services, ...createFakeBillingServices({}) });
+registerApp({ ...services, ...createFakeBillingServices(services.device) });

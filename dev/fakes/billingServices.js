@@ -19,7 +19,7 @@ const SAMPLE_PLANS = [
   },
 ];
 
-const stall = () => new Promise(() => {});
+const neverSettle = () => new Promise(() => {});
 
 /**
  * A store account with at most one subscription. `settings.availability` is `available`,
@@ -54,17 +54,17 @@ function createFakeBilling(storeName, { status, ...initialSettings }) {
     changeCount.set(changeCount.get() + 1);
   }
 
-  async function connect() {
+  async function connectToStore() {
     if (settings.availability === 'unavailable') {
       throw new Error('settings.availability is unavailable');
     }
     if (settings.availability === 'stalled') {
-      await stall();
+      await neverSettle();
     }
   }
 
   async function listPurchases() {
-    await connect();
+    await connectToStore();
     if (!subscription.get()) {
       return [];
     }
@@ -85,7 +85,7 @@ function createFakeBilling(storeName, { status, ...initialSettings }) {
     },
     canceled: async () => ({ outcome: 'canceled' }),
     failed: () => Promise.reject(new Error('settings.outcome is failed')),
-    stalled: stall,
+    stalled: neverSettle,
   };
 
   if (status) {
@@ -95,13 +95,13 @@ function createFakeBilling(storeName, { status, ...initialSettings }) {
 
   const billing = {
     storeName,
-    getPlans: () => connect().then(() => settings.plans),
+    getPlans: () => connectToStore().then(() => settings.plans),
     purchase: (planId, accountToken) =>
       checkouts[settings.outcome]({ planId, accountToken }),
     status: listPurchases,
     restore: listPurchases,
     async manage() {
-      await connect();
+      await connectToStore();
       billing.manageCount += 1;
     },
     finish: async () =>

@@ -29,7 +29,7 @@ export function createFakeKeyboard({
     };
   }
 
-  function writeTo(map) {
+  function createWriter(map) {
     return async (name, text) => {
       if (keyboard.isStorageFull) {
         throw new Error(`document ${name} could not be written`);
@@ -75,11 +75,11 @@ export function createFakeKeyboard({
 
   const nativeModule = {
     readDocument: async name => documents.get(name) ?? null,
-    writeDocument: writeTo(documents),
+    writeDocument: createWriter(documents),
     removeDocument: async name => void documents.delete(name),
     listDocuments: async () => keyboard.listNames(),
     getDocumentUri: async name => documents.get(name),
-    writeSecret: writeTo(secrets),
+    writeSecret: createWriter(secrets),
     removeSecret: async name => void secrets.delete(name),
     getKeyboardStatus: async () => ({
       isEnabled: getSettings().isEnabled,

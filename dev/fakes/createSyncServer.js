@@ -52,7 +52,7 @@ export function createSyncServer({ isRefused = () => false } = {}) {
   /** After `disconnectAfter(count)`, only that many more requests and responses get through. */
   function connect() {
     let remainingMessageCount = Infinity;
-    async function transmit(message) {
+    async function transmitMessage(message) {
       remainingMessageCount -= 1;
       if (remainingMessageCount < 0) {
         throw new Error('the connection was lost');
@@ -64,9 +64,9 @@ export function createSyncServer({ isRefused = () => false } = {}) {
       disconnectAfter(messageCount) {
         remainingMessageCount = messageCount;
       },
-      saveProfile: transmit,
+      saveProfile: transmitMessage,
       pushDocuments: async request =>
-        transmit(writeDocuments(await transmit(request))),
+        transmitMessage(writeDocuments(await transmitMessage(request))),
       async pullDocuments({ uid, collectionName, afterMs, onPage }) {
         let page = [{ syncedAtMs: afterMs }];
         do {
@@ -75,7 +75,7 @@ export function createSyncServer({ isRefused = () => false } = {}) {
             .filter(document => document.syncedAtMs > pageStartMs)
             .slice(0, PAGE_SIZE);
           server.readCount += page.length;
-          await onPage(await transmit(page));
+          await onPage(await transmitMessage(page));
         } while (page.length === PAGE_SIZE);
       },
     };

@@ -4,7 +4,7 @@ import { createFakeKeyboard } from './createFakeKeyboard';
 import { createFakeShareSender } from './createFakeShareSender';
 import { createObservable } from './createObservable';
 
-/** The real bridge on a fake native module. `fakeKeyboard` plays the system and the extensions. */
+/** The real bridge on a fake native module. `fakeKeyboard` simulates the system and the extensions. */
 export function createFakeKeyboardServices(options) {
   const { keyboard, nativeModule } = createFakeKeyboard(options);
   return {

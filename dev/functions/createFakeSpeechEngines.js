@@ -27,7 +27,7 @@ export function createFakeSynthesizer() {
       );
       const samples = Int16Array.from(
         { length: durationSeconds * SAMPLE_RATE },
-        (value, index) => {
+        (_value, index) => {
           const phase = (Math.PI * index) / SAMPLE_RATE;
           const envelope = Math.sin(phase * SYLLABLES_PER_SECOND) ** 2;
           return AMPLITUDE * envelope * Math.sin(2 * phase * pitchHz);
@@ -38,7 +38,7 @@ export function createFakeSynthesizer() {
   };
 }
 
-/** Hears the same greeting in every recording. */
+/** Returns the same greeting for every recording. */
 export function createFakeTranscriber() {
   return {
     languageCodes: PHRASE_LANGUAGES,

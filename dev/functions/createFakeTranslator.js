@@ -12,18 +12,27 @@ import {
 } from '../../functions/src/translation/pipeline/sentences.js';
 import { findPhrase, markAsSample } from './phrasebook.js';
 
+// In each language's template, # stands for the words.
 const ENDINGS = {
-  statement: { ja: '#。', default: '#.' },
-  exclamation: { ja: '#！', es: '¡#!', fr: '# !', default: '#!' },
-  question: { ja: '#？', es: '¿#?', fr: '# ?', default: '#?' },
+  statement: { pattern: /[.。]$/, ja: '#。', default: '#.' },
+  exclamation: {
+    pattern: /[!！]$/,
+    ja: '#！',
+    es: '¡#!',
+    fr: '# !',
+    default: '#!',
+  },
+  question: {
+    pattern: /[?？]$/,
+    ja: '#？',
+    es: '¿#?',
+    fr: '# ?',
+    default: '#?',
+  },
 };
 
 function findEnding(text) {
-  return (
-    (/[.。]$/.test(text) && ENDINGS.statement) ||
-    (/[!！]$/.test(text) && ENDINGS.exclamation) ||
-    (/[?？]$/.test(text) && ENDINGS.question)
-  );
+  return Object.values(ENDINGS).find(({ pattern }) => pattern.test(text));
 }
 
 /** A question stays one; any other phrase ends as `sourceText` does. */

@@ -33,8 +33,9 @@ export function startEmulators({
     'firebase.dev.json',
     '--project',
     PROJECT_ID,
+    '--only',
+    'auth,firestore,functions',
   ];
-  args.push('--only', 'auth,firestore,functions');
   if (dataDirectory) {
     mkdirSync(dataDirectory, { recursive: true });
     args.push('--import', dataDirectory, '--export-on-exit');

@@ -75,9 +75,10 @@ export async function startProcess({
   child.stderr.on('data', handleOutput);
 
   while (!isReady) {
-    if (child.exitCode !== null) {
+    const exitStatus = child.exitCode ?? child.signalCode;
+    if (exitStatus !== null) {
       throw new Error(
-        `${command} exited with code ${child.exitCode}:\n${startupOutput}`,
+        `${command} exited with status ${exitStatus}:\n${startupOutput}`,
       );
     }
     await delay(POLL_INTERVAL_MS);

@@ -83,7 +83,7 @@ Test logins (password ${TEST_PASSWORD}): ${TEST_LOGINS.map(login => login.email)
   return stopFunctions;
 }
 
-const starting = startStack().catch(error => {
+const stackPromise = startStack().catch(error => {
   console.error(error.message);
   process.exit(1);
 });
@@ -93,7 +93,7 @@ async function stopStack() {
   if (!isStopping) {
     isStopping = true;
     console.log('\nStopping and saving the emulators’ data…');
-    await Promise.all((await starting).map(stop => stop()));
+    await Promise.all((await stackPromise).map(stop => stop()));
     process.exit(0);
   }
 }

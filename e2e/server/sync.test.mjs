@@ -9,7 +9,6 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { DEV_CONFIGURATION } from '../../dev/configuration.js';
 import { writePlan } from '../../dev/emulatorAdmin.mjs';
 import { connectEmulators } from '../../dev/firebase.js';
-import { HOST } from '../../dev/stack/addresses.mjs';
 import { createTestAccount, readLoginCode } from '../../dev/testLogins.mjs';
 import { createApi } from '../../src/api/createApi.js';
 import {
@@ -49,7 +48,7 @@ async function openPhone() {
     initializeApp(DEV_CONFIGURATION.firebase, randomUUID()),
   );
   onTestFinished(() => deleteApp(auth.app));
-  connectEmulators(auth, HOST);
+  connectEmulators(auth);
   const api = createApi(auth);
   const phone = await startDevice({ account: null, api });
   phone.dispatch(setInstallationId(randomUUID()));

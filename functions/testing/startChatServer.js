@@ -10,7 +10,7 @@ export function createCompletion(message, finishReason = 'stop') {
 }
 
 /**
- * Plays a Chat Completions server. Request N gets `script[N]`, or the last step once the script
+ * Simulates a Chat Completions server. Request N gets `script[N]`, or the last step once the script
  * ends. A step is an array of outputs, a Response, STALL, or a function from the input to one.
  */
 export async function startChatServer(...script) {

@@ -16,7 +16,7 @@ async function toSharedFile(file) {
     : { text: await file.text() };
 }
 
-/** Plays an Android app that shares whatever was last chosen or typed here. */
+/** Simulates an Android app that shares whatever was last chosen or typed here. */
 export function ShareControls({ phone: { services }, restart }) {
   const [request, setRequest] = useState(SAMPLES.text);
 

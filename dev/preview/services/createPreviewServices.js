@@ -5,7 +5,6 @@ import { indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
 import { DEV_CONFIGURATION } from '../../configuration';
 import { createFakeServices } from '../../fakes/createFakeServices';
 import { connectEmulators } from '../../firebase';
-import { HOST } from '../../stack/addresses.mjs';
 import { createPreviewBillingServices } from './billingServices';
 import { createPreviewCameraServices } from './cameraServices';
 import { createPreviewApi } from './createPreviewApi';
@@ -17,7 +16,7 @@ export function createPreviewServices(options) {
   const auth = initializeAuth(initializeApp(DEV_CONFIGURATION.firebase), {
     persistence: indexedDBLocalPersistence,
   });
-  connectEmulators(auth, HOST);
+  connectEmulators(auth);
   const fakes = createFakeServices(options);
   const services = {
     ...fakes,
@@ -28,7 +27,7 @@ export function createPreviewServices(options) {
     ...services,
     ...createPreviewCameraServices(services, options),
     ...createPreviewVoiceServices(services, options),
-    ...createPreviewExtensionServices(services, options),
-    ...createPreviewBillingServices(services, options),
+    ...createPreviewExtensionServices(options),
+    ...createPreviewBillingServices(services),
   };
 }

@@ -19,7 +19,7 @@ function createPersistentMap(key) {
 }
 
 /** As on a phone, the keyboard's status and documents outlast a restart of the app. */
-export function createPreviewExtensionServices(_services, options) {
+export function createPreviewExtensionServices(options) {
   return createFakeKeyboardServices({
     ...options,
     documents: createPersistentMap('extensions/documents'),
