@@ -16,16 +16,14 @@ const SOURCE_SETS = [
   { name: 'test', jarNames: ['junit4.jar', 'hamcrest.jar'] },
 ];
 
-export function getSourceDirectory(sourceSetName) {
+function getSourceDirectory(sourceSetName) {
   return path.join(MODULE_DIRECTORY, 'src', sourceSetName, 'kotlin');
 }
 
 /** Returns the paths of the source set's Kotlin files, relative to its source directory. */
 export function listSourceFiles(sourceSetName) {
   const directory = getSourceDirectory(sourceSetName);
-  if (!fs.existsSync(directory)) {
-    return [];
-  }
+
   return fs
     .readdirSync(directory, { recursive: true })
     .filter(file => file.endsWith('.kt'))
@@ -59,7 +57,7 @@ async function compileSourceSet(name, { classpath, friendPaths, outputPath }) {
     'kotlinc',
     [
       '-J-Xmx2g',
-      // The compiler exits before the optimizing JIT tier pays for itself.
+      // The compiler exits too soon to benefit from the optimizing JIT tier.
       '-J-XX:TieredStopAtLevel=1',
       '-J-XX:+UseSerialGC',
       ...['-jvm-target', '17', '-module-name', name],
@@ -89,9 +87,6 @@ export async function buildKotlin(sourceSetName) {
   const friendPaths = [];
   let hash = '';
   for (const { name, jarNames } of SOURCE_SETS.slice(0, lastIndex + 1)) {
-    if (listSourceFiles(name).length === 0) {
-      continue;
-    }
     classpath.push(...jarNames.map(getJarPath));
     hash = hashSources(name, hash);
     const outputPath = path.join(BUILD_DIRECTORY, `${name}.jar`);

@@ -74,7 +74,7 @@ test.each([
   ['tr', `${LATIN}çğıöşü`],
   ['uk', 'абвгґдеєжзиіїйклмнопрстуфхцчшщьюя'],
   ['vi', `${LATIN}ăâđêôơư`],
-])('the %s layout reaches its whole alphabet', (name, alphabet) => {
+])('the %s layout has every letter of its alphabet', (name, alphabet) => {
   const { rows, alternates } = readData(`layouts/${name}.json`);
 
   const keys = [...rows, ...Object.values(alternates)].join(' ').split(' ');

@@ -1,4 +1,4 @@
-// The native cores repeat a little of the JavaScript. These tests hold the copies together.
+// The native cores reimplement glossary matching and the limits. These tests keep them consistent.
 import fs from 'node:fs';
 
 import * as common from '@tolka/common';

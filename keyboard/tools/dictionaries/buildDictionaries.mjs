@@ -120,7 +120,8 @@ function writeDictionary(name, entries) {
 const allCodes = fs
   .readdirSync(LANGUAGE_DIRECTORY)
   .map(name => path.parse(name).name);
-for (const code of process.argv.length > 2 ? process.argv.slice(2) : allCodes) {
+const requestedCodes = process.argv.slice(2);
+for (const code of requestedCodes.length > 0 ? requestedCodes : allCodes) {
   const entries = buildEntries(readLanguage(code));
   const trigrams = getTrigramProbabilities(
     [...entries.keys()].map(word => word.toLocaleLowerCase(code)),

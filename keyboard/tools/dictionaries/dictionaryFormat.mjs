@@ -43,7 +43,10 @@ function buildTrie(entries) {
 function flattenNode(node, records, childListIndexes) {
   const children = [...node.children.values()]
     .map(child => flattenNode(child, records, childListIndexes))
-    .sort((a, b) => a.lowestValue - b.lowestValue || a.letter - b.letter);
+    .sort(
+      (first, second) =>
+        first.lowestValue - second.lowestValue || first.letter - second.letter,
+    );
   const key = children.map(child => Object.values(child)).join();
   if (!childListIndexes.has(key)) {
     childListIndexes.set(key, records.length);

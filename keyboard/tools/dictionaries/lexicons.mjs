@@ -12,6 +12,7 @@ const VIETNAMESE_RULES_URL = new URL(
 
 /** Shorter unranked words are mostly abbreviations, and would hide typos of common words. */
 const MIN_UNRANKED_LENGTH = 4;
+const MAX_EVERYDAY_SCOWL_LEVEL = 50;
 const MAX_RANKED_SCOWL_LEVEL = 70;
 const SCOWL_LEVEL_COSTS = {
   10: 115,
@@ -49,12 +50,15 @@ function createScowlLexicon(language) {
   const levels = readScowlLevels(MAX_RANKED_SCOWL_LEVEL);
   const spellings = new Map();
   const unrankedCosts = new Map();
-  // The most common casing wins. A lower-case word wins a tie, and also beats a name while it is in everyday use.
+  // The most common casing wins. A lower-case word wins a tie, and also takes priority over a name up to MAX_EVERYDAY_SCOWL_LEVEL.
   const getPriority = ([word, level]) =>
-    word === word.toLowerCase() && level <= 50 ? 0 : level;
-  for (const [word, level] of [...levels].sort(
-    (a, b) => getPriority(a) - getPriority(b),
-  )) {
+    word === word.toLowerCase() && level <= MAX_EVERYDAY_SCOWL_LEVEL
+      ? 0
+      : level;
+  const sortedLevels = [...levels].sort(
+    (first, second) => getPriority(first) - getPriority(second),
+  );
+  for (const [word, level] of sortedLevels) {
     const key = word.toLowerCase();
     if (spellings.has(key) || !language.wordPattern.test(key)) {
       continue;
@@ -105,11 +109,11 @@ function createVietnameseLexicon(language, rankedKeys) {
     ['', ...rules.onsets.split(' ')].flatMap(onset => {
       const isFrontOnly = rules.frontOnsets.includes(onset);
       const isBackOnly = rules.backOnsets.includes(onset);
-      const agrees = rime =>
+      const agreesWithOnset = rime =>
         rules.frontVowels.includes(rime[0]) ? !isBackOnly : !isFrontOnly;
       // The last letter of gi and qu doubles as the first letter of the rime: gìn, giếng, quỳnh.
       return rimes
-        .filter(agrees)
+        .filter(agreesWithOnset)
         .map(rime => (onset + rime).replace('gii', 'gi').replace('quu', 'qu'));
     }),
   );

@@ -7,6 +7,8 @@ import path from 'node:path';
 const require = createRequire(import.meta.url);
 
 const SCOWL_DIRECTORY = '/usr/share/dict/scowl';
+const SCOWL_FILE_NAME =
+  /^(?:english|american|british|variant_1)-[a-z-]+\.(\d+)$/;
 const TESSDATA_DIRECTORY = '/usr/share/tesseract-ocr/5/tessdata';
 const HUNSPELL_DIRECTORY = '/usr/share/hunspell';
 
@@ -58,15 +60,10 @@ export const RANKED_LIST_READERS = {
 /** Returns a Map from each American or British word to its SCOWL level: 10 is the most common, 95 the rarest. */
 export function readScowlLevels(maxLevel) {
   const levels = new Map();
-  for (const name of fs
-    .readdirSync(requireDebianFile(SCOWL_DIRECTORY, 'scowl'))
-    .sort()) {
-    const level = Number(
-      name.match(
-        /^(?:english|american|british|variant_1)-[a-z-]+\.(\d+)$/,
-      )?.[1],
-    );
-    if (!(level <= maxLevel)) {
+  const fileNames = fs.readdirSync(requireDebianFile(SCOWL_DIRECTORY, 'scowl'));
+  for (const name of fileNames.sort()) {
+    const level = Number(name.match(SCOWL_FILE_NAME)?.[1] ?? Infinity);
+    if (level > maxLevel) {
       continue;
     }
     for (const word of readLines(path.join(SCOWL_DIRECTORY, name))) {
