@@ -11,16 +11,63 @@ const ICON_ROOT = {
     'Import lucide-react-native/icons/NAME; the package root bundles every icon.',
 };
 
-/** Forbids production code in `files` to import from the directories or packages named. */
-function forbidImports(files, names) {
-  const patterns = [{ regex: `(^|/)(${['dev', ...names].join('|')})(/|$)` }];
+const NON_PRODUCTION_DIRECTORIES = ['dev', 'e2e', 'benchmarks', 'testing'];
+const FIREBASE_SDK = {
+  regex: '^@?firebase(/|$)',
+  message: 'Reach Firebase through src/api.',
+};
+
+// The layers of src/ that each layer may import, besides itself and utils.
+const ALLOWED_LAYERS = {
+  screens: [
+    'navigation',
+    'components',
+    'hooks',
+    'theme',
+    'store',
+    'i18n',
+    'api',
+  ],
+  navigation: ['screens', 'components', 'hooks', 'theme', 'store', 'i18n'],
+  components: ['hooks', 'theme', 'store', 'i18n', 'api'],
+  hooks: ['navigation', 'theme', 'store', 'i18n', 'api'],
+  store: ['i18n', 'api'],
+  services: ['api'],
+  api: [],
+  theme: [],
+  i18n: [],
+  utils: [],
+};
+const FIREBASE_LAYERS = ['api', 'services'];
+
+/** Forbids production code in `files` to import from `directories` or anything in `patterns`. */
+function forbidImports(files, directories, patterns = []) {
+  const names = [...NON_PRODUCTION_DIRECTORIES, ...directories];
+  const directoryPattern = {
+    regex: `^(\\.\\.?/)+(${names.join('|')})(/|$)`,
+    message: 'Imports point one way; see eslint.config.mjs.',
+  };
   return {
     files,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { paths: [ICON_ROOT], patterns }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [ICON_ROOT], patterns: [directoryPattern, ...patterns] },
+      ],
     },
   };
+}
+
+function restrictLayer([layer, allowedLayers]) {
+  const forbiddenLayers = Object.keys(ALLOWED_LAYERS).filter(
+    other => ![layer, 'utils', ...allowedLayers].includes(other),
+  );
+  return forbidImports(
+    [`src/${layer}/**`],
+    ['functions', ...forbiddenLayers],
+    FIREBASE_LAYERS.includes(layer) ? [] : [FIREBASE_SDK],
+  );
 }
 
 export default [
@@ -79,23 +126,15 @@ export default [
     rules: { 'max-lines-per-function': 'off' },
   },
 
-  // Imports point one way: screens → components and hooks → store → api → @tolka/common.
-  forbidImports(['index.js', 'functions/**', 'src/**'], []),
+  // The app and the server share code only through @tolka/common, which imports nothing.
+  forbidImports(['index.js', 'src/**'], ['functions']),
+  forbidImports(['src/App.js'], ['functions', 'services'], [FIREBASE_SDK]),
+  ...Object.entries(ALLOWED_LAYERS).map(restrictLayer),
+  forbidImports(['functions/index.js'], []),
+  forbidImports(['functions/src/**'], ['src', 'common', 'tools']),
   forbidImports(
-    ['src/App.js', 'src/{screens,navigation}/**'],
-    ['services', 'firebase'],
+    ['functions/common/**'],
+    [],
+    [{ regex: '^(?!\\./)', message: '@tolka/common has no dependencies.' }],
   ),
-  forbidImports(
-    ['src/{components,hooks,theme,i18n}/**'],
-    ['screens', 'services', 'firebase'],
-  ),
-  forbidImports(
-    ['src/store/**'],
-    ['screens', 'components', 'hooks', 'services', 'firebase'],
-  ),
-  forbidImports(
-    ['src/api/**'],
-    ['screens', 'components', 'hooks', 'store', 'services'],
-  ),
-  forbidImports(['src/services/**'], ['screens', 'components', 'store']),
 ];
