@@ -6,6 +6,12 @@ import {
 import { Dirs, FileSystem } from 'react-native-file-access';
 import Share from 'react-native-share';
 
+import {
+  convertUriToPath,
+  ensureDirectory,
+  removeDirectory,
+} from './fileSystem';
+
 const EXPORT_DIRECTORY = `${Dirs.CacheDir}/exports`;
 
 async function pickFile() {
@@ -28,7 +34,7 @@ async function readPickedFile({ uri }) {
   if (copy.status !== 'success') {
     throw new Error(`the picked file could not be copied: ${copy.copyError}`);
   }
-  const path = decodeURI(copy.localUri.replace('file://', ''));
+  const path = convertUriToPath(copy.localUri);
   try {
     return await FileSystem.readFile(path);
   } finally {
@@ -52,9 +58,7 @@ export const documents = {
   /** Offers `text` to the share sheet as a UTF-8 file. */
   async shareTextFile({ fileName, mimeType, text }) {
     const path = `${EXPORT_DIRECTORY}/${fileName}`;
-    if (!(await FileSystem.exists(EXPORT_DIRECTORY))) {
-      await FileSystem.mkdir(EXPORT_DIRECTORY);
-    }
+    await ensureDirectory(EXPORT_DIRECTORY);
     await FileSystem.writeFile(path, text);
     await Share.open({
       url: `file://${path}`,
@@ -64,9 +68,5 @@ export const documents = {
   },
 
   /** The receiving app may read a file after the share sheet closes, so none is deleted sooner. */
-  async deleteSharedFiles() {
-    if (await FileSystem.exists(EXPORT_DIRECTORY)) {
-      await FileSystem.unlink(EXPORT_DIRECTORY);
-    }
-  },
+  deleteSharedFiles: () => removeDirectory(EXPORT_DIRECTORY),
 };

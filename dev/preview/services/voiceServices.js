@@ -29,11 +29,10 @@ export const SAMPLE_SENTENCES = [
 ];
 
 function getScriptedText(script, locale) {
-  const [, text = script.en] =
-    Object.entries(script).find(
-      ([code]) => getLanguage(code).locale === locale,
-    ) ?? [];
-  return text;
+  const languageCode = Object.keys(script).find(
+    code => getLanguage(code).locale === locale,
+  );
+  return script[languageCode] ?? script.en;
 }
 
 /** Makes the fake recognizer hear `script` (language code → text) word by word, unless it is null. */
@@ -73,7 +72,11 @@ function createBrowserPlayer(player) {
       element.playbackRate = options.rate;
       element.onended = player.finish;
       // A browser without an audio device rejects play().
-      element.play().catch(() => options.signal.aborted || player.finish());
+      element.play().catch(() => {
+        if (!options.signal.aborted) {
+          player.finish();
+        }
+      });
       await player.play(audio, options);
       element.pause();
     },

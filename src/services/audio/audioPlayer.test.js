@@ -1,5 +1,6 @@
 import Sound from 'react-native-sound';
 
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { createAudioPlayer } from './audioPlayer';
 
 jest.mock('react-native-file-access', () => ({
@@ -33,7 +34,7 @@ async function startPlayback(loadError = null) {
       { rate: 1.5, signal: playback.controller.signal },
     ),
   ]);
-  await new Promise(setImmediate);
+  await flushPromises();
   return playback;
 }
 

@@ -1,6 +1,6 @@
 import Voice from '@react-native-voice/voice';
 
-// After this long without a final result, the last partial result stands.
+// After this long without a final result, the last partial result is used.
 const FINAL_RESULT_TIMEOUT_MS = 1200;
 const MAX_VOLUME = 10;
 
@@ -24,7 +24,7 @@ function getFailure({ code, message }) {
     : (FAILURES_BY_CODE[errorCode] ?? 'RECOGNITION_FAILED');
 }
 
-function recognize(platform, { locale, onPartialText, onLevel }) {
+function recognizeSegment(platform, { locale, onPartialText, onLevel }) {
   let text = '';
   let hasEnded = false;
   let finalResultTimer;
@@ -33,7 +33,7 @@ function recognize(platform, { locale, onPartialText, onLevel }) {
     resolveResult = resolve;
   });
 
-  async function end(failure) {
+  async function endRecognition(failure) {
     if (!hasEnded) {
       hasEnded = true;
       clearTimeout(finalResultTimer);
@@ -50,9 +50,9 @@ function recognize(platform, { locale, onPartialText, onLevel }) {
     }
   }
 
-  async function start() {
+  async function startRecognition() {
     if (!(await Voice.isAvailable())) {
-      await end('RECOGNITION_UNSUPPORTED');
+      await endRecognition('RECOGNITION_UNSUPPORTED');
     } else if (!hasEnded) {
       await Voice.start(locale, { REQUEST_PERMISSIONS_AUTO: false });
     }
@@ -64,23 +64,30 @@ function recognize(platform, { locale, onPartialText, onLevel }) {
   Voice.onSpeechResults = event => {
     updateText(event);
     if (isAndroid) {
-      end();
+      endRecognition();
     }
   };
-  Voice.onSpeechEnd = () => isAndroid || end();
-  Voice.onSpeechError = ({ error }) => end(getFailure(error));
+  Voice.onSpeechEnd = () => {
+    if (!isAndroid) {
+      endRecognition();
+    }
+  };
+  Voice.onSpeechError = ({ error }) => endRecognition(getFailure(error));
   Voice.onSpeechVolumeChanged = ({ value }) => onLevel(value / MAX_VOLUME);
-  start().catch(() => end('RECOGNITION_FAILED'));
+  startRecognition().catch(() => endRecognition('RECOGNITION_FAILED'));
 
   return {
     result,
     stop() {
       if (!hasEnded) {
-        finalResultTimer ??= setTimeout(() => end(), FINAL_RESULT_TIMEOUT_MS);
-        Voice.stop().catch(() => end());
+        finalResultTimer ??= setTimeout(
+          () => endRecognition(),
+          FINAL_RESULT_TIMEOUT_MS,
+        );
+        Voice.stop().catch(() => endRecognition());
       }
     },
-    cancel: () => end(),
+    cancel: () => endRecognition(),
   };
 }
 
@@ -90,6 +97,6 @@ export function createSpeechRecognizer(platform) {
      * Recognizes one segment of speech, which the phone may end at a pause. Returns
      * `{result, stop, cancel}`; `result` resolves to `{text, failure}` and never rejects.
      */
-    recognize: options => recognize(platform, options),
+    recognize: options => recognizeSegment(platform, options),
   };
 }

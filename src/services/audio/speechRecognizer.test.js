@@ -9,7 +9,7 @@ jest.mock('@react-native-voice/voice', () => ({
   destroy: jest.fn(async () => {}),
 }));
 
-function recognize(platform) {
+function startRecognition(platform) {
   return createSpeechRecognizer(platform).recognize({
     locale: 'en-US',
     onPartialText() {},
@@ -20,7 +20,7 @@ function recognize(platform) {
 afterEach(() => jest.useRealTimers());
 
 test('on Android, waits past the end of speech for the final result', async () => {
-  const { result } = recognize('android');
+  const { result } = startRecognition('android');
 
   Voice.onSpeechPartialResults({ value: ['I need a'] });
   Voice.onSpeechEnd();
@@ -30,7 +30,7 @@ test('on Android, waits past the end of speech for the final result', async () =
 });
 
 test('on iOS, treats results as partial until the end of speech', async () => {
-  const { result } = recognize('ios');
+  const { result } = startRecognition('ios');
 
   Voice.onSpeechResults({ value: ['I need a'] });
   Voice.onSpeechResults({ value: ['I need a taxi'] });
@@ -39,9 +39,9 @@ test('on iOS, treats results as partial until the end of speech', async () => {
   expect(await result).toEqual({ text: 'I need a taxi' });
 });
 
-test('settles for the last partial result when no final one follows a stop', async () => {
+test('uses the last partial result when no final one follows a stop', async () => {
   jest.useFakeTimers();
-  const { result, stop } = recognize('android');
+  const { result, stop } = startRecognition('android');
   Voice.onSpeechPartialResults({ value: ['Hello'] });
 
   stop();
@@ -64,7 +64,7 @@ test.each([
 ])(
   'maps the error %j to %s and keeps the text',
   async (error, expectedFailure) => {
-    const { result } = recognize('android');
+    const { result } = startRecognition('android');
     Voice.onSpeechPartialResults({ value: ['Hello'] });
 
     Voice.onSpeechError({ error });
@@ -76,7 +76,7 @@ test.each([
 test('reports a phone without a recognizer', async () => {
   Voice.isAvailable.mockResolvedValueOnce(false);
 
-  expect(await recognize('android').result).toMatchObject({
+  expect(await startRecognition('android').result).toMatchObject({
     failure: 'RECOGNITION_UNSUPPORTED',
   });
 });

@@ -1,5 +1,6 @@
 import Tts from 'react-native-tts';
 
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { speechSynthesizer } from './speechSynthesizer';
 
 jest.mock('react-native-tts', () => {
@@ -19,8 +20,6 @@ jest.mock('react-native-tts', () => {
     stop: jest.fn(),
   };
 });
-
-const flushPromises = () => new Promise(setImmediate);
 
 async function startSpeaking(rate = 1) {
   const controller = new AbortController();

@@ -1,28 +1,21 @@
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
 
-const DIRECTORY = `${Dirs.CacheDir}/audio`;
+import { ensureDirectory, removeDirectory } from '../fileSystem';
 
-async function resetDirectory() {
-  if (await FileSystem.exists(DIRECTORY)) {
-    await FileSystem.unlink(DIRECTORY);
-  }
-  await FileSystem.mkdir(DIRECTORY);
-}
+const DIRECTORY = `${Dirs.CacheDir}/audio`;
 
 /**
  * Deletes the files that a killed process left, and returns `withAudioFile(extension, task)`,
  * which runs `task(filePath)` and then deletes that file.
  */
 export function createTemporaryAudioFiles() {
-  const directoryReset = Promise.allSettled([resetDirectory()]);
+  const initialCleanup = Promise.allSettled([removeDirectory(DIRECTORY)]);
 
   return async function withAudioFile(extension, task) {
-    await directoryReset;
+    await initialCleanup;
     // The system may empty the cache directory while the app runs.
-    if (!(await FileSystem.exists(DIRECTORY))) {
-      await FileSystem.mkdir(DIRECTORY);
-    }
+    await ensureDirectory(DIRECTORY);
     const filePath = `${DIRECTORY}/${createUuid()}.${extension}`;
     try {
       return await task(filePath);

@@ -6,7 +6,7 @@ import { requestCacheClearing } from '../translation/cacheClearing';
 
 export const MAX_CACHE_LENGTH = 8 * 1024 * 1024;
 
-// Past this, the phone's own voice serves the listener better than more waiting.
+// After this timeout the phone's own voice is used.
 const SPEAK_TIMEOUT_MS = 8000;
 
 /** `{key, audio}` entries, most recently used first. They are never written to storage. */

@@ -113,6 +113,10 @@ export function startPlayer({ store, services: { appState } }) {
       store.dispatch(speakUtterance(utterance, controller.signal));
       return () => controller.abort();
     }),
-    appState.subscribe(isActive => isActive || store.dispatch(stopPlayback())),
+    appState.subscribe(isActive => {
+      if (!isActive) {
+        store.dispatch(stopPlayback());
+      }
+    }),
   ]);
 }

@@ -96,7 +96,7 @@ test('sends nothing when a phone voice is chosen', async () => {
   expect(getRequestedTexts()).toEqual([]);
 });
 
-test('says so when a language has no voice', async () => {
+test('shows a toast when a language has no voice', async () => {
   const { store, play } = await startApp();
 
   await play('สวัสดี', 'th');

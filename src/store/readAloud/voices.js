@@ -1,15 +1,9 @@
 import { getLanguage } from '@tolka/common';
 
+import { getLanguageSubtag } from '../../i18n/findDeviceLanguage';
 import { selectCapabilities } from '../session';
 
-// Android still reports these languages under their former codes.
-const CURRENT_CODES = { iw: 'he', in: 'id', no: 'nb' };
 const CANTONESE_LOCALE = 'zh-HK';
-
-function getLanguageSubtag(locale) {
-  const [subtag] = locale.split('-');
-  return CURRENT_CODES[subtag] ?? subtag;
-}
 
 export function filterServerVoices(voices, languageCode) {
   return voices.filter(voice => voice.languageCodes.includes(languageCode));

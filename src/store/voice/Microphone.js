@@ -76,12 +76,12 @@ export class Microphone {
     if (this.endReason === 'cancelled') {
       this.setState({ capture: null });
     } else {
-      this.deliver(languageCode, outcome);
+      this.deliverOutcome(languageCode, outcome);
     }
     store.dispatch(setMicrophoneOpen(false));
   }
 
-  deliver(languageCode, { text, recording, failure }) {
+  deliverOutcome(languageCode, { text, recording, failure }) {
     const isInterrupted =
       this.endReason === 'interrupted' || (Boolean(failure) && !this.endReason);
     const speech = { languageCode, draftId: createUuid() };
@@ -158,7 +158,7 @@ export class Microphone {
     }
   };
 
-  end(reason) {
+  endCapture(reason) {
     if (this.isListening()) {
       this.endReason = reason;
       this.updateCapture({ isFinishing: true, isCancelling: false });
@@ -170,10 +170,10 @@ export class Microphone {
     }
   }
 
-  finish = () => this.end('finished');
+  finish = () => this.endCapture('finished');
 
-  cancel = () => this.end('cancelled');
+  cancel = () => this.endCapture('cancelled');
 
   /** Stops listening, and keeps what was said without translating it. */
-  interrupt = () => this.end('interrupted');
+  interrupt = () => this.endCapture('interrupted');
 }

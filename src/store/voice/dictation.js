@@ -60,7 +60,7 @@ export function startDictation(
     return peakLevel >= MIN_SPEECH_LEVEL ? { recording, failure } : { failure };
   }
 
-  async function listen() {
+  async function captureSpeech() {
     const { text, failure } = await recognizeSegments();
     const isRecognizerUnusable =
       !text && failure && failure !== SpeechProblem.INTERRUPTED;
@@ -70,7 +70,7 @@ export function startDictation(
   }
 
   return {
-    result: listen(),
+    result: captureSpeech(),
     stop() {
       isStopped = true;
       input.stop();
