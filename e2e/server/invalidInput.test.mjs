@@ -35,7 +35,7 @@ test.each(
     [name, 'an array', []],
     [name, 'a 10 MB installationId', { installationId: OVERSIZED_TEXT }],
   ]),
-)('%s rejects %s as its data', async (name, description, data) => {
+)('%s rejects %s as its data', async (name, _description, data) => {
   const auth = { uid: 'uid', token: { firebase: {} } };
 
   expect(await getErrorReason(callWithBody(name, auth, data))).toBe(
@@ -61,7 +61,7 @@ test.each([
   ['verifyPurchase', 'a lone surrogate', { store: 'play', proof: '\uD83D' }],
   ['verifyPurchase', 'a 10 MB proof', { store: 'play', proof: OVERSIZED_TEXT }],
   ['commitPreview', 'a 10 MB previewId', { previewId: OVERSIZED_TEXT }],
-])('%s rejects %s', async (name, description, data) => {
+])('%s rejects %s', async (name, _description, data) => {
   const response = callAs(createCaller(), functions[name], data);
 
   expect(await getErrorReason(response)).toBe('INVALID_ARGUMENT');

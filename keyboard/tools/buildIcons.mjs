@@ -75,7 +75,7 @@ const CURVE_BY_COMMAND = {
   L: (values, start) => createLine(start, values),
   H: ([x], start) => createLine(start, [x, start[1]]),
   V: ([y], start) => createLine(start, [start[0], y]),
-  Z: (values, start, strokeStart) => createLine(start, strokeStart),
+  Z: (_values, start, strokeStart) => createLine(start, strokeStart),
 };
 
 function convertToStrokes(pathData) {
@@ -84,7 +84,7 @@ function convertToStrokes(pathData) {
     .abs()
     .unarc()
     .unshort()
-    .iterate(([command, ...values], index, x, y) => {
+    .iterate(([command, ...values], _index, x, y) => {
       const stroke = strokes.at(-1);
       if (command === 'M') {
         strokes.push(values);

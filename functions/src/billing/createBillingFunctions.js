@@ -13,7 +13,7 @@ export function createBillingFunctions(dependencies) {
     preparePurchase: defineCallable({
       options: OPTIONS,
       schema: z.object({}),
-      handler: (request, caller) => preparePurchase(dependencies, caller),
+      handler: (_request, caller) => preparePurchase(dependencies, caller),
     }),
     verifyPurchase: defineCallable({
       options: OPTIONS,

@@ -16,7 +16,7 @@ export function createDeletionFunctions(dependencies) {
         timeoutSeconds: 300,
       },
       schema: z.object({}),
-      handler: (request, caller) => deleteAccount(dependencies, caller),
+      handler: (_request, caller) => deleteAccount(dependencies, caller),
     }),
     purgeExpiredData: onSchedule(
       {

@@ -12,7 +12,7 @@ export async function runWithTimeout(
 ) {
   const controller = new AbortController();
   let timer;
-  const timeout = new Promise((resolve, reject) => {
+  const timeout = new Promise((_resolve, reject) => {
     timer = setTimeout(() => {
       reject(
         new ServiceError(

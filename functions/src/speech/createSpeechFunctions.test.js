@@ -87,7 +87,7 @@ describe('speak', () => {
   test.each([
     ['JSON', Response.json({ error: 'no voice' })],
     ['HTTP 500', new Response(null, { status: 500 })],
-  ])('reports %s in place of audio', async (name, response) => {
+  ])('reports %s in place of audio', async (_name, response) => {
     const { speak } = await createClient(response);
     expect(await getErrorReason(speak())).toBe('ENGINE_UNAVAILABLE');
   });

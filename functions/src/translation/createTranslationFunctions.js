@@ -45,12 +45,12 @@ export function createTranslationFunctions(dependencies) {
     getCapabilities: defineCallable({
       options: LIGHTWEIGHT_OPTIONS,
       schema: z.object({}),
-      handler: (request, caller) => getCapabilities(dependencies, caller),
+      handler: (_request, caller) => getCapabilities(dependencies, caller),
     }),
     clearCache: defineCallable({
       options: LIGHTWEIGHT_OPTIONS,
       schema: z.object({}),
-      async handler(request, caller) {
+      async handler(_request, caller) {
         await eraseCachedResults(dependencies.firestore, caller.uid);
         return {};
       },

@@ -5,7 +5,7 @@ import { GUEST_MERGE_KEY } from './storageKeys';
 
 /** Stores the guest's credentials before a sign-in, so that the merge survives an interruption. */
 export function prepareGuestMerge() {
-  return async (dispatch, getState, { api, storage }) => {
+  return async (_dispatch, _getState, { api, storage }) => {
     const guest = await api.account.getGuestCredentials();
     if (guest) {
       await storage.setItem(
@@ -17,7 +17,7 @@ export function prepareGuestMerge() {
 }
 
 function mergeGuest({ refreshToken }) {
-  return async (dispatch, getState, { api, configuration }) => {
+  return async (dispatch, _getState, { api, configuration }) => {
     const guestIdToken = await api.account.exchangeRefreshToken(
       configuration.endpoints.tokenUrl,
       refreshToken,

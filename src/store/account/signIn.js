@@ -36,7 +36,7 @@ export function requestLoginCode({ email, languageCode }) {
 
 /** With `password`, the code also creates or resets the account's password. */
 export function signInWithCode({ email, code, password }) {
-  return (dispatch, getState, { api }) =>
+  return (dispatch, _getState, { api }) =>
     dispatch(
       switchAccount(async () => {
         const { customToken } = await dispatch(
@@ -52,7 +52,7 @@ export function signInWithCode({ email, code, password }) {
 }
 
 export function signInWithPassword({ email, password }) {
-  return (dispatch, getState, { api }) =>
+  return (dispatch, _getState, { api }) =>
     dispatch(
       switchAccount(() =>
         api.account.signInWithPassword(normalizeEmail(email), password),

@@ -34,7 +34,7 @@ function submitProof({ store, proof }) {
 
 /** The store redelivers a purchase until it is finished, so only a recorded one is finished. */
 function verifyPurchase(purchase) {
-  return async (dispatch, getState, { billing }) => {
+  return async (dispatch, _getState, { billing }) => {
     try {
       const verification = await dispatch(submitProof(purchase));
       if (!purchase.isFinished) {

@@ -5,7 +5,7 @@ export const PHOTO_RETENTION_MS = 60_000;
 
 /** Deletes those of `fileNames` that no row refers to. The next start retries a failure. */
 export function deletePhotos(fileNames) {
-  return (dispatch, getState, { photoFiles }) => {
+  return (_dispatch, getState, { photoFiles }) => {
     const referencedNames = selectPhotoFileNames(getState());
     return Promise.allSettled(
       fileNames

@@ -3,7 +3,7 @@ import { applyDocuments } from './applyDocuments';
 import { advanceCursor, INITIAL_CURSOR } from './checkpoint';
 
 function pullCollection(run, collection, cursor) {
-  return async (dispatch, getState, { api, clock }) => {
+  return async (dispatch, _getState, { api, clock }) => {
     const startedAtMs = clock.now();
     let latestMs = 0;
     await api.sync.pullDocuments({

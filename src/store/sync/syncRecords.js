@@ -36,7 +36,7 @@ function createRun(getState, retriesRejected) {
 
 /** The checkpoint is stored only after the records that it covers. */
 function saveCheckpoint(run, checkpoint) {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, _getState, { storage }) => {
     if (await dispatch(flushRecords())) {
       await enqueueStorageTask(storage, () => {
         run.assertIsCurrent();

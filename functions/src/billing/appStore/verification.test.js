@@ -33,7 +33,7 @@ test.each([
   ['an environment that is not enabled', { environment: 'Sandbox' }],
   ['no expiresDate', { expiresDate: undefined }],
   ['no signedDate', { signedDate: undefined }],
-])('rejects a transaction with %s', async (description, overrides) => {
+])('rejects a transaction with %s', async (_description, overrides) => {
   const { store, buyer, transaction } = await setUp();
 
   const result = store.verifyTransaction(buyer, {
@@ -50,7 +50,7 @@ test.each([
   ['an intermediate without its OID', { intermediate: { oid: null } }],
   ['an intermediate that is no CA', { intermediate: { isAuthority: false } }],
   ['an expired leaf', { leaf: { notAfter: new Date('2021-01-01') } }],
-])('rejects a chain with %s', async (description, chainOverrides) => {
+])('rejects a chain with %s', async (_description, chainOverrides) => {
   const { store, buyer, transaction } = await setUp(chainOverrides);
 
   const result = store.verifyTransaction(buyer, transaction);
@@ -62,18 +62,21 @@ test.each([
   ['its own chain', forged => forged],
   ['the trusted root', (forged, real) => [forged[0], forged[1], real[2]]],
   ['the trusted issuers', (forged, real) => [forged[0], real[1], real[2]]],
-  ['the whole trusted chain', (forged, real) => real],
+  ['the whole trusted chain', (_forged, real) => real],
   ['no chain', () => undefined],
-])('rejects a foreign signature that presents %s', async (name, buildChain) => {
-  const { store, buyer, transaction } = await setUp();
-  const foreignSigner = await createAppleSigner();
-  const x5c = buildChain(foreignSigner.x5c, store.signer.x5c);
-  const proof = await foreignSigner.sign(transaction, { x5c });
+])(
+  'rejects a foreign signature that presents %s',
+  async (_name, buildChain) => {
+    const { store, buyer, transaction } = await setUp();
+    const foreignSigner = await createAppleSigner();
+    const x5c = buildChain(foreignSigner.x5c, store.signer.x5c);
+    const proof = await foreignSigner.sign(transaction, { x5c });
 
-  const result = store.verifyProof(buyer, proof);
+    const result = store.verifyProof(buyer, proof);
 
-  expect(await getErrorReason(result)).toBe('INVALID_PURCHASE');
-});
+    expect(await getErrorReason(result)).toBe('INVALID_PURCHASE');
+  },
+);
 
 test('rejects a transaction whose payload was edited', async () => {
   const { store, buyer, transaction } = await setUp();

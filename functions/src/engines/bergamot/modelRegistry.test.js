@@ -28,7 +28,7 @@ test.each([
   ['an unreleased model', createEntry('Nightly')],
   ['a path outside the cache', createEntry('Release', '../model.gz')],
   ['an absolute path', createEntry('Release', '/model.gz')],
-])('ignores %s', async (name, entry) => {
+])('ignores %s', async (_name, entry) => {
   expect((await fetchModels({ 'en-ja': [entry] })).entries.size).toBe(0);
 });
 

@@ -41,7 +41,7 @@ const TARGET_TERM_STRATEGY = {
 
 const NAME_STRATEGY = {
   encode: (sentence, occurrences) =>
-    replaceOccurrences(sentence, occurrences, (occurrence, index) =>
+    replaceOccurrences(sentence, occurrences, (_occurrence, index) =>
       createTermName(index),
     ),
   decode(output, occurrences) {

@@ -41,5 +41,5 @@ export function findHanLanguages(text) {
   }
   const codes = Object.keys(STANDARDS);
   const counts = codes.map(code => countForeignHanCharacters(text, code));
-  return codes.filter((code, index) => counts[index] === Math.min(...counts));
+  return codes.filter((_code, index) => counts[index] === Math.min(...counts));
 }

@@ -74,7 +74,7 @@ export function maskProtectedSpans(
 }
 
 export function restoreProtectedSpans(text, spans) {
-  return text.replace(PLACEHOLDER, (placeholder, index) => spans[index]);
+  return text.replace(PLACEHOLDER, (_placeholder, index) => spans[index]);
 }
 
 export function removePlaceholders(text) {
