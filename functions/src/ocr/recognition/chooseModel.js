@@ -7,6 +7,8 @@ import { getMatchingShare, HAN_CHARACTER, WORD_CHARACTER } from './symbols.js';
 const SURVIVOR_COUNTS = [7, 4, 3, 2, 2];
 // In line thicknesses.
 const MAX_SAMPLED_LENGTH = 300;
+const DECISIVE_SCORE = 0.85;
+const DECISIVE_LEAD = 0.42;
 const MIN_CONVINCING_SCORE = 0.65;
 const MAX_STRAY_ACCENT_SHARE = 0.1;
 const SURE_SYMBOL_CONFIDENCE = 0.75;
@@ -86,6 +88,20 @@ function getPlausibleModels(models, readings) {
   return plausibleModels.length > 0 ? plausibleModels : models;
 }
 
+/** Returns the `models` that stay in contention after `samples`, the best first. */
+function eliminateModels(models, samples) {
+  const results = rankBy(
+    models.map(model => ({ model, score: scoreModel(model, samples) })),
+    ({ score }) => score,
+  );
+  const minScore =
+    results[0].score >= DECISIVE_SCORE ? results[0].score - DECISIVE_LEAD : 0;
+  return results
+    .filter(({ score }) => score >= minScore)
+    .slice(0, SURVIVOR_COUNTS[samples.length - 1])
+    .map(({ model }) => model);
+}
+
 /** Returns `{model, score}` for the one of `models` that reads a sample of `lines` best. */
 export async function compareModels(
   lines,
@@ -110,11 +126,9 @@ export async function compareModels(
     models,
     samples.map(({ paddle }) => paddle),
   );
-  samples.forEach((sample, index) => {
-    survivors = rankBy(survivors, model =>
-      scoreModel(model, samples.slice(0, index + 1)),
-    ).slice(0, SURVIVOR_COUNTS[index]);
-  });
+  for (let count = 1; count <= samples.length; count++) {
+    survivors = eliminateModels(survivors, samples.slice(0, count));
+  }
   return { model: survivors[0], score: scoreModel(survivors[0], samples) };
 }
 
