@@ -61,7 +61,9 @@ async function captureScene(
       // Scenes find controls by their English labels, so the language changes afterwards.
       await phone.dispatch({
         type: 'persistence/restoreState',
-        payload: { preferences: { nativeLang: flags.locale } },
+        payload: {
+          preferences: { nativeLang: flags.locale, frequentLang: 'en' },
+        },
       });
     }
     const filePaths = {};

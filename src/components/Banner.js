@@ -1,6 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { createStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
@@ -11,10 +12,11 @@ import { TextLink } from './TextLink';
 export function Banner({ icon, title, message, style, children }) {
   const styles = useStyles();
   const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   useAnnouncement(title);
   return (
     <View role="alert" style={[styles.banner, style]}>
-      <Icon icon={icon} color="warning" />
+      {!isLargeText && <Icon icon={icon} color="warning" />}
       <View style={styles.texts}>
         <AppText variant="label" color="warning">
           {title}

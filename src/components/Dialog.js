@@ -49,6 +49,7 @@ export function Dialog({
         <View
           role="alertdialog"
           aria-label={title}
+          collapsable={false}
           onAccessibilityEscape={onCancel}
           style={styles.dialog}
         >
@@ -92,6 +93,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.sm,
     padding: 20,
     borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   actions: { gap: spacing.sm, marginTop: spacing.md },

@@ -21,19 +21,22 @@ export function NoticeCard({
     <Card style={[styles.card, style]}>
       {!isLargeText && <IconTile icon={icon} tone={tone} />}
       <View style={styles.body}>
-        <AppText
-          role="heading"
-          variant="heading"
-          color={tone === 'warning' ? 'warning' : 'text'}
-        >
-          {title}
-        </AppText>
+        <View style={styles.titleRow}>
+          <AppText
+            style={styles.title}
+            role="heading"
+            variant="heading"
+            color={tone === 'warning' ? 'warning' : 'text'}
+          >
+            {title}
+          </AppText>
+          {trailing}
+        </View>
         <AppText variant="secondary" color="textSecondary">
           {message}
         </AppText>
         {children ? <View style={styles.actions}>{children}</View> : null}
       </View>
-      {trailing}
     </Card>
   );
 }
@@ -41,6 +44,14 @@ export function NoticeCard({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
   body: { flex: 1, gap: 2 },
+  // The zIndex keeps the message from taking touches on the lower edge of `trailing`.
+  titleRow: {
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+  },
+  title: { flex: 1 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

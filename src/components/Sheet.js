@@ -4,6 +4,7 @@ import { createContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useFocusedInputScroll } from '../hooks/useFocusedInputScroll';
 import { spacing } from '../theme';
@@ -46,6 +47,7 @@ function PresentedSheet({
     };
   }, []);
   useBackHandler(true, onClose);
+  useAnnouncement(title);
 
   const header = (
     <SheetHeader title={title} accessory={accessory} onClose={onClose} />
@@ -71,6 +73,7 @@ function PresentedSheet({
         {isTall && (
           <View
             aria-hidden={isCovered}
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={styles.pinned}
           >
@@ -87,7 +90,9 @@ function PresentedSheet({
         >
           <View
             ref={contentRef}
+            aria-modal={!isTall}
             aria-hidden={isCovered}
+            collapsable={false}
             onAccessibilityEscape={onClose}
             style={[
               styles.content,

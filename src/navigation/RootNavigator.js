@@ -6,6 +6,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'react-redux';
 
 import { SheetStackProvider, SheetUnderlay } from '../components/SheetStack';
@@ -50,6 +51,7 @@ function createNavigationTheme({ colors, isDark }) {
 export function RootNavigator() {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+  const motionOptions = useReducedMotion() && { animation: 'fade' };
   const isOnboardingComplete = selectIsOnboardingComplete(
     useStore().getState(),
   );
@@ -64,7 +66,11 @@ export function RootNavigator() {
               screenOptions={{ headerShown: false }}
             >
               {ROUTES.map(route => (
-                <Stack.Screen key={route.name} {...route} />
+                <Stack.Screen
+                  key={route.name}
+                  {...route}
+                  options={{ ...route.options, ...motionOptions }}
+                />
               ))}
             </Stack.Navigator>
           </SheetUnderlay>

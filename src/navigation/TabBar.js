@@ -4,12 +4,13 @@ import MessagesSquareIcon from 'lucide-react-native/icons/messages-square';
 import MicIcon from 'lucide-react-native/icons/mic';
 import SettingsIcon from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { useServices } from '../hooks/useServices';
 import { createStyles, size } from '../theme';
 
 const ICONS = {
@@ -20,24 +21,39 @@ const ICONS = {
   Settings: SettingsIcon,
 };
 
+// VoiceOver has no tab role: it infers tabs from the `tabbar` trait of their container.
+const BAR_ROLES = { android: 'tablist', ios: 'tabbar' };
+
+// On a narrower screen the labels fit only at their default size.
+const MIN_WIDTH_FOR_FONT_SCALING = 360;
+
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { platform } = useServices().device;
+  const { width } = useWindowDimensions();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   if (isKeyboardVisible) {
     return null;
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      collapsable={false}
+      accessibilityRole={BAR_ROLES[platform]}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map(({ key, name }, index) => {
         const isSelected = index === state.index;
         const color = isSelected ? 'primary' : 'textSecondary';
+        const label = t(`tabs.${name}`);
         return (
           <Touchable
             key={key}
             role="tab"
             aria-selected={isSelected}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
@@ -51,10 +67,11 @@ export function TabBar({ state, navigation, insets }) {
               variant="captionStrong"
               color={color}
               numberOfLines={1}
+              allowFontScaling={width >= MIN_WIDTH_FOR_FONT_SCALING}
               maxFontSizeMultiplier={1.2}
               style={styles.label}
             >
-              {t(`tabs.${name}`)}
+              {label}
             </AppText>
           </Touchable>
         );

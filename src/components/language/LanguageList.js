@@ -69,6 +69,11 @@ export function LanguageList({
   const allCodes = languages.map(({ code }) => code);
   const foldedQuery = foldForSearch(query.trim());
 
+  function getDistinctNativeName(code) {
+    const nativeName = getLanguage(code)?.nativeName;
+    return nativeName === getLanguageName(code) ? undefined : nativeName;
+  }
+
   function renderCard(codes, heading) {
     return (
       codes.length > 0 && (
@@ -81,7 +86,7 @@ export function LanguageList({
                 <LanguageBadge code={code} isSelected={code === selectedCode} />
               }
               title={getLanguageName(code)}
-              subtitle={subtitles?.[code] ?? getLanguage(code)?.nativeName}
+              subtitle={subtitles?.[code] ?? getDistinctNativeName(code)}
               isSelected={code === selectedCode}
               onPress={() => onSelect(code)}
             />

@@ -8,6 +8,10 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 import {
+  selectIsHistoryEnabled,
+  setHistoryEnabled,
+} from '../../store/preferences';
+import {
   saveConversationSession,
   saveConversationTurn,
   saveTranslation,
@@ -167,4 +171,13 @@ test('clears the server cache with the history', async () => {
   await pressButton('Clear history');
 
   expect(services.api.getRequests('clearCache')).toHaveLength(1);
+});
+
+test('turns history back on from its banner', async () => {
+  const app = await openHistory();
+  await app.dispatch(setHistoryEnabled(false));
+
+  await pressButton('Turn on');
+
+  expect(selectIsHistoryEnabled(app.store.getState())).toBe(true);
 });

@@ -3,6 +3,7 @@ import ArrowRightIcon from 'lucide-react-native/icons/arrow-right';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
@@ -46,6 +47,7 @@ function LanguageStep({
   const { t } = useTranslation('onboarding');
   const isShortScreen = useIsShortScreen();
   const scrollViewRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   const [query, setQuery] = useState('');
 
   // A language chosen further down joins the suggestions, so the choice stays in view.
@@ -54,7 +56,7 @@ function LanguageStep({
     setQuery('');
     Keyboard.dismiss();
     if (!suggestedCodes.includes(code)) {
-      scrollViewRef.current.scrollTo({ y: 0 });
+      scrollViewRef.current.scrollTo({ y: 0, animated: !isMotionReduced });
     }
   }
 

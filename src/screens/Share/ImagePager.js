@@ -4,6 +4,7 @@ import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
@@ -17,11 +18,12 @@ export function ImagePager({ uris, selectedIndex, onSelect }) {
   const styles = useStyles();
   const { t } = useTranslation('share');
   const scrollViewRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
     const x = Math.max(0, selectedIndex - 1) * THUMBNAIL_STRIDE;
-    scrollViewRef.current.scrollTo({ x });
-  }, [selectedIndex]);
+    scrollViewRef.current.scrollTo({ x, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedIndex]);
 
   return (
     <View style={styles.pager}>

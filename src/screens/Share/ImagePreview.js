@@ -14,7 +14,10 @@ export function ImagePreview({ photo, row, onOpen }) {
   const styles = useStyles();
   const { t } = useTranslation('share');
   const window = useWindowDimensions();
-  const height = Math.max(MIN_HEIGHT, window.height - RESERVED_HEIGHT);
+  const height = Math.max(
+    MIN_HEIGHT,
+    window.height - RESERVED_HEIGHT * window.fontScale,
+  );
   const maxWidth = window.width - 2 * spacing.lg;
   return (
     <Touchable

@@ -1,4 +1,3 @@
-import ArrowUpLeftIcon from 'lucide-react-native/icons/arrow-up-left';
 import CopyIcon from 'lucide-react-native/icons/copy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +13,7 @@ export function ShareFooter({ resultText, onOpen, onReplace }) {
   const { t } = useTranslation('share');
   const copyText = useCopyText();
   const mainAction = onReplace
-    ? { icon: ArrowUpLeftIcon, label: t('replace'), onPress: onReplace }
+    ? { label: t('replace'), onPress: onReplace }
     : {
         icon: CopyIcon,
         label: t('common:copy'),

@@ -30,7 +30,11 @@ function UnderlinedText({ text, occurrences, languageCode }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.overlay}>
-      <AppText variant="input" languageCode={languageCode}>
+      <AppText
+        textBreakStrategy="simple"
+        variant="input"
+        languageCode={languageCode}
+      >
         {occurrences.map(({ start, end }, index) => (
           <Text key={start}>
             {text.slice(occurrences[index - 1]?.end ?? 0, start)}
@@ -73,6 +77,7 @@ export function DraftInput({ text, onChangeText }) {
     >
       <AppTextInput
         multiline
+        textBreakStrategy="simple"
         aria-label={t('inputLabel')}
         placeholder={t('placeholder')}
         value={text}

@@ -11,6 +11,7 @@ import { Card } from '../../components/Card';
 import { FailureCard } from '../../components/FailureCard';
 import { OfflineIllustration } from '../../components/illustrations/OfflineIllustration';
 import { StateView } from '../../components/StateView';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useLanguageName } from '../../hooks/useLanguageName';
 import { usePaywall } from '../../hooks/usePaywall';
 import {
@@ -82,6 +83,7 @@ export function DraftOutcome() {
   const dispatch = useDispatch();
   const failure = useSelector(selectDraftFailure);
   const isTooLong = useSelector(selectIsDraftTooLong);
+  const isShortScreen = useIsShortScreen();
 
   if (isTooLong) {
     return <FailureCard reason={FailureReason.TEXT_TOO_LONG} />;
@@ -98,7 +100,7 @@ export function DraftOutcome() {
         <Card>
           <StateView
             isCompact
-            illustration={<OfflineIllustration />}
+            illustration={!isShortScreen && <OfflineIllustration />}
             title={t('failure.OFFLINE.title')}
             message={t('failure.OFFLINE.message')}
           />

@@ -3,6 +3,7 @@ import HistoryIcon from 'lucide-react-native/icons/history';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Header } from '../../components/Header';
@@ -46,6 +47,7 @@ function DraftLanguageBar() {
 export function TranslateScreen({ navigation }) {
   const { t } = useTranslation('translate');
   const scrollViewRef = useRef(null);
+  const isMotionReduced = useReducedMotion();
   const hasText = useSelector(selectHasDraftText);
 
   return (
@@ -81,7 +83,9 @@ export function TranslateScreen({ navigation }) {
           </>
         )}
         <RecentTranslations
-          onOpen={() => scrollViewRef.current.scrollTo({ y: 0 })}
+          onOpen={() =>
+            scrollViewRef.current.scrollTo({ y: 0, animated: !isMotionReduced })
+          }
         />
       </ScreenScrollView>
     </Screen>
