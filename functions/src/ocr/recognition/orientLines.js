@@ -24,12 +24,21 @@ const TALL_ORIENTATIONS = [
 
 const PADDLE_WEIGHT = 0.65;
 const SAMPLE_LINE_COUNT = 3;
+const SURE_LATIN_SCORE = 0.97;
+const MIN_LATIN_LETTER_COUNT = 12;
 const CONCLUSIVE_SCORE = 0.87;
 // A box this close to a square has no direction of its own, and follows the rest of the page.
 const MIN_DIRECTED_ASPECT_RATIO = 1.6;
 
 function canBeVertical(model) {
   return model.family === 'han' || model.code === 'kor';
+}
+
+/** A long line that Paddle is sure of settles the orientation without trying any script. */
+async function isLatinText(line) {
+  const { symbols, score } = await line.readPaddle();
+  const letters = symbols.filter(({ text }) => /[a-z]/i.test(text));
+  return score >= SURE_LATIN_SCORE && letters.length >= MIN_LATIN_LETTER_COUNT;
 }
 
 async function scoreOrientation(lines, models) {
@@ -58,17 +67,26 @@ async function orientGroup(page, boxes, orientations, models) {
     return [];
   }
   const longestBoxes = rankBy(boxes, getLength);
-  const results = [];
-  for (const orientation of orientations) {
-    const candidates = orientation.isVertical
-      ? models.filter(canBeVertical)
-      : models;
-    if (candidates.length === 0) {
-      continue;
+  const options = orientations
+    .map(orientation => ({
+      ...orientation,
+      lines: longestBoxes.map(box => createLine(page, box, orientation)),
+      candidates: orientation.isVertical
+        ? models.filter(canBeVertical)
+        : models,
+    }))
+    .filter(({ candidates }) => candidates.length > 0);
+
+  for (const { isVertical, lines } of options) {
+    if (!isVertical && (await isLatinText(lines[0]))) {
+      return lines;
     }
-    const lines = longestBoxes.map(box => createLine(page, box, orientation));
+  }
+
+  const results = [];
+  for (const { prior, lines, candidates } of options) {
     const score =
-      orientation.prior +
+      prior +
       (await scoreOrientation(lines.slice(0, SAMPLE_LINE_COUNT), candidates));
     if (score >= CONCLUSIVE_SCORE) {
       return lines;
