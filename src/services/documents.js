@@ -26,7 +26,11 @@ async function pickFile() {
   }
 }
 
-async function readPickedFile({ uri }) {
+async function readPickedFile({ uri, size }) {
+  // On Android, keepLocalCopy fails for an empty file.
+  if (size === 0) {
+    return '';
+  }
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import.txt' }],
     destination: 'cachesDirectory',
