@@ -9,13 +9,16 @@ internal class AutocorrectPolicy(private val vocabulary: Vocabulary, private val
     fun chooseCorrection(token: WordToken, matches: List<Match>): String? {
         val word = token.word
         val best = matches.firstOrNull() ?: return null
-        if (best.word == word || vocabulary.isKnown(word) || isName(token) || word.endsWith(APOSTROPHE)) return null
+        if (best.word == word || isName(token) || word.endsWith(APOSTROPHE)) return null
+        val isRestoration = getBaseLetters(best.word) == getBaseLetters(word)
+        if (vocabulary.isKnown(word) && !(isRestoration && isRareVariant(word, best.word))) return null
         val isAcronym = casing.hasCapital(best.word.drop(1)) && best.word !in vocabulary.glossaryTerms
         val isConfident =
-            if (getBaseLetters(best.word) == getBaseLetters(word)) {
+            if (isRestoration) {
                 best.correctionScore <= limits.maxRestorationScore && countAccents(best.word) >= countAccents(word)
             } else {
-                word.length >= limits.minWordLength && isLikelyTypo(word, best, matches.drop(1))
+                word.length >= limits.minWordLength && !isDeliberate(word, best.word) &&
+                    isLikelyTypo(word, best, matches.drop(1))
             }
         return best.word.takeIf { isConfident && !isAcronym }
     }
@@ -23,17 +26,29 @@ internal class AutocorrectPolicy(private val vocabulary: Vocabulary, private val
     private fun isName(token: WordToken) =
         casing.hasCapital(if (token.isSentenceStart) token.word.drop(1) else token.word)
 
-    private fun isLikelyTypo(word: String, best: Match, rivals: List<Match>): Boolean {
+    /** Whether [word] is in the dictionary, but far less common than [restoredWord]: hes for he's, ano for año. */
+    private fun isRareVariant(word: String, restoredWord: String): Boolean {
+        val minCostDifference = vocabulary.rules.language.minVariantCostDifference ?: return false
+        val cost = vocabulary.dictionary.findCost(casing.toLowerCase(word)) ?: return false
+        val restoredCost = vocabulary.dictionary.findCost(casing.toLowerCase(restoredWord)) ?: return false
+        return cost - restoredCost >= minCostDifference && !vocabulary.isPersonal(word)
+    }
+
+    /** A tripled last letter, or several letters more than [correction] has, is emphasis or an abbreviation. */
+    private fun isDeliberate(word: String, correction: String): Boolean =
+        word.takeLast(3).toSet().size == 1 || word.length - correction.length > limits.maxRemovedLetterCount
+
+    private fun isLikelyTypo(word: String, best: Match, otherMatches: List<Match>): Boolean {
         // A capitalized first word may be a name, and so may any word whose best match is one.
         val nameMargin = if (casing.hasCapital(best.word)) limits.nameMargin else 0
-        // Names and rare inflections look like words of the language; slips of the finger mostly do not.
-        val oddness = (getTrigramCost(word) - getTrigramCost(best.word)).coerceIn(0, limits.maxOddness)
+        // Names and rare inflections look like words of the language; typos mostly do not.
+        val trigramPenalty = (getTrigramCost(word) - getTrigramCost(best.word)).coerceIn(0, limits.maxTrigramPenalty)
         val language = vocabulary.rules.language
         val unknownWordScore =
             language.unknownWordCost + limits.letterCost * minOf(word.length, language.maxCostedLength)
         return best.editCost <= language.maxCorrectionCost &&
-            best.correctionScore + nameMargin <= unknownWordScore + oddness &&
-            rivals.all { it.correctionScore - best.correctionScore >= limits.minLead }
+            best.correctionScore + nameMargin <= unknownWordScore + trigramPenalty &&
+            otherMatches.all { it.correctionScore - best.correctionScore >= limits.minScoreMargin }
     }
 
     private fun getTrigramCost(word: String): Int =

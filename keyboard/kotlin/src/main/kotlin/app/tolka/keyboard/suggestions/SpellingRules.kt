@@ -35,15 +35,16 @@ internal class EditCosts(
 /** The thresholds of [AutocorrectPolicy]. Scores are in the unit of [EditCosts]. */
 internal class AutocorrectLimits(
     val minWordLength: Int,
+    val maxRemovedLetterCount: Int,
     /** How much better than every other match a correction must be. */
-    val minLead: Int,
+    val minScoreMargin: Int,
     val nameMargin: Int,
     /** The worst score of a match that only adds accents, a capital or an apostrophe. */
     val maxRestorationScore: Int,
     /** Added to the cost of an unknown word for each of its letters, up to [LanguageRules.maxCostedLength]. */
     val letterCost: Int,
     val unseenTrigramCost: Int,
-    val maxOddness: Int,
+    val maxTrigramPenalty: Int,
 )
 
 /**
@@ -66,20 +67,25 @@ internal class CommonRules(
  * @property unknownWordCost the base cost of a word that the dictionary lacks.
  * @property maxCostedLength the length from which unknown words stop getting less likely; low where inflections abound.
  * @property maxCorrectionCost the highest edit cost that autocorrect accepts; low where words are short and alike.
+ * @property minVariantCostDifference how much more a dictionary word must cost than its form with accents or an
+ * apostrophe for autocorrect to replace it; null where the dictionary's costs are too coarse.
  * @property similarLetters groups of letters that writers confuse.
  * @property respellings the space-separated groups of letters that a typed group may stand for.
  * @property attachedPunctuation marks that follow a word without a space.
  * @property elisions words that join the next word with an apostrophe, such as the French l and qu.
+ * @property chatWords space-separated lower-case abbreviations and slang that autocorrect leaves unchanged.
  * @property nextWords space-separated likely followers of a lower-case word, most likely first.
  */
 internal class LanguageRules(
     val unknownWordCost: Int,
     val maxCostedLength: Int,
     val maxCorrectionCost: Int,
+    val minVariantCostDifference: Int?,
     val similarLetters: List<String>,
     val respellings: Map<String, String>,
     val attachedPunctuation: String,
     val elisions: List<String>,
+    val chatWords: String?,
     val nextWords: Map<String, String>,
 )
 

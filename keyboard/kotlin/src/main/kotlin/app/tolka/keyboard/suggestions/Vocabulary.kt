@@ -11,6 +11,7 @@ internal class Vocabulary(environment: InputEnvironment) {
     /** The cost of the last letter of each trigram after its first two. */
     val trigrams = WordDictionary(environment.dataFiles, "${environment.languageCode}-trigrams")
     private val learnedWords = LearnedWords(environment.storage, environment.languageCode)
+    private val chatWords = rules.language.chatWords?.split(' ').orEmpty().toSet()
     private var glossaryWords = emptySet<String>()
 
     var glossaryTerms = emptyList<String>()
@@ -26,14 +27,19 @@ internal class Vocabulary(environment: InputEnvironment) {
     /** Whether [word] is spelled as intended. A possessive or a suffix after an apostrophe counts with its stem. */
     fun isKnown(word: String): Boolean {
         val lowerCaseWord = casing.toLowerCase(word)
+        return isPersonal(word) ||
+            lowerCaseWord in chatWords ||
+            dictionary.isBlocked(lowerCaseWord) ||
+            listOf(word, lowerCaseWord).any { dictionary.findCost(it) != null } ||
+            (APOSTROPHE in word && isKnown(word.substringBefore(APOSTROPHE)))
+    }
+
+    /** Whether [word] is in the user's glossary or has been learned. */
+    fun isPersonal(word: String): Boolean {
+        val lowerCaseWord = casing.toLowerCase(word)
         val learnedCounts = learnedWords.getCounts(LearnedWords.ANY_WORD)
         return lowerCaseWord in glossaryWords ||
-            dictionary.isBlocked(lowerCaseWord) ||
-            listOf(word, lowerCaseWord).any {
-                dictionary.findCost(it) != null ||
-                    (learnedCounts[it] ?: 0) >= MIN_KNOWN_COUNT
-            } ||
-            (APOSTROPHE in word && isKnown(word.substringBefore(APOSTROPHE)))
+            listOf(word, lowerCaseWord).any { (learnedCounts[it] ?: 0) >= MIN_KNOWN_COUNT }
     }
 
     /** Whether [text], a word from [forEachPersonalWord] or [getNextWordCosts], may be shown. */
@@ -44,10 +50,7 @@ internal class Vocabulary(environment: InputEnvironment) {
     fun forEachPersonalWord(action: (String, Int) -> Unit) {
         for (term in glossaryTerms) action(term, GLOSSARY_TERM_COST)
         for ((word, count) in learnedWords.getCounts(LearnedWords.ANY_WORD)) {
-            action(
-                word,
-                LEARNED_WORD_COST - getBonus(count),
-            )
+            action(word, LEARNED_WORD_COST - getBonus(count))
         }
     }
 
