@@ -16,7 +16,8 @@ internal class CandidateRanker(
         val nextWord = converter.secondSegmentWord
         val isSentence = nextWord != null && reading.length >= MIN_SENTENCE_LENGTH
         val conversions = listOf(converter.findAssociatedConversion(resources.associations)) +
-            converter.findConversions(if (isSentence) SENTENCE_COUNT else MAX_CANDIDATES)
+            converter.findConversions(if (isSentence) SENTENCE_COUNT else MAX_CANDIDATES) +
+            listOfNotNull(findHepburnConversion(reading))
         val predictions = if (context.canSuggest) converter.findPredictions(PREDICTION_COUNT) else emptyList()
         val whole = promoteLearnedText(reading, (conversions + predictions).sortedBy { it.cost }.distinctBy { it.text })
         val segments = nextWord?.let { rankSegment(reading.take(it.start), it.leftClass) }.orEmpty()
@@ -41,6 +42,14 @@ internal class CandidateRanker(
         val conversions =
             promoteLearnedText(reading, createConverter(reading, followingClass).findConversions(MAX_CANDIDATES))
         return conversions.take(LEADING_COUNT) + createKanaForms(reading) + conversions
+    }
+
+    /** The best conversion of a romaji [reading] whose nn was meant as in Hepburn spelling. */
+    private fun findHepburnConversion(reading: String): Conversion? {
+        if (resources.romajiTable == null) return null
+        val hepburnReading = restoreDoubledN(reading).takeIf { it != reading } ?: return null
+        val conversion = createConverter(hepburnReading).findAssociatedConversion(resources.associations)
+        return conversion.copy(cost = conversion.cost + HEPBURN_PENALTY)
     }
 
     private fun createConverter(reading: String, followingClass: Int = BOUNDARY_CLASS): SentenceConverter {
@@ -81,6 +90,7 @@ internal class CandidateRanker(
         const val LEADING_WORD_COUNT = 30
         const val PERSONAL_COUNT = 2
         const val MIN_PERSONAL_PREFIX_LENGTH = 2
+        const val HEPBURN_PENALTY = 2000
 
         // How many candidates of a kind precede the next kind.
         const val LEADING_COUNT = 6

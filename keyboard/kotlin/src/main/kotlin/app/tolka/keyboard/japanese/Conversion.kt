@@ -8,7 +8,7 @@ internal data class Phrase(val reading: String, val text: String)
  * @property rightClass the class of its last word, which is the context of the next conversion.
  * @property words what to learn, beside the whole text, when the user accepts it.
  */
-internal class Conversion(
+internal data class Conversion(
     val text: String,
     val readingLength: Int,
     val cost: Int = 0,

@@ -42,11 +42,8 @@ class JapaneseInputMethod(environment: InputEnvironment) : InputMethod {
     /** Returns the text that [text] commits, or null when it cannot be part of a reading. */
     private fun appendText(text: String): String? {
         if (text.length != 1 || text[0] <= ' ') return null
-        if (composer.reading.length >= MAX_READING_LENGTH &&
-            composer.selectedIndex == null
-        ) {
-            composer.selectNextCandidate()
-        }
+        val isFull = composer.reading.length >= MAX_READING_LENGTH
+        if (isFull && composer.selectedIndex == null) composer.selectNextCandidate()
         return composer.acceptSelection().also { composer.append(text) }
     }
 
@@ -71,9 +68,7 @@ class JapaneseInputMethod(environment: InputEnvironment) : InputMethod {
                 composer.replaceReading(reading.dropLast(1) + resources.kanaCycles.getNextForm(reading.last()))
 
             InputEvent.Backspace ->
-                if (composer.selectedIndex ==
-                    null
-                ) {
+                if (composer.selectedIndex == null) {
                     composer.replaceReading(reading.dropLast(1))
                 } else {
                     composer.cancelSelection()
