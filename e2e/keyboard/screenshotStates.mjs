@@ -91,6 +91,23 @@ export const STATES = {
   'strip-empty': TRANSLATING,
   'strip-loading': { ...TRANSLATING, steps: PREVIEW_STEPS.slice(0, 2) },
   'strip-long': { ...TRANSLATING, steps: LONG_PREVIEW_STEPS },
+  'preview-expanded': {
+    ...TRANSLATING,
+    steps: [
+      ...LONG_PREVIEW_STEPS,
+      { press: 'expandPreview' },
+      { press: 'backTranslate' },
+      {
+        respond: {
+          resultText:
+            'I am late, but I will be at the station before the last train departs.',
+        },
+      },
+    ],
+  },
+  'word-at-cursor': {
+    steps: [{ setText: 'I went to the stroe today' }, { select: [17, 17] }],
+  },
   'strip-back-translation': {
     ...TRANSLATING,
     steps: [

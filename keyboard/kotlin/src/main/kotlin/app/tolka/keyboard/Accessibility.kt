@@ -27,8 +27,8 @@ internal fun activateControl(control: Control, actionIndex: Int?, session: Sessi
         return
     }
     val key = control.key ?: return session.tapButton(control)
-    session.playFeedback(key)
-    session.pressKey(key)
+    session.keyHandler.playFeedback(key)
+    session.keyHandler.pressKey(key)
     session.editor.shift.release()
 }
 
@@ -40,7 +40,7 @@ private fun getCustomActions(control: Control, session: Session): List<CustomAct
 
     control.key?.let { key ->
         (key.alternates + key.flicks).mapTo(actions) {
-            CustomAction(session.editor.applyShift(it)) { session.typeChoice(key, it) }
+            CustomAction(session.editor.applyShift(it)) { session.keyHandler.typeChoice(key, it) }
         }
     }
     when (control.key?.function) {

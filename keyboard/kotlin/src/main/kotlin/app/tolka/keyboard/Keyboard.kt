@@ -93,6 +93,7 @@ class Keyboard(private val host: KeyboardHost, services: KeyboardServices, displ
         val isConverting = session.editor.composition.needsConfirmation
         if (session.panel == Panel.CANDIDATES && !isConverting) session.showPanel(Panel.KEYS)
         session.preview.update()
+        if (session.panel == Panel.PREVIEW && session.preview.currentPreview == null) session.showPanel(Panel.KEYS)
         cachedScene = null
         host.requestRender()
     }

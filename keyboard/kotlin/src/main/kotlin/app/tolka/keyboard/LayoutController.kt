@@ -81,6 +81,8 @@ internal class LayoutController(
         configureEditor()
     }
 
+    fun warmUp() = editor.warmUp(sampleText = keyCenters.keys.min())
+
     fun save() {
         inputMethod?.save()
     }

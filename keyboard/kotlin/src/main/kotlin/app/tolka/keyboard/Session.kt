@@ -3,10 +3,6 @@ package app.tolka.keyboard
 import app.tolka.keyboard.editing.Editor
 import app.tolka.keyboard.editing.FieldTraits
 import app.tolka.keyboard.input.InputEvent
-import app.tolka.keyboard.input.KeyPoint
-import app.tolka.keyboard.layout.Key
-import app.tolka.keyboard.layout.KeyFunction
-import app.tolka.keyboard.layout.Page
 import app.tolka.keyboard.render.Control
 import app.tolka.keyboard.storage.LearnedStorage
 import app.tolka.keyboard.touch.Scroller
@@ -17,13 +13,9 @@ import app.tolka.keyboard.translation.PreviewController
 import app.tolka.keyboard.translation.Replacer
 
 /** What is shown in place of the keys or, for [LAYOUTS], of the toolbar. */
-internal enum class Panel { KEYS, LAYOUTS, CANDIDATES, LANGUAGES, EMOJI, REPLIES, WRITE_TOOLS, COPIED_TEXT }
+internal enum class Panel { KEYS, LAYOUTS, CANDIDATES, LANGUAGES, EMOJI, PREVIEW, REPLIES, WRITE_TOOLS, COPIED_TEXT }
 
-private const val MULTI_TAP_INTERVAL_MS = 800
-
-private class MultiTap(val key: Key, val index: Int, val event: InputEvent)
-
-/** The state of the keyboard, and what its keys do. */
+/** The keyboard's controllers, their lifecycle and the visible panel. */
 internal class Session(val host: KeyboardHost, services: KeyboardServices, val eventLoop: EventLoop) {
     val data = KeyboardData(services.dataFiles)
     val settings = Settings(services.sharedStore, data, host)
@@ -37,16 +29,19 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
     val replacer = Replacer(editor)
     val preview = PreviewController(this)
     val assist = AssistController(this)
-    private var multiTap: MultiTap? = null
+    val keyHandler = KeyHandler(this)
     var panel = Panel.KEYS
         private set
 
     fun start(traits: FieldTraits) {
         settings.reload()
+        discardTransientLearning()
+        learnedStorage.isPersistent = settings.state?.isHistoryEnabled != false
         if (learnedStorage.applyReset(settings.prefs.learnedWordsResetAtMs)) layouts.discardInputMethod()
         gateway.canSend = traits.canSend
         editor.start(traits)
         layouts.start()
+        eventLoop.schedule(0, layouts::warmUp)
         showPanel(Panel.KEYS)
         commitQueue.flush()
     }
@@ -55,8 +50,16 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
         gateway.canSend = false
         showPanel(Panel.KEYS)
         layouts.save()
+        discardTransientLearning()
         editor.buffer.clear()
         editor.reset()
+    }
+
+    /** With history off, what was learned lasts only until the keyboard hides or the focus moves. */
+    private fun discardTransientLearning() {
+        if (learnedStorage.isPersistent) return
+        learnedStorage.discardTransientTexts()
+        layouts.discardInputMethod()
     }
 
     fun showPanel(nextPanel: Panel) {
@@ -84,86 +87,5 @@ internal class Session(val host: KeyboardHost, services: KeyboardServices, val e
         val onTap = button?.onTap ?: return
         if (settings.prefs.isHapticsEnabled) host.playHaptic()
         onTap()
-    }
-
-    fun playFeedback(key: Key) {
-        if (settings.prefs.isHapticsEnabled) host.playHaptic()
-        if (!settings.prefs.isSoundEnabled) return
-        host.playSound(
-            when (key.function) {
-                null -> KeySound.CHARACTER
-                KeyFunction.BACKSPACE -> KeySound.DELETE
-                KeyFunction.SPACE -> KeySound.SPACE
-                KeyFunction.ENTER -> KeySound.ENTER
-                else -> KeySound.MODIFIER
-            },
-        )
-    }
-
-    /** Types an alternate or a flick of [key]. */
-    fun typeChoice(key: Key, choice: String) {
-        if (!key.isEmoji) return editor.send(InputEvent.Text(editor.applyShift(choice)))
-        editor.insert(choice)
-        if (editor.traits.canLearn) emojiPicker.addRecent(choice)
-    }
-
-    /** [touchOffset] is relative to the centre of the key, in key widths and row heights. */
-    fun pressKey(key: Key, touchOffset: KeyPoint? = null) {
-        if (panel == Panel.LAYOUTS || panel == Panel.KEYS) showPanel(Panel.KEYS)
-        when (key.function) {
-            null -> typeCharacter(key, touchOffset)
-            KeyFunction.SHIFT -> editor.shift.press(eventLoop.timeMs)
-            KeyFunction.BACKSPACE -> editor.send(InputEvent.Backspace)
-            KeyFunction.SPACE -> typeSpace()
-            KeyFunction.ENTER -> editor.send(InputEvent.Enter)
-            KeyFunction.CONVERT -> editor.send(InputEvent.Convert)
-            KeyFunction.KANA_MODIFIER -> editor.send(InputEvent.KanaModifier)
-            KeyFunction.CURSOR_LEFT -> editor.send(InputEvent.MoveCursor(-1))
-            KeyFunction.CURSOR_RIGHT -> moveCursorRight()
-            KeyFunction.GLOBE -> switchLayout()
-            KeyFunction.EMOJI -> showPanel(Panel.EMOJI)
-            KeyFunction.LATIN -> layouts.toggleLatin()
-            KeyFunction.LETTERS -> layouts.page = Page.LETTERS
-            KeyFunction.SYMBOLS -> layouts.page = Page.SYMBOLS
-            KeyFunction.MORE_SYMBOLS -> layouts.page = Page.MORE_SYMBOLS
-        }
-    }
-
-    private fun switchLayout() {
-        if (layouts.enabledLayouts.size > 1) layouts.selectNext() else host.switchToNextKeyboard()
-    }
-
-    /** During a multi-tap, the right arrow only ends it. */
-    private fun moveCursorRight() {
-        if (getMultiTap() == null) editor.send(InputEvent.MoveCursor(1))
-        multiTap = null
-    }
-
-    /** Returns the multi-tap that another tap would continue. */
-    private fun getMultiTap(): MultiTap? {
-        val isRecent = eventLoop.timeMs - editor.previousEventTimeMs <= MULTI_TAP_INTERVAL_MS
-        return multiTap?.takeIf { isRecent && it.event == editor.previousEvent }
-    }
-
-    private fun typeCharacter(key: Key, touchOffset: KeyPoint?) {
-        if (key.isEmoji) return typeChoice(key, key.text)
-        val cycleIndex = getMultiTap()?.takeIf { it.key == key }?.let { (it.index + 1) % key.multiTapCycle.size }
-        val touch = layouts.keyCenters[key.text]?.let { center ->
-            touchOffset?.let { KeyPoint(center.x + it.x, center.y + it.y) }
-        }
-        val event = when (cycleIndex) {
-            null -> InputEvent.Text(editor.applyShift(key.text), touch)
-            else -> InputEvent.MultiTap(key.multiTapCycle[cycleIndex])
-        }
-        editor.send(event)
-        multiTap = if (key.multiTapCycle.isEmpty()) null else MultiTap(key, cycleIndex ?: 0, event)
-        if (key.text == "'" && layouts.page == Page.SYMBOLS) layouts.page = Page.LETTERS
-    }
-
-    /** A space after punctuation returns to the letters; one after a digit does not. */
-    private fun typeSpace() {
-        val isSymbolPage = layouts.page == Page.SYMBOLS || layouts.page == Page.MORE_SYMBOLS
-        if (isSymbolPage && editor.buffer.text.lastOrNull()?.isDigit() == false) layouts.page = Page.LETTERS
-        editor.send(InputEvent.Space)
     }
 }

@@ -33,8 +33,7 @@ class KeyboardDriver(
     val learnedDocuments = MemoryStorage()
     val textField = SimulatedField(scenario.field.showsLastLineOnly).apply { setText(scenario.field.text) }
     val host = SimulatedHost(textField, scenario.hasFullAccess, scenario.timeMs).apply {
-        clipboardText =
-            scenario.clipboardText
+        clipboardText = scenario.clipboardText
     }
     var keyboard = openKeyboard()
         private set
@@ -99,11 +98,8 @@ class KeyboardDriver(
 
     internal fun findControl(target: String): Control {
         val controls = keyboard.scene.controls
-        return requireNotNull(
-            controls.findLast {
-                it.key?.text == target
-            } ?: controls.find { it.id == target },
-        ) { "\"$target\" is not among ${controls.map { it.id }}" }
+        val control = controls.findLast { it.key?.text == target } ?: controls.find { it.id == target }
+        return requireNotNull(control) { "\"$target\" is not among ${controls.map { it.id }}" }
     }
 
     private fun openKeyboard() =

@@ -20,6 +20,4 @@ class MemoryStorage :
     }
 
     override fun listNames(): List<String> = files.keys.sorted()
-
-    override fun clear() = files.clear()
 }

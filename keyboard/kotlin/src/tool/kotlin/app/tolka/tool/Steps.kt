@@ -50,10 +50,7 @@ fun KeyboardDriver.runStep(step: JsonObject) {
         "signOut" -> store.documents.remove(SharedStore.STATE)
 
         "respond" -> (api as ScriptedApi).let {
-            it.respond(
-                value.asJsonObject,
-                step["index"]?.asInt ?: it.requests.lastIndex,
-            )
+            it.respond(value.asJsonObject, step["index"]?.asInt ?: it.requests.lastIndex)
         }
 
         "reopen" -> reopen()

@@ -51,9 +51,8 @@ private class Viewer {
         messageId = message.remove("id")?.asString
         driver.host.needsRender = true
         when {
-            message.has(
-                "open",
-            ) -> open(gson.fromJson(message["open"], Scenario::class.java), message["credentials"] as? JsonObject)
+            message.has("open") ->
+                open(gson.fromJson(message["open"], Scenario::class.java), message["credentials"] as? JsonObject)
 
             message.has("touch") -> gson.fromJson(message["touch"], TouchMessage::class.java).let {
                 driver.keyboard.handleTouch(parseEnum(it.phase), it.pointerId, Point(it.x, it.y))

@@ -8,7 +8,6 @@ import app.tolka.keyboard.input.InputMethod
 import app.tolka.keyboard.input.InputResult
 import app.tolka.keyboard.input.TextEdit
 import app.tolka.keyboard.layout.Layout
-import app.tolka.keyboard.layout.splitItems
 
 private const val DOUBLE_SPACE_INTERVAL_MS = 1000
 private const val INPUT_METHOD_CONTEXT_LENGTH = 256
@@ -65,7 +64,7 @@ internal class Editor(private val host: KeyboardHost) {
             if (event == InputEvent.Backspace) return reset()
         }
         val result = if (buffer.hasSelection) InputResult.UNHANDLED else inputMethod.handle(event, recentText)
-        buffer.apply(result.edit)
+        if (result.skippedText.isEmpty()) buffer.apply(result.edit) else replace(result.edit, result.skippedText)
         if (!result.isConsumed) applyDefault(event)
         previousEvent = event
         previousEventTimeMs = host.getTimeMs()
@@ -79,22 +78,41 @@ internal class Editor(private val host: KeyboardHost) {
         reset()
     }
 
-    /** Applies [edit] only if the field still ends with its deleted text, and returns whether it did. */
-    fun replace(edit: TextEdit): Boolean {
+    /**
+     * Moves the cursor past [skippedText], then applies [edit] only if its deleted text precedes the cursor. Returns
+     * whether it did.
+     */
+    fun replace(edit: TextEdit, skippedText: String = ""): Boolean {
+        buffer.skipText(skippedText)
         val isVerified = buffer.verifySuffix(edit.deletedText)
         if (isVerified) buffer.apply(edit) else buffer.synchronize()
         reset()
         return isVerified
     }
 
+    /** Composes [sampleText] without an edit, so that the first key press does not load code and dictionary pages. */
+    fun warmUp(sampleText: String) {
+        if (previousEvent != null) return
+        inputMethod.handle(InputEvent.Text(sampleText), "")
+        inputMethod.getComposition(sampleText)
+        resetInputMethod()
+        updateComposition()
+    }
+
     fun reset() {
-        inputMethod.reset(context)
+        resetInputMethod()
         previousEvent = null
         refresh()
     }
 
-    private fun refresh() {
+    private fun resetInputMethod() = inputMethod.reset(context.copy(restOfLine = buffer.restOfLine))
+
+    private fun updateComposition() {
         composition = if (buffer.hasSelection) Composition() else inputMethod.getComposition(recentText)
+    }
+
+    private fun refresh() {
+        updateComposition()
         host.textField.markComposingText(composition.text.length)
         shift.update(layout.hasAutomaticCapitals && isCapitalExpected(recentText, traits.capitalization))
     }
@@ -107,7 +125,7 @@ internal class Editor(private val host: KeyboardHost) {
 
             is InputEvent.MoveCursor -> {
                 buffer.moveCursor(event.offset)
-                inputMethod.reset(context)
+                resetInputMethod()
             }
 
             InputEvent.Backspace -> buffer.deleteGrapheme()
@@ -122,11 +140,7 @@ internal class Editor(private val host: KeyboardHost) {
         }
     }
 
-    private fun typeText(text: String) {
-        val followsAutomaticSpace = previousEvent is InputEvent.SelectCandidate && buffer.text.endsWith(' ')
-        val removesSpace = followsAutomaticSpace && text in splitItems(layout.attachedPunctuation)
-        buffer.apply(TextEdit(if (removesSpace) " " else "", text))
-    }
+    private fun typeText(text: String) = buffer.apply(TextEdit(insertedText = text))
 
     private fun typeEnter() {
         if (traits.action == FieldAction.NEWLINE) typeText("\n") else host.textField.performAction()
@@ -135,7 +149,9 @@ internal class Editor(private val host: KeyboardHost) {
     private fun typeSpace() {
         val isRecent = host.getTimeMs() - previousEventTimeMs <= DOUBLE_SPACE_INTERVAL_MS
         val isDoubleSpace = previousEvent == InputEvent.Space && isRecent && traits.type == FieldType.TEXT
-        val followsWord = buffer.text.endsWith(' ') && buffer.text.dropLast(1).lastOrNull()?.isLetterOrDigit() == true
+        val followsWord =
+            buffer.text.endsWith(' ') &&
+                buffer.text.dropLast(1).trimEnd { it in CLOSING_MARKS }.lastOrNull()?.isLetterOrDigit() == true
         val fullStop = TextEdit(" ", layout.symbolReplacements["."] ?: ". ")
         buffer.apply(if (isDoubleSpace && followsWord) fullStop else TextEdit(insertedText = " "))
     }

@@ -12,9 +12,14 @@ private const val EMOJI_EXTENSION = """(?=[\x{200D}\x{1F3FB}-\x{1F3FF}\x{E0020}-
 private const val JOINED_EMOJI = """(?<=\x{200D})(?=[\x{2190}-\x{2BFF}\x{1F300}-\x{1FAFF}])\X"""
 private val GRAPHEME_PATTERN = Regex("""$FLAG|\X(?:$EMOJI_EXTENSION|$JOINED_EMOJI)*""")
 
-/** A bounded copy of the text before the cursor, so that a key press never reads the field. */
+/** A bounded copy of the text around the cursor, so that a key press never reads the field. */
 internal class FieldBuffer(private val textField: TextField) {
+    /** The text before the cursor. */
     var text = ""
+        private set
+
+    /** The text between the cursor and the end of its line. */
+    var restOfLine = ""
         private set
     var hasSelection = false
         private set
@@ -29,6 +34,7 @@ internal class FieldBuffer(private val textField: TextField) {
     fun clear() {
         revision++
         text = ""
+        restOfLine = ""
         hasSelection = false
         draftLength = null
     }
@@ -38,6 +44,7 @@ internal class FieldBuffer(private val textField: TextField) {
         val fieldText = textField.readTextBeforeCursor(BUFFER_LENGTH)
         val isUnchanged = matches(fieldText) && hasSelection == textField.hasSelection
         text = fieldText
+        restOfLine = takeFirstLine(textField.readTextAfterCursor(BUFFER_LENGTH))
         hasSelection = textField.hasSelection
         if (!isUnchanged) {
             draftLength = null
@@ -75,22 +82,35 @@ internal class FieldBuffer(private val textField: TextField) {
 
     /** Moves by one grapheme in the direction of [offset]. */
     fun moveCursor(offset: Int) {
-        val grapheme = if (offset < 0) getLastGrapheme() else readNextGrapheme()
+        val textAfterCursor = if (offset < 0) restOfLine else textField.readTextAfterCursor(BUFFER_LENGTH)
+        val grapheme = if (offset < 0) getLastGrapheme() else GRAPHEME_PATTERN.find(textAfterCursor)?.value.orEmpty()
         textField.moveCursor(offset * maxOf(1, grapheme.length))
         draftLength = null
         revision++
         if (grapheme.isEmpty() || hasSelection) {
             synchronize()
+        } else if (offset < 0) {
+            text = text.dropLast(grapheme.length)
+            restOfLine = takeFirstLine(grapheme + textAfterCursor)
         } else {
-            text = if (offset < 0) text.dropLast(grapheme.length) else (text + grapheme).takeLast(BUFFER_LENGTH)
+            text = (text + grapheme).takeLast(BUFFER_LENGTH)
+            restOfLine = takeFirstLine(textAfterCursor.drop(grapheme.length))
         }
+    }
+
+    /** Moves the cursor past [skippedText], a prefix of [restOfLine]. [verifySuffix] tells whether the field agrees. */
+    fun skipText(skippedText: String) {
+        if (skippedText.isEmpty()) return
+        textField.moveCursor(skippedText.length)
+        revision++
+        text = (text + skippedText).takeLast(BUFFER_LENGTH)
+        restOfLine = restOfLine.drop(skippedText.length)
     }
 
     fun getLastGrapheme(): String =
         GRAPHEME_PATTERN.findAll(text.takeLast(GRAPHEME_SEARCH_LENGTH)).lastOrNull()?.value.orEmpty()
 
-    private fun readNextGrapheme(): String =
-        GRAPHEME_PATTERN.find(textField.readTextAfterCursor(GRAPHEME_SEARCH_LENGTH))?.value.orEmpty()
+    private fun takeFirstLine(lines: String): String = lines.takeWhile { it != '\n' && it != '\r' }
 
     /** Either side may see less of the field than the other. */
     private fun matches(fieldText: String): Boolean =

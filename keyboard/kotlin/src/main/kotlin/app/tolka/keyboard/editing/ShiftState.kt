@@ -3,7 +3,7 @@ package app.tolka.keyboard.editing
 private const val DOUBLE_TAP_INTERVAL_MS = 350
 private const val SENTENCE_TERMINATORS = ".?!"
 private const val OPENING_MARKS = "¿¡(\"“«„"
-private const val CLOSING_MARKS = ")\"”»"
+internal const val CLOSING_MARKS = ")\"”»"
 
 internal class ShiftState {
     private var isShiftedOnce = false

@@ -16,7 +16,11 @@ class InputEnvironment(
     val keyCenters: Map<String, KeyPoint> = emptyMap(),
 )
 
-/** What the current field and the user's settings allow. */
+/**
+ * What the current field and the user's settings allow.
+ *
+ * @property restOfLine the text between the cursor and the end of its line, which typing does not change.
+ */
 data class InputContext(
     val canSuggest: Boolean = true,
     val canAutocorrect: Boolean = true,
@@ -24,4 +28,5 @@ data class InputContext(
     val glossaryTerms: List<String> = emptyList(),
     val usesVni: Boolean = false,
     val usesTraditionalTonePlacement: Boolean = false,
+    val restOfLine: String = "",
 )

@@ -24,8 +24,12 @@ interface InputMethod {
 /** Replaces [deletedText], a suffix of the text before the cursor, with [insertedText]. */
 data class TextEdit(val deletedText: String = "", val insertedText: String = "")
 
-/** The keyboard applies [edit] and then, unless [isConsumed], the default behaviour of the event. */
-data class InputResult(val edit: TextEdit = TextEdit(), val isConsumed: Boolean = true) {
+/**
+ * The keyboard applies [edit] and then, unless [isConsumed], the default behaviour of the event.
+ *
+ * @property skippedText a prefix of [InputContext.restOfLine] that the cursor passes before [edit] is applied.
+ */
+data class InputResult(val edit: TextEdit = TextEdit(), val isConsumed: Boolean = true, val skippedText: String = "") {
     companion object {
         val UNHANDLED = InputResult(isConsumed = false)
     }

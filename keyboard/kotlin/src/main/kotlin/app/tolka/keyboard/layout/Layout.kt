@@ -9,7 +9,6 @@ package app.tolka.keyboard.layout
  * @property shifted the shifted form of each key whose form is not its default upper case.
  * @property symbolReplacements this language's form of keys on the shared pages.
  * @property flicks the left, up, right and down characters of a key.
- * @property attachedPunctuation the marks that remove the space after a chosen suggestion.
  */
 internal data class Layout(
     val id: String = "",
@@ -26,7 +25,6 @@ internal data class Layout(
     val symbolReplacements: Map<String, String> = emptyMap(),
     val flicks: Map<String, String> = emptyMap(),
     val multiTapCycles: Map<String, String> = emptyMap(),
-    val attachedPunctuation: String = ". , ? !",
 ) {
     val hasAutomaticCapitals: Boolean get() = inputMethod == "alphabetic" || inputMethod == "vietnamese"
 

@@ -7,17 +7,24 @@ private const val RESET_TIME_NAME = "reset-time"
 
 /** Keeps learned words and recent emoji in [documents]. */
 internal class LearnedStorage(private val documents: DocumentStore) : PrivateStorage {
-    override fun read(name: String): String? = documents.read(name)
+    private val transientTexts = mutableMapOf<String, String>()
 
-    override fun write(name: String, text: String) = documents.writeIfPossible(name, text)
+    /** While false, what is written stays in memory until [discardTransientTexts]. */
+    var isPersistent = true
 
-    override fun clear() = documents.listNames().forEach(documents::remove)
+    override fun read(name: String): String? = transientTexts[name] ?: documents.read(name)
+
+    override fun write(name: String, text: String) {
+        if (isPersistent) documents.writeIfPossible(name, text) else transientTexts[name] = text
+    }
+
+    fun discardTransientTexts() = transientTexts.clear()
 
     /** Erases everything when the app's [resetTimeMs] is new, and returns whether it did. */
     fun applyReset(resetTimeMs: Long): Boolean {
         if ((read(RESET_TIME_NAME) ?: "0") == resetTimeMs.toString()) return false
-        clear()
-        write(RESET_TIME_NAME, resetTimeMs.toString())
+        documents.listNames().forEach(documents::remove)
+        documents.writeIfPossible(RESET_TIME_NAME, resetTimeMs.toString())
         return true
     }
 }

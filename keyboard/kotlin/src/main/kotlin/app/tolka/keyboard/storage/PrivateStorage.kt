@@ -5,6 +5,4 @@ interface PrivateStorage {
     fun read(name: String): String?
 
     fun write(name: String, text: String)
-
-    fun clear()
 }

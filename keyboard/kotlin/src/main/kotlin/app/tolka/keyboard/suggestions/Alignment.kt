@@ -30,7 +30,7 @@ internal class Alignment(typedWord: String, private val touches: List<KeyPositio
 
     /** Sets the candidate's letter number [depth] (from 1). Returns a lower bound of every match cost below it. */
     fun extend(depth: Int, character: Char): Int {
-        val current = candidateLetters.getOrPut(character) { describeCandidateLetter(character) }
+        val current = candidateLetters.getOrPut(character) { createCandidateLetter(character) }
         val previous = path[depth - 1]
         path[depth] = current
         val omissionCost = model.getOmissionCost(current.letter, previous?.letter)
@@ -85,17 +85,11 @@ internal class Alignment(typedWord: String, private val touches: List<KeyPositio
         return Match(word, wordCost + editCost, editCost, score = wordCost + getMatchCost(word.length))
     }
 
-    private fun describeCandidateLetter(character: Char): CandidateLetter {
+    private fun createCandidateLetter(character: Char): CandidateLetter {
         val letter = model.getLetter(character)
-        val substitutionCosts =
-            IntArray(typed.size) {
-                model.getSubstitutionCost(
-                    typed[it],
-                    letter,
-                    touches.getOrNull(it),
-                    it == 0,
-                )
-            }
+        val substitutionCosts = IntArray(typed.size) { index ->
+            model.getSubstitutionCost(typed[index], letter, touches.getOrNull(index), index == 0)
+        }
         return CandidateLetter(letter, substitutionCosts)
     }
 

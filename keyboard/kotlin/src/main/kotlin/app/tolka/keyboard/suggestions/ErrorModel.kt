@@ -37,7 +37,7 @@ internal class ErrorModel(
     val costs = rules.common.costs
     private val letters = HashMap<Char, Letter>()
 
-    fun getLetter(character: Char): Letter = letters.getOrPut(character) { describeLetter(character) }
+    fun getLetter(character: Char): Letter = letters.getOrPut(character) { createLetter(character) }
 
     /** The cost of typing [typed] for [intended], when the finger landed on [touch] or else on the key's centre. */
     fun getSubstitutionCost(typed: Letter, intended: Letter, touch: KeyPosition?, isFirstLetter: Boolean): Int {
@@ -85,7 +85,7 @@ internal class ErrorModel(
     private fun isAdjacent(letter: Letter, other: Letter?): Boolean =
         letter.key != null && other?.key != null && letter.key.getSquaredDistance(other.key) <= MAX_ADJACENT_DISTANCE
 
-    private fun describeLetter(character: Char): Letter {
+    private fun createLetter(character: Char): Letter {
         val lowerCase = casing.toLowerCase(character.toString()).take(1)
         val decomposed =
             rules.common.baseLetters[lowerCase]?.plus(lowerCase) ?: Normalizer.normalize(lowerCase, Normalizer.Form.NFD)

@@ -36,9 +36,7 @@ internal class Speller(private val vocabulary: Vocabulary, keyCenters: Map<Strin
         val firstBase = model.getLetter(token.word[0]).base
         val matches = mutableListOf<Match>()
         val collectMatch = { word: String, cost: Int ->
-            if (word.isNotEmpty() &&
-                model.getLetter(word[0]).base == firstBase
-            ) {
+            if (word.isNotEmpty() && model.getLetter(word[0]).base == firstBase) {
                 matches += listOfNotNull(alignment.matchWord(word, cost))
             }
         }
@@ -47,9 +45,11 @@ internal class Speller(private val vocabulary: Vocabulary, keyCenters: Map<Strin
         return takeSuggestible(matches)
     }
 
-    private fun takeSuggestible(matches: List<Match>): List<Match> = matches.sorted().asSequence().distinctBy {
-        it.word
-    }.filter { vocabulary.canSuggest(it.word) }.take(MAX_SUGGESTION_COUNT).toList()
+    private fun takeSuggestible(matches: List<Match>): List<Match> = matches.sorted().asSequence()
+        .distinctBy { it.word }
+        .filter { vocabulary.canSuggest(it.word) }
+        .take(MAX_SUGGESTION_COUNT)
+        .toList()
 
     companion object {
         const val MAX_SUGGESTION_COUNT = 3

@@ -21,8 +21,11 @@ internal class WordSession(
     private var undo: Undo? = null
     private var hasAutomaticSpace = false
 
-    /** False after a reset, when the cursor may be inside a word. */
-    private var isAtWordEnd = false
+    /** False from a reset until the next event. */
+    private var isTyping = false
+
+    /** The letters after the cursor, while they belong to the word before it. Such a word is not autocorrected. */
+    private var wordSuffix = ""
 
     /** One entry for each letter typed since the last word was finished. Only such a word is corrected or learned. */
     private val touches = mutableListOf<KeyPosition?>()
@@ -32,7 +35,8 @@ internal class WordSession(
         vocabulary.glossaryTerms = context.glossaryTerms
         undo = null
         hasAutomaticSpace = false
-        isAtWordEnd = false
+        isTyping = false
+        wordSuffix = context.restOfLine.takeWhile(::isWordCharacter)
         touches.clear()
     }
 
@@ -41,7 +45,7 @@ internal class WordSession(
         val followsAutomaticSpace = hasAutomaticSpace && textBeforeCursor.endsWith(' ')
         undo = null
         hasAutomaticSpace = false
-        isAtWordEnd = true
+        isTyping = true
         return when (event) {
             is InputEvent.Text -> handleText(event, textBeforeCursor, followsAutomaticSpace)
             is InputEvent.SelectCandidate -> selectCandidate(event.index, textBeforeCursor)
@@ -53,19 +57,14 @@ internal class WordSession(
     }
 
     override fun getComposition(textBeforeCursor: String): Composition {
-        val token = parseToken(textBeforeCursor)
-        val suggestions = if (isAtWordEnd || token.word.isEmpty()) getSuggestions(token) else Suggestions()
+        if (textBeforeCursor.lastOrNull()?.let(::isWordCharacter) != true) wordSuffix = ""
+        val token = parseToken(textBeforeCursor + wordSuffix)
+        val suggestions = getSuggestions(token)
         val correction = getCorrection(suggestions)
-        val words =
-            if (correction ==
-                null
-            ) {
-                suggestions.words
-            } else {
-                suggestions.words.take(Speller.MAX_SUGGESTION_COUNT - 1) + token.word
-            }
+        var words = suggestions.words
+        if (correction != null) words = words.take(Speller.MAX_SUGGESTION_COUNT - 1) + token.word
         candidates = words.distinct().map { Candidate(it, isHighlighted = it == correction) }
-        return Composition(if (isAtWordEnd) token.word else "", candidates)
+        return Composition(if (isTyping && wordSuffix.isEmpty()) token.word else "", candidates)
     }
 
     override fun save() = vocabulary.save()
@@ -74,7 +73,7 @@ internal class WordSession(
     fun recordLetter(touch: KeyPosition?) {
         undo = null
         hasAutomaticSpace = false
-        isAtWordEnd = true
+        isTyping = true
         touches.add(touch)
     }
 
@@ -91,10 +90,8 @@ internal class WordSession(
             followsAutomaticSpace && event.text in vocabulary.rules.language.attachedPunctuation ->
                 return InputResult(TextEdit(deletedText = " "), isConsumed = false)
 
-            event.text in vocabulary.rules.common.correctingPunctuation -> return finishWord(
-                textBeforeCursor,
-                event.text,
-            )
+            event.text in vocabulary.rules.common.correctingPunctuation ->
+                return finishWord(textBeforeCursor, event.text)
 
             event.text != "." -> touches.clear()
         }
@@ -113,16 +110,20 @@ internal class WordSession(
 
     private fun selectCandidate(index: Int, textBeforeCursor: String): InputResult {
         val word = candidates.getOrNull(index)?.text ?: return InputResult()
-        val token = parseToken(textBeforeCursor)
+        val token = parseToken(textBeforeCursor + wordSuffix)
         val isRejection = word == token.word && candidates.any { it.isHighlighted }
         learn(token.copy(word = word), if (isRejection) Vocabulary.CONFIRMED_INCREMENT else 1)
         touches.clear()
-        hasAutomaticSpace = true
-        return InputResult(TextEdit(token.word, "$word "))
+        val nextCharacter = context.restOfLine.getOrNull(wordSuffix.length)
+        val existingSpace = if (nextCharacter == ' ') " " else ""
+        hasAutomaticSpace = nextCharacter == null || nextCharacter.isLetterOrDigit()
+        val edit = TextEdit(token.word + existingSpace, word + if (hasAutomaticSpace) " " else existingSpace)
+        return InputResult(edit, skippedText = wordSuffix + existingSpace)
     }
 
     /** Corrects and learns the word before the cursor or before trailing full stops. The keyboard adds [separator]. */
     private fun finishWord(textBeforeCursor: String, separator: String): InputResult {
+        if (wordSuffix.isNotEmpty()) touches.clear()
         if (touches.isEmpty()) return InputResult.UNHANDLED
         val fullStops = textBeforeCursor.takeLastWhile { it == '.' }
         val token = parseToken(textBeforeCursor.dropLast(fullStops.length))
@@ -139,10 +140,8 @@ internal class WordSession(
         return suggest(token, if (touches.size == token.word.length) touches else emptyList())
     }
 
-    private fun getCorrection(suggestions: Suggestions) = suggestions.correction?.takeIf {
-        context.canAutocorrect &&
-            touches.isNotEmpty()
-    }
+    private fun getCorrection(suggestions: Suggestions): String? =
+        suggestions.correction?.takeIf { context.canAutocorrect && touches.isNotEmpty() && wordSuffix.isEmpty() }
 
     private fun learn(token: WordToken, increment: Int) {
         val isWord = token.word.isNotEmpty() && token.word.all(::isWordCharacter)

@@ -27,9 +27,9 @@ internal class Scroller(private val eventLoop: EventLoop) {
 
     fun fling(area: ScrollArea, velocity: Double) {
         val offset = getOffset(area)
-        val hasRoom = if (velocity < 0) offset > 0 else offset < area.maxOffset
+        val canScroll = if (velocity < 0) offset > 0 else offset < area.maxOffset
         flingTimer = null
-        if (abs(velocity) < MIN_VELOCITY || !hasRoom) return
+        if (abs(velocity) < MIN_VELOCITY || !canScroll) return
         flingTimer = eventLoop.schedule(FRAME_INTERVAL_MS) {
             scroll(area, velocity * FRAME_INTERVAL_MS)
             fling(area, velocity * VELOCITY_RETAINED_PER_FRAME)

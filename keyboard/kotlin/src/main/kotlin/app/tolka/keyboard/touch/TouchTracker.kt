@@ -63,21 +63,14 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         presses.filter { it.key != null && it.mode == PressMode.TAP }.forEach { keyboard.runEvent { finish(it) } }
         val scene = keyboard.scene
         val stopsFling = session.scroller.stopFling()
-        val press =
-            Press(
-                scene.findControl(point).takeIf {
-                    !stopsFling
-                },
-                scene.scrollAreas.find { point in it.frame },
-                point,
-                eventLoop.timeMs,
-            )
+        val control = if (stopsFling) null else scene.findControl(point)
+        val press = Press(control, scene.scrollAreas.find { point in it.frame }, point, eventLoop.timeMs)
         pressesByPointer[pointerId] = press
         val key = press.key ?: return
-        if (press.scrollArea == null) session.playFeedback(key)
+        if (press.scrollArea == null) session.keyHandler.playFeedback(key)
         if (key.function == KeyFunction.SHIFT || key.function in REPEATING_FUNCTIONS) {
             press.mode = PressMode.FINISHED
-            session.pressKey(key)
+            session.keyHandler.pressKey(key)
             if (key.function != KeyFunction.SHIFT) scheduleRepeat(press, key, REPEAT_DELAY_MS)
         } else {
             scheduleLongPress(press)
@@ -86,7 +79,7 @@ internal class TouchTracker(private val keyboard: Keyboard) {
 
     private fun scheduleRepeat(press: Press, key: Key, delayMs: Long) {
         press.timer = eventLoop.schedule(delayMs) {
-            session.pressKey(key)
+            session.keyHandler.pressKey(key)
             scheduleRepeat(press, key, REPEAT_INTERVAL_MS)
         }
     }
@@ -190,9 +183,9 @@ internal class TouchTracker(private val keyboard: Keyboard) {
         val choice =
             press.alternates?.let { it.choices[it.selectedIndex] }
                 ?: press.flickDirection?.let { key.flicks[it.ordinal] }
-        if (choice != null) return session.typeChoice(key, choice)
+        if (choice != null) return session.keyHandler.typeChoice(key, choice)
         val point = if (press.start in control.frame) press.start else press.point
         val offsetX = (point.x - control.keyFrame.centerX) / control.keyFrame.width
-        session.pressKey(key, KeyPoint(offsetX, (point.y - control.frame.centerY) / control.frame.height))
+        session.keyHandler.pressKey(key, KeyPoint(offsetX, (point.y - control.frame.centerY) / control.frame.height))
     }
 }

@@ -2,7 +2,6 @@ package app.tolka.keyboard.translation
 
 import app.tolka.keyboard.Panel
 import app.tolka.keyboard.Session
-import app.tolka.keyboard.input.TextEdit
 import app.tolka.shared.AUTO_LANGUAGE
 import app.tolka.shared.ApiResult
 import app.tolka.shared.Cancellable
@@ -64,7 +63,8 @@ internal class AssistController(private val session: Session) {
     fun rewriteDraft(style: String?) {
         clear()
         this.style = style
-        draft = findDraft(session.editor.buffer.text).takeIf { !session.editor.buffer.hasSelection }
+        val buffer = session.editor.buffer
+        draft = if (buffer.hasSelection) null else findDraft(buffer.text, buffer.restOfLine)
         notice =
             getWriteToolNotice() ?: Notice.EMPTY_FIELD.takeIf { draft == null }
                 ?: Notice.TOO_LONG.takeIf { draft?.isTooLong == true }
@@ -76,9 +76,9 @@ internal class AssistController(private val session: Session) {
     /** Replaces the draft with a rewrite, or inserts a reply at the cursor. */
     fun apply(result: AssistResult) {
         val buffer = session.editor.buffer
-        val separator = if (buffer.text.lastOrNull()?.isWhitespace() == false) " " else ""
-        val edit = draft?.createEdit(result.text) ?: TextEdit(insertedText = separator + result.text)
-        session.replacer.replace(edit, isTranslated = draft == null || buffer.draftLength == 0)
+        val needsSpace = draft == null && buffer.text.lastOrNull()?.isWhitespace() == false
+        val text = if (needsSpace) " ${result.text}" else result.text
+        session.replacer.replace(draft ?: Draft(), text, isTranslated = draft == null || buffer.draftLength == 0)
         session.showPanel(Panel.KEYS)
     }
 

@@ -49,12 +49,12 @@ internal class PreviewController(private val session: Session) {
     fun update() {
         val buffer = session.editor.buffer
         val isEnabled = settings.prefs.translateOn && gateway.translationNotice == null && !buffer.hasSelection
-        draft = if (isEnabled) findDraft(buffer.text.takeLast(buffer.draftLength ?: buffer.text.length)) else null
+        val untranslatedText = buffer.text.takeLast(buffer.draftLength ?: buffer.text.length)
+        draft = if (isEnabled) findDraft(untranslatedText, buffer.restOfLine) else null
         if (draft == null && session.replacer.undoableText == null) preview = null
         val isComposing = session.editor.composition.needsConfirmation
-        val nextQuery = draft?.takeIf {
-            !it.isTooLong && !isComposing
-        }?.let { Query(it.text, sourceLang, settings.targetLang) }
+        val readyDraft = draft?.takeIf { !it.isTooLong && !isComposing }
+        val nextQuery = readyDraft?.let { Query(it.text, sourceLang, settings.targetLang) }
         if (nextQuery == query) return
         query = nextQuery
         restart(DEBOUNCE_DELAY_MS)
@@ -69,9 +69,10 @@ internal class PreviewController(private val session: Session) {
 
     fun replace() {
         val preview = currentPreview ?: return
-        val edit = draft?.createEdit(preview.response.resultText) ?: return
+        val draft = draft ?: return
         var rowId = ""
-        if (!session.replacer.replace(edit, isTranslated = true) { settings.store.removeInboxRow(rowId) }) return
+        val onUndo = { settings.store.removeInboxRow(rowId) }
+        if (!session.replacer.replace(draft, preview.response.resultText, isTranslated = true, onUndo)) return
         rowId = gateway.addHistoryRow(preview.query, preview.response)
         preview.response.previewId?.let(session.commitQueue::add)
         session.host.announce(settings.getString("replaced"))

@@ -17,17 +17,18 @@ internal class Replacer(private val editor: Editor) {
 
     /** The inserted text, while it can be undone. */
     val undoableText: String?
-        get() = replacement?.takeIf {
-            it.revision == buffer.revision
-        }?.edit?.insertedText?.takeIf(buffer.text::endsWith)
+        get() {
+            val edit = replacement?.takeIf { it.revision == buffer.revision }?.edit
+            return edit?.insertedText?.takeIf(buffer.text::endsWith)
+        }
 
     /**
-     * Returns false when the field no longer holds the deleted text. [isTranslated] keeps the result out of later
-     * previews.
+     * Returns false when the field no longer holds [draft]. [isTranslated] keeps [text] out of later previews.
      */
-    fun replace(edit: TextEdit, isTranslated: Boolean, onUndo: () -> Unit = {}): Boolean {
+    fun replace(draft: Draft, text: String, isTranslated: Boolean, onUndo: () -> Unit = {}): Boolean {
+        val edit = draft.createEdit(text)
         val previousDraftLength = buffer.draftLength
-        if (!editor.replace(edit)) return false
+        if (!editor.replace(edit, draft.textAfterCursor)) return false
         if (isTranslated) buffer.draftLength = 0
         replacement = Replacement(edit, previousDraftLength, buffer.revision, onUndo)
         return true

@@ -67,9 +67,7 @@ internal class Composer(private val orthography: Orthography, context: InputCont
         val toneless = syllable.copy(tone = null)
         if (key.lowercaseChar() == scheme.toneRemovalKey && syllable.tone != null) return KeyEffect(toneless)
         val tone = scheme.toneKeys[key.lowercaseChar()]?.takeIf { orthography.hasVowel(syllable) } ?: return null
-        return if (tone ==
-            syllable.tone
-        ) {
+        return if (tone == syllable.tone) {
             KeyEffect(toneless.appendKey(key), isUndo = true)
         } else {
             KeyEffect(syllable.copy(tone = tone))
@@ -90,9 +88,7 @@ internal class Composer(private val orthography: Orthography, context: InputCont
             markedSyllables.find(orthography::isViable)
                 ?: markedSyllables.firstOrNull()?.takeUnless { orthography.isViable(syllable.appendKey(key)) }
                 ?: return insertStandaloneLetter(syllable, key)
-        return if (marked ==
-            syllable
-        ) {
+        return if (marked == syllable) {
             KeyEffect(undoMarks(word, key, markedLetters), isUndo = true)
         } else {
             KeyEffect(marked)

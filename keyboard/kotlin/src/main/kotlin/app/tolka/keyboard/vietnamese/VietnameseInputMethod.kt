@@ -84,7 +84,7 @@ class VietnameseInputMethod(environment: InputEnvironment) : InputMethod {
         val hasReading = composer.getText(word) == token.word && word.syllable.letters.isNotEmpty()
         val reading = if (hasReading) composer.render(word.syllable) else token.word
         val suggestions = speller.suggest(token.copy(word = reading), emptyList())
-        val words = suggestions.words.map(::placeTone)
+        val words = suggestions.words.map(::applyTonePlacement)
         if (isEnglish && word.keys != token.word) {
             return Suggestions(words.take(Speller.MAX_SUGGESTION_COUNT - englishWords.size) + englishWords)
         }
@@ -106,7 +106,7 @@ class VietnameseInputMethod(environment: InputEnvironment) : InputMethod {
     }
 
     /** The dictionary uses modern placement. */
-    private fun placeTone(word: String): String =
+    private fun applyTonePlacement(word: String): String =
         orthography.parse(word)?.takeIf(orthography::isValid)?.let(composer::render) ?: word
 
     private companion object {

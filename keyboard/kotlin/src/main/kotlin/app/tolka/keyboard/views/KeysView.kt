@@ -4,7 +4,7 @@ import app.tolka.keyboard.editing.FieldAction
 import app.tolka.keyboard.layout.Key
 import app.tolka.keyboard.layout.KeyFunction
 import app.tolka.keyboard.layout.LATIN_LABEL
-import app.tolka.keyboard.layout.placeKeys
+import app.tolka.keyboard.layout.layOutKeys
 import app.tolka.keyboard.render.Box
 import app.tolka.keyboard.render.Control
 import app.tolka.keyboard.render.Rect
@@ -29,14 +29,14 @@ private class KeyFace(val label: String, val text: String = "", val icon: String
 internal fun Painter.drawKeys(frame: Rect, isDimmed: Boolean) {
     val keyPage = session.layouts.getKeyPage(display.needsGlobeKey)
     val verticalInset = if (keyPage.isGrid || display.isLandscape || keyPage.hasDigitRow) 3.0 else 4.5
-    for (placed in placeKeys(keyPage.buildRows(session.data.pages), frame.inset(KEY_GAP / 2, 0.0), keyPage.isGrid)) {
-        val isLeftmost = placed.hitFrame.x <= KEY_GAP / 2
-        val isRightmost = placed.hitFrame.right >= frame.right - KEY_GAP
-        val hitFrame = placed.hitFrame.trim(
+    for (position in layOutKeys(keyPage.buildRows(session.data.pages), frame.inset(KEY_GAP / 2, 0.0), keyPage.isGrid)) {
+        val isLeftmost = position.hitFrame.x <= KEY_GAP / 2
+        val isRightmost = position.hitFrame.right >= frame.right - KEY_GAP
+        val hitFrame = position.hitFrame.trim(
             left = if (isLeftmost) -KEY_GAP / 2 else 0.0,
             right = if (isRightmost) -KEY_GAP / 2 else 0.0,
         )
-        drawKey(placed.key, placed.cell.inset(KEY_GAP / 2, verticalInset), hitFrame, isDimmed)
+        drawKey(position.key, position.cell.inset(KEY_GAP / 2, verticalInset), hitFrame, isDimmed)
     }
 }
 

@@ -45,6 +45,7 @@ internal fun buildScene(session: Session, display: Display, presses: Collection<
         Panel.CANDIDATES -> painter.drawCandidateGrid(body)
         Panel.LANGUAGES -> painter.drawLanguagePicker(body)
         Panel.EMOJI -> painter.drawEmojiPanel(body)
+        Panel.PREVIEW -> painter.drawPreviewPanel(body)
         Panel.REPLIES, Panel.WRITE_TOOLS, Panel.COPIED_TEXT -> painter.drawAssistPanel(body)
     }
     presses.forEach(painter::drawPopup)

@@ -8,10 +8,10 @@ import app.tolka.keyboard.render.Control
 import app.tolka.keyboard.render.LINE_HEIGHT_RATIO
 import app.tolka.keyboard.render.Rect
 import app.tolka.keyboard.render.TextStyle
+import app.tolka.keyboard.render.estimateLineCount
 import app.tolka.keyboard.render.estimateTextWidth
 import app.tolka.keyboard.render.truncateStart
 import app.tolka.keyboard.translation.Notice
-import app.tolka.keyboard.translation.getNotice
 import app.tolka.shared.ApiResult
 
 private const val PORTRAIT_HEIGHT = 66.0
@@ -19,6 +19,9 @@ private const val LANDSCAPE_HEIGHT = 52.0
 private const val BACK_TRANSLATION_HEIGHT = 38.0
 private const val CAPTION_HEIGHT = 15.0
 private const val TEXT_INSET = 12.0
+private const val LONG_TEXT_SIZE = 14.0
+
+private val Painter.maxStripLineCount: Int get() = if (display.isLandscape) 1 else 2
 
 /** Depends on the prefs and the field only, so that the app's layout does not move while the user types. */
 internal fun getStripHeight(session: Session, display: Display): Double {
@@ -73,8 +76,7 @@ private fun Painter.drawPreview(row: Rect) {
     val controller = session.preview
     val isCurrent = controller.currentPreview != null
     val response = controller.preview?.response
-    val sourceLang = response?.detectedLang ?: controller.sourceLang
-    val caption = "${settings.getLanguageName(sourceLang)} → ${settings.getLanguageName(settings.targetLang)}"
+    val caption = getLanguagePairLabel()
     val placeholder = settings.getString(if (controller.query == null) "typeToTranslate" else "translating")
     val text = response?.resultText ?: placeholder
     val label = if (isCurrent) settings.getString("replaceWith", text) else "$caption. $text"
@@ -83,29 +85,27 @@ private fun Painter.drawPreview(row: Rect) {
 
     var rest = if (response == null) row else row.trim(right = TOUCH_TARGET)
     if (isCurrent) {
-        val replaceLabel = settings.getString("replace")
-        val hasRoomForLabel = estimateTextWidth(text, 18.0) < row.width - 160 && row.width > 320
-        val pillText = if (hasRoomForLabel) replaceLabel else ""
-        val pill = Pill("replace", pillText, "insert", replaceLabel, color = palette.primary) { controller.replace() }
-        rest = drawTrailingPill(pill, row)
+        val isLabelVisible = estimateTextWidth(text, 18.0) < row.width - 160 && row.width > 320
+        rest = drawTrailingPill(createReplacePill(isLabelVisible), row)
     }
-    val toggle = Control(
-        id = "backTranslate",
-        label = settings.getString("backTranslate"),
-        frame = rest.takeRight(TOUCH_TARGET),
-        isSelected = settings.prefs.isBackTranslationEnabled,
-        onTap = controller::toggleBackTranslation,
-    )
-    drawIconButton("backTranslate", toggle)
-    val color = if (isCurrent) palette.text else palette.textSecondary
-    drawStripText(text, caption, rest.trim(right = TOUCH_TARGET), color)
+    val textFrame = rest.trim(right = TOUCH_TARGET)
+    val button = rest.takeRight(TOUCH_TARGET)
+    if (isCurrent && estimateLineCount(text, LONG_TEXT_SIZE, textFrame.width) > maxStripLineCount) {
+        val control = Control("expandPreview", settings.getString("expandPreview"), button) {
+            session.showPanel(Panel.PREVIEW)
+        }
+        drawIconButton("chevronDown", control, palette.primary)
+    } else {
+        drawBackTranslationToggle(button)
+    }
+    drawStripText(text, caption, textFrame, if (isCurrent) palette.text else palette.textSecondary)
 }
 
 /** A long text takes two smaller lines, and shows its end, where the user is typing. */
 private fun Painter.drawStripText(text: String, caption: String, frame: Rect, color: Int) {
     val isShort = estimateTextWidth(text, 18.0) <= frame.width && '\n' !in text
-    val lineCount = if (isShort || display.isLandscape) 1 else 2
-    val size = if (isShort) 18.0 else 14.0
+    val lineCount = if (isShort) 1 else maxStripLineCount
+    val size = if (isShort) 18.0 else LONG_TEXT_SIZE
     val content = frame.inset(0.0, (frame.height - CAPTION_HEIGHT - lineCount * size * LINE_HEIGHT_RATIO - 2) / 2)
     drawText(caption, content.takeTop(CAPTION_HEIGHT), TextStyle(11.5, palette.primary, isCentered = false))
     val style = TextStyle(size, color, isBold = color == palette.text, isCentered = false, maxLineCount = lineCount)
@@ -114,11 +114,7 @@ private fun Painter.drawStripText(text: String, caption: String, frame: Rect, co
 
 private fun Painter.drawBackTranslation(frame: Rect) {
     val preview = if (hasUndoInStrip()) session.preview.preview else session.preview.currentPreview
-    val text = when (val result = preview?.backTranslation) {
-        is ApiResult.Success -> truncateStart(result.value.resultText, 13.0, frame.width - 22, 2)
-        is ApiResult.Failure -> settings.getString(getNotice(result.error).id)
-        null -> settings.getString(if (session.preview.query == null) "backTranslationHint" else "translating")
-    }
+    val text = truncateStart(getBackTranslationText(preview), 13.0, frame.width - 22, 2)
     val color = if (preview?.backTranslation is ApiResult.Success) palette.text else palette.textSecondary
     val style = TextStyle(13.0, color, isCentered = false, maxLineCount = 2)
     scene.draw(Box(frame.takeTop(1.0), palette.background, 0.0))

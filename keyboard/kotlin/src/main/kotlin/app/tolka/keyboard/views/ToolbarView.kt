@@ -10,6 +10,7 @@ import app.tolka.keyboard.translation.Notice
 private const val LANGUAGE_CHIP_WIDTH = 56.0
 private val PANEL_TITLES = mapOf(
     Panel.LANGUAGES to "languagePicker",
+    Panel.PREVIEW to "translation",
     Panel.REPLIES to "replies",
     Panel.WRITE_TOOLS to "writeTools",
     Panel.COPIED_TEXT to "copiedMessage",
@@ -90,8 +91,8 @@ private fun Painter.drawToolbarMiddle(frame: Rect) {
     if (title != null) {
         val style = TextStyle(14.5, palette.text, isBold = true, isCentered = false)
         drawStaticText("title", settings.getString(title), frame.trim(left = 8.0), style)
-    } else if (session.replacer.undoableText != null && !hasUndoInStrip()) {
-        drawCenteredPill(createUndoPill(), frame)
+    } else if (session.replacer.undoableText != null) {
+        if (!hasUndoInStrip()) drawCenteredPill(createUndoPill(), frame)
     } else if (notice == null && isFieldEmpty) {
         val pill = createTranslateCopiedPill("translateCopied")
         val fits = pill.width <= frame.width
