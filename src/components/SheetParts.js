@@ -7,6 +7,9 @@ import { createStyles, radius, spacing } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+// At this scale the title is as large as the largest body text, and leaves room for its accessory.
+const MAX_TITLE_FONT_SCALE = 1.6;
+
 export function SheetBackdrop({ style, ...props }) {
   const styles = useStyles();
   return (
@@ -46,7 +49,12 @@ export function SheetHeader({ title, accessory, onClose }) {
   const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AppText role="heading" variant="title" style={styles.title}>
+      <AppText
+        role="heading"
+        variant="title"
+        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
+      >
         {title}
       </AppText>
       {accessory}

@@ -11,12 +11,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
 import {
   abbreviateLanguage,
   formatLanguagePair,
 } from '../../components/language/LanguageBadge';
+import { SpeakButton } from '../../components/speech/SpeakButton';
 import { SwipeToDelete, useDeleteAction } from '../../components/SwipeToDelete';
 import { Touchable } from '../../components/Touchable';
 import {
@@ -24,7 +25,7 @@ import {
   TextPair,
   toPreview,
 } from '../../components/translation/TextPair';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { useOpenTranslation } from '../../hooks/useOpenTranslation';
 import {
   deleteConversationWithUndo,
@@ -32,7 +33,7 @@ import {
 } from '../../store/library/deleteWithUndo';
 import { selectConversationTurns } from '../../store/records';
 import { setFavourite } from '../../store/translation/setFavourite';
-import { size, spacing } from '../../theme';
+import { spacing } from '../../theme';
 
 const KIND_ICONS = {
   text: TypeIcon,
@@ -45,7 +46,7 @@ const KIND_ICONS = {
 
 function RowFrame({ kind, texts, onOpen, onDelete, children }) {
   const { t } = useTranslation('history');
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowLayout();
   const deleteAction = useDeleteAction(onDelete);
   return (
     <SwipeToDelete onDelete={onDelete}>
@@ -58,7 +59,7 @@ function RowFrame({ kind, texts, onOpen, onDelete, children }) {
             style={styles.main}
             {...deleteAction}
           >
-            {!isLargeText && <IconTile icon={KIND_ICONS[kind]} />}
+            {!isNarrow && <IconTile icon={KIND_ICONS[kind]} />}
             <TextPair {...texts} />
           </Touchable>
           {children}
@@ -85,24 +86,32 @@ export const TranslationRow = memo(function TranslationRow({ row }) {
       onOpen={() => openTranslation(row)}
       onDelete={() => dispatch(deleteTranslationWithUndo(row.id))}
     >
-      <Touchable
-        aria-label={t(
-          row.favourite ? 'removeFromPhrasebook' : 'saveToPhrasebook',
-        )}
-        accessibilityHint={toPreview(row.resultText)}
-        onPress={() => dispatch(setFavourite(row.id, !row.favourite))}
-        style={styles.trailing}
-      >
-        <Icon
-          icon={StarIcon}
-          size={18}
-          isFilled={row.favourite}
-          color={row.favourite ? 'primary' : 'textSecondary'}
-        />
-        <RowCaption>
-          {formatLanguagePair(sourceLang, row.targetLang)}
-        </RowCaption>
-      </Touchable>
+      <View style={styles.actions}>
+        <View style={styles.row}>
+          {!row.blocks && (
+            <SpeakButton
+              variant="quiet"
+              text={row.resultText}
+              languageCode={row.targetLang}
+            />
+          )}
+          <IconButton
+            icon={StarIcon}
+            variant={row.favourite ? 'text' : 'quiet'}
+            isFilled={row.favourite}
+            label={t(
+              row.favourite ? 'removeFromPhrasebook' : 'saveToPhrasebook',
+            )}
+            accessibilityHint={toPreview(row.resultText)}
+            onPress={() => dispatch(setFavourite(row.id, !row.favourite))}
+          />
+        </View>
+        <View style={styles.pair}>
+          <RowCaption>
+            {formatLanguagePair(sourceLang, row.targetLang)}
+          </RowCaption>
+        </View>
+      </View>
     </RowFrame>
   );
 });
@@ -141,11 +150,19 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: spacing.md,
   },
-  trailing: {
-    minWidth: size.touchTarget,
+  actions: {
     alignItems: 'flex-end',
     justifyContent: 'center',
-    gap: 6,
+    paddingRight: 2,
+  },
+  pair: {
+    marginTop: -6,
+    paddingRight: spacing.md,
+    paddingBottom: spacing.md,
+    pointerEvents: 'none',
+  },
+  trailing: {
+    justifyContent: 'center',
     paddingLeft: spacing.sm,
     paddingRight: 14,
   },

@@ -8,6 +8,10 @@ import {
   pressControl,
 } from '../../../dev/testing/screenActions';
 import {
+  getPlayedTexts,
+  SPEECH_HANDLERS,
+} from '../../../dev/testing/voiceActions';
+import {
   selectIsHistoryEnabled,
   setHistoryEnabled,
 } from '../../store/preferences';
@@ -180,4 +184,23 @@ test('turns history back on from its banner', async () => {
   await pressButton('Turn on');
 
   expect(selectIsHistoryEnabled(app.store.getState())).toBe(true);
+});
+
+test('reads a translation aloud from its row', async () => {
+  const app = await renderApp({
+    route: ['History'],
+    handlers: SPEECH_HANDLERS,
+  });
+  await app.dispatch(
+    saveTranslation({
+      sourceLang: 'en',
+      targetLang: 'es',
+      sourceText: 'Hello',
+      resultText: 'Hola',
+    }),
+  );
+
+  await pressButton('Read aloud');
+
+  await waitFor(() => expect(getPlayedTexts(app.services)).toEqual(['Hola']));
 });
