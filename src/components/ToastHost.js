@@ -86,7 +86,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
-  status: { maxWidth: '100%' },
+  status: { maxWidth: '100%', pointerEvents: 'box-none' },
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
