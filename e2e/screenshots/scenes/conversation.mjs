@@ -11,6 +11,19 @@ const TURNS = [
   ['Español', 'Sí, hay una al lado del mercado.'],
 ];
 
+const RIGHT_TO_LEFT_TURNS = [
+  {
+    speaker: 'A',
+    sourceText: 'Where is the station?',
+    resultText: 'أين المحطة؟',
+  },
+  {
+    speaker: 'B',
+    sourceText: 'المحطة بجانب السوق، على بعد خمس دقائق.',
+    resultText: 'The station is next to the market, five minutes away.',
+  },
+];
+
 function defineScene(act, options) {
   return {
     options: { isSpeechManual: true, ...options },
@@ -22,7 +35,7 @@ function defineScene(act, options) {
   };
 }
 
-async function converse(phone) {
+async function addSampleTurns(phone) {
   for (const [nativeName, text] of TURNS) {
     await saySentence(phone, nativeName, text);
     await waitForPlayback(phone);
@@ -31,7 +44,7 @@ async function converse(phone) {
 
 function defineOngoingScene(act) {
   return defineScene(async phone => {
-    await converse(phone);
+    await addSampleTurns(phone);
     await act(phone);
   });
 }
@@ -43,7 +56,7 @@ async function startAnswering(phone) {
 
 export const scenes = {
   empty: defineScene(),
-  turns: defineScene(converse),
+  turns: defineScene(addSampleTurns),
   listening: defineOngoingScene(startAnswering),
   'failed-and-pending': defineOngoingScene(async phone => {
     await phone.setFault('translate', 'TIMEOUT');
@@ -54,12 +67,47 @@ export const scenes = {
   }),
   'face-to-face': defineScene(async phone => {
     await phone.tapButton('Face to face');
-    await converse(phone);
+    await addSampleTurns(phone);
   }),
   'face-to-face-listening': defineOngoingScene(async phone => {
     await phone.tapButton('Face to face');
     await startAnswering(phone);
   }),
+  'face-to-face-empty': defineScene(phone => phone.tapButton('Face to face')),
+  'face-to-face-failed': defineScene(async phone => {
+    await phone.tapButton('Face to face');
+    await phone.setFault('translate', 'TIMEOUT');
+    await saySentence(phone, ...TURNS[0]);
+    await phone.getButton('Retry').waitFor();
+  }),
+  'face-to-face-denied': defineScene(phone => phone.tapButton('Face to face'), {
+    permissions: { microphone: 'denied' },
+  }),
+  'right-to-left': defineScene(async phone => {
+    const sessionId = 'right-to-left';
+    await phone.saveRecords('saveConversationSession', [
+      { id: sessionId, langA: 'en', langB: 'ar' },
+    ]);
+    await phone.saveRecords(
+      'saveConversationTurn',
+      RIGHT_TO_LEFT_TURNS.map((turn, index) => ({
+        ...turn,
+        sessionId,
+        createdAt: index,
+      })),
+    );
+    await phone.navigate('SavedConversation', { sessionId });
+    await phone.tapButton('Continue conversation');
+  }),
+  'saved-deleted': defineScene(phone =>
+    phone.navigate('SavedConversation', { sessionId: 'deleted' }),
+  ),
+  limit: defineOngoingScene(async phone => {
+    await startAnswering(phone);
+    await phone.setUsage({ translationsUsed: 20 });
+    await phone.page.mouse.up();
+  }),
+  'offline-with-turns': defineOngoingScene(phone => phone.setOnline(false)),
   typing: defineScene(async phone => {
     await phone.tapButton('Type in English');
     await phone.page.locator('textarea:focus').fill('Where is the station?');

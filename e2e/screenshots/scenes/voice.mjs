@@ -34,6 +34,15 @@ async function speakFor(phone, elapsedMs) {
   }, elapsedMs);
 }
 
+// The clock is frozen, because a slow tap would count as a hold.
+async function lockMicrophone(phone) {
+  await phone.page.evaluate(() => {
+    const timeMs = Date.now();
+    window.tolka.services.clock.now = () => timeMs;
+  });
+  await phone.tapButton('Speak English');
+}
+
 function defineFailureScene(arrange) {
   return defineScene(async phone => {
     await arrange(phone);
@@ -55,7 +64,7 @@ export const scenes = {
       .fill('Two tickets to Kyoto, please.');
   }),
   'hands-free': defineScene(async phone => {
-    await phone.tapButton('Speak English');
+    await lockMicrophone(phone);
     await hearSpeech(phone, 'Could you tell me');
   }),
   countdown: defineScene(phone => speakFor(phone, 53_000)),
@@ -78,7 +87,7 @@ export const scenes = {
     await phone.page.mouse.up();
   }),
   'nothing-heard': defineScene(async phone => {
-    await phone.tapButton('Speak English');
+    await lockMicrophone(phone);
     await phone.tapButton('Stop and translate');
   }),
   interrupted: defineScene(async phone => {

@@ -30,6 +30,7 @@ export const TurnBubble = memo(function TurnBubble({ turn, langA, langB }) {
   const { isActive, toggle } = useUtterance(
     createTurnUtterance({ langA, langB }, turn),
   );
+  const copyTranslation = () => copyText(turn.resultText);
   const style = [
     styles.bubble,
     styles[turn.speaker],
@@ -56,9 +57,10 @@ export const TurnBubble = memo(function TurnBubble({ turn, langA, langB }) {
   return (
     <Touchable
       accessibilityHint={t(isActive ? 'readAloud.stop' : 'readAloud.play')}
-      aria-busy={isActive}
+      accessibilityActions={[{ name: 'copy', label: t('common:copy') }]}
+      onAccessibilityAction={copyTranslation}
       onPress={toggle}
-      onLongPress={() => copyText(turn.resultText)}
+      onLongPress={copyTranslation}
       style={style}
     >
       {sourceText}

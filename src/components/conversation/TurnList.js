@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { TurnBubble } from './TurnBubble';
@@ -10,9 +11,15 @@ import { TurnBubble } from './TurnBubble';
 const PAGE_SIZE = 30;
 
 /** The `turns` of a session, oldest first. It opens on the newest, and follows them until the user pages back. */
-export function TurnList({ session: { langA, langB }, turns, isLive = false }) {
+export function TurnList({
+  session: { langA, langB },
+  turns,
+  isLive = false,
+  footer,
+}) {
   const { t } = useTranslation('voice');
   const scrollViewRef = useRef(null);
+  const scrollEdge = useScrollEdge();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   // The last turn at the time the user asked for earlier ones.
   const pagedAtTurn = useRef(null);
@@ -22,7 +29,7 @@ export function TurnList({ session: { langA, langB }, turns, isLive = false }) {
     setVisibleCount(visibleCount + PAGE_SIZE);
   }
 
-  function showLastTurn() {
+  function scrollToLastTurn() {
     if (pagedAtTurn.current !== turns.at(-1)) {
       scrollViewRef.current?.scrollToEnd({ animated: false });
     }
@@ -31,20 +38,24 @@ export function TurnList({ session: { langA, langB }, turns, isLive = false }) {
   return (
     <ScrollView
       ref={scrollViewRef}
-      onLayout={showLastTurn}
-      onContentSizeChange={showLastTurn}
-      style={styles.list}
+      onLayout={scrollToLastTurn}
+      onContentSizeChange={scrollToLastTurn}
+      {...scrollEdge}
+      style={[scrollEdge.style, styles.list]}
       contentContainerStyle={[styles.content, isLive && styles.bottomAligned]}
     >
       {turns.length > visibleCount && (
-        <Chip
-          label={t('conversation.showEarlier')}
-          onPress={showEarlierTurns}
-        />
+        <View style={styles.pager}>
+          <Chip
+            label={t('conversation.showEarlier')}
+            onPress={showEarlierTurns}
+          />
+        </View>
       )}
       {turns.slice(-visibleCount).map(turn => (
         <TurnBubble key={turn.id} turn={turn} langA={langA} langB={langB} />
       ))}
+      {footer}
     </ScrollView>
   );
 }
@@ -57,5 +68,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.md,
   },
+  pager: { alignItems: 'center', paddingVertical: spacing.xs },
   bottomAligned: { justifyContent: 'flex-end' },
 });

@@ -11,6 +11,7 @@ import {
   selectTurnFailure,
 } from '../../store/conversation/conversation';
 import { retryTurn } from '../../store/conversation/turnActions';
+import { selectHasTranslationQuota } from '../../store/session';
 import { spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -18,7 +19,7 @@ import { SkeletonLines } from '../SkeletonLines';
 
 const SKELETON_LINES = [{ width: 160, height: 22 }];
 
-/** Stands in for the translation of a `turn` that has none: a skeleton, or the failure and Retry. */
+/** The status of a `turn` without a translation: a skeleton, or the failure and its action. */
 export function TurnStatus({ turn }) {
   const { t } = useTranslation('voice');
   const dispatch = useDispatch();
@@ -28,7 +29,8 @@ export function TurnStatus({ turn }) {
   const reason = useSelector(
     state => selectTurnFailure(state, turn.id)?.reason,
   );
-  const openPaywall = usePaywall(retry);
+  const openPaywall = usePaywall(translateAgain);
+  const hasQuota = useSelector(selectHasTranslationQuota);
   const title = t([
     `problem.${reason}.title`,
     `common:failure.${reason}.title`,
@@ -36,7 +38,7 @@ export function TurnStatus({ turn }) {
   ]);
   useAnnouncement(reason && title);
 
-  async function retry() {
+  async function translateAgain() {
     if ((await dispatch(retryTurn(turn))) === FailureReason.QUOTA_EXCEEDED) {
       openPaywall('translations');
     }
@@ -51,23 +53,20 @@ export function TurnStatus({ turn }) {
       />
     );
   }
+  const action =
+    reason === FailureReason.QUOTA_EXCEEDED && !hasQuota
+      ? { label: t('common:upgradeToPro') }
+      : { label: t('common:retry'), icon: RotateCwIcon };
   return (
     <View style={styles.failure}>
-      <AppText variant="label" color="warning" style={styles.title}>
+      <AppText variant="label" color="warning">
         {title}
       </AppText>
-      <Button
-        isCompact
-        variant="tonal"
-        icon={RotateCwIcon}
-        label={t('common:retry')}
-        onPress={retry}
-      />
+      <Button isCompact variant="tonal" onPress={translateAgain} {...action} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  failure: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flexShrink: 1 },
+  failure: { alignItems: 'flex-start', gap: spacing.sm },
 });

@@ -13,7 +13,6 @@ import { Icon } from '../Icon';
 import { ListeningRing } from './ListeningRing';
 
 const CANCEL_DISTANCE = 90;
-const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
 /** Returns the capture of `microphone` if it is listening in `languageCode`. */
 export function getCapture(microphone, languageCode) {
@@ -35,7 +34,7 @@ function getIcon(capture, isDenied) {
 function useHoldHandlers({ capture, controls, start }, languageCode) {
   const origin = useRef(null);
 
-  function activate(isLocked) {
+  function toggleListening(isLocked) {
     if (capture) {
       controls.finish();
     } else {
@@ -45,12 +44,12 @@ function useHoldHandlers({ capture, controls, start }, languageCode) {
 
   return {
     // A screen reader cannot hold, so its activation locks the microphone on.
-    onAccessibilityAction: () => activate(true),
+    onAccessibilityAction: () => toggleListening(true),
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant({ nativeEvent: { pageX, pageY } }) {
       origin.current = { pageX, pageY };
-      activate(false);
+      toggleListening(false);
     },
     onResponderMove({ nativeEvent: { pageX, pageY } }) {
       const distance = Math.hypot(
@@ -88,6 +87,9 @@ export function MicrophoneButton({
     isDenied || (isDisabled && !capture),
   );
   const icon = getIcon(capture, isDenied);
+  const label = isListening
+    ? t('microphone.finish')
+    : t('microphone.label', { name: getLanguage(languageCode).nativeName });
 
   return (
     <View>
@@ -101,16 +103,10 @@ export function MicrophoneButton({
       <View
         accessible
         role="button"
-        aria-label={
-          isListening
-            ? t('microphone.finish')
-            : t('microphone.label', {
-                name: getLanguage(languageCode).nativeName,
-              })
-        }
+        aria-label={label}
         aria-disabled={isDisabled}
         aria-busy={Boolean(capture?.isFinishing)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
+        accessibilityActions={[{ name: 'activate', label }]}
         style={[
           styles.button,
           containerStyle,

@@ -32,7 +32,7 @@ const PRESENTATIONS = {
   [SpeechProblem.RECOGNITION_FAILED]: { icon: CircleAlertIcon, tone: 'danger' },
 };
 
-function SpeechProblemCard({ reason, onRetry, onDismiss }) {
+function SpeechProblemCard({ reason, onRetry, onDismiss, style }) {
   const { t } = useTranslation('voice');
   const title = t(`problem.${reason}.title`);
   useAnnouncement(title);
@@ -40,6 +40,7 @@ function SpeechProblemCard({ reason, onRetry, onDismiss }) {
     <NoticeCard
       {...PRESENTATIONS[reason]}
       title={title}
+      style={style}
       message={t(onRetry ? 'problem.kept' : `problem.${reason}.message`)}
       trailing={
         onDismiss && (
@@ -66,7 +67,7 @@ function SpeechProblemCard({ reason, onRetry, onDismiss }) {
 }
 
 /** Explains a SpeechProblem or a FailureReason. `onRetry` translates what was said, which is kept. */
-export function SpeechFailureCard({ reason, onRetry, onDismiss }) {
+export function SpeechFailureCard({ reason, onRetry, onDismiss, style }) {
   const { t } = useTranslation('voice');
   const openPaywall = usePaywall(onRetry);
   const hasQuota = useSelector(selectHasTranslationQuota);
@@ -77,6 +78,7 @@ export function SpeechFailureCard({ reason, onRetry, onDismiss }) {
         reason={reason}
         onRetry={onRetry}
         onDismiss={onDismiss}
+        style={style}
       />
     );
   }
@@ -84,6 +86,7 @@ export function SpeechFailureCard({ reason, onRetry, onDismiss }) {
     <FailureCard
       reason={reason}
       onRetry={onRetry}
+      style={style}
       onUpgrade={!hasQuota && (() => openPaywall('translations'))}
     >
       {isLimit && hasQuota && (
@@ -98,7 +101,7 @@ export function SpeechFailureCard({ reason, onRetry, onDismiss }) {
   );
 }
 
-function PermissionCard({ name }) {
+function PermissionCard({ name, style }) {
   const { t } = useTranslation('voice');
   const { permissions } = useServices();
   return (
@@ -107,6 +110,7 @@ function PermissionCard({ name }) {
       tone="warning"
       title={t(`permission.${name}.title`)}
       message={t(`permission.${name}.message`)}
+      style={style}
     >
       <Button
         isCompact
@@ -121,12 +125,13 @@ export function hasMicrophoneNotice({ deniedPermission, problem }) {
   return Boolean(deniedPermission || problem);
 }
 
-/** Explains why `microphone` (from useMicrophone) gave no text. Renders nothing while all is well. */
+/** Explains why `microphone` (from useMicrophone) gave no text. Renders nothing if there is no problem. */
 export function MicrophoneNotice({
   microphone: { deniedPermission, problem, controls },
+  style,
 }) {
   if (deniedPermission) {
-    return <PermissionCard name={deniedPermission} />;
+    return <PermissionCard name={deniedPermission} style={style} />;
   }
   return (
     problem && (
@@ -134,6 +139,7 @@ export function MicrophoneNotice({
         reason={problem.reason}
         onRetry={problem.retry}
         onDismiss={controls.dismissProblem}
+        style={style}
       />
     )
   );

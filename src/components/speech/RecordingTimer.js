@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
-import { AppText } from '../AppText';
+import { ControlCaption } from './ControlCaption';
 import { useElapsedMs } from './useElapsedMs';
 
 const COUNTDOWN_SECONDS = 10;
@@ -30,7 +30,7 @@ export function RecordingTimer({ startedAtMs }) {
   }, [haptics, isCountingDown]);
 
   return (
-    <AppText
+    <ControlCaption
       variant={isCountingDown ? 'captionStrong' : 'caption'}
       color={isCountingDown ? 'danger' : 'textSecondary'}
       style={styles.time}
@@ -38,7 +38,7 @@ export function RecordingTimer({ startedAtMs }) {
       {isCountingDown
         ? t('microphone.secondsLeft', { seconds })
         : `${formatDuration(elapsedMs)} / ${formatDuration(MAX_RECORDING_MS)}`}
-    </AppText>
+    </ControlCaption>
   );
 }
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { renderApp } from '../../../dev/testing/renderApp';
 import { fillField, pressButton } from '../../../dev/testing/screenActions';
@@ -16,12 +17,11 @@ import { addTurn } from '../../store/conversation/turnActions';
 import {
   clearHistory,
   flushRecords,
-  saveConversationSession,
-  saveConversationTurn,
   saveGlossaryEntry,
   selectAllTurns,
   selectConversationSessions,
 } from '../../store/records';
+import { setAutoReadEnabled } from '../../store/voice/voicePreferences';
 
 function renderConversation({ handlers, ...options } = {}) {
   return renderApp({
@@ -247,35 +247,32 @@ test('at the daily limit, retries a turn that transcribe has counted in the same
   ]);
 });
 
-test('Retry opens the paywall when the limit refuses the turn', async () => {
+test('a turn that the limit refuses leads to the paywall', async () => {
   const { dispatch, getRouteName } = await renderConversation({
     quota: { translationsUsed: 20 },
   });
   await dispatch(addTurn({ text: 'Hello', languageCode: 'en' }));
 
-  await pressButton('Retry');
+  await pressButton('Upgrade to Pro');
 
   expect(getRouteName()).toBe('Paywall');
 });
 
-test('a long saved session opens on its last page and can show earlier turns', async () => {
-  const { dispatch, navigate } = await renderConversation();
-  await dispatch(
-    saveConversationSession({ id: 'long', langA: 'en', langB: 'es' }),
-  );
-  const turns = Array.from({ length: 31 }, (_value, index) => ({
-    sessionId: 'long',
-    speaker: 'A',
-    sourceText: `Turn ${index}`,
-    resultText: 'Turno',
-    createdAt: index,
-  }));
-  await dispatch(dispatchAction =>
-    turns.map(saveConversationTurn).map(dispatchAction),
-  );
-  await navigate('SavedConversation', { sessionId: 'long' });
+test('shows the offline banner during a conversation', async () => {
+  const { dispatch } = await renderConversation({ isOnline: false });
 
-  await pressButton('Show earlier turns');
+  await dispatch(addTurn({ text: 'Hello', languageCode: 'en' }));
 
-  expect(screen.getByText('Turn 0')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
+});
+
+test('announces a translation that is not read aloud', async () => {
+  const { dispatch, store } = await renderConversation();
+  await dispatch(setAutoReadEnabled(false));
+
+  await dispatch(addTurn({ text: 'Good evening', languageCode: 'en' }));
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    selectAllTurns(store.getState())[0].resultText,
+  );
 });

@@ -5,10 +5,10 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { SpeakerCaption } from '../../components/conversation/SpeakerCaption';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { ControlCaption } from '../../components/speech/ControlCaption';
 import {
   getCapture,
   MicrophoneButton,
@@ -70,9 +70,14 @@ export function SpeakerControls({
         onPress={onChangeLanguage}
         style={styles.language}
       >
-        <AppText variant="heading" numberOfLines={1} style={styles.name}>
+        <ControlCaption
+          variant="heading"
+          color="text"
+          numberOfLines={1}
+          style={styles.name}
+        >
           {getLanguage(languageCode).nativeName}
-        </AppText>
+        </ControlCaption>
         <Icon icon={ChevronDownIcon} color="textSecondary" size={16} />
       </Touchable>
       <SpeakerCaption microphone={microphone} languageCode={languageCode} />

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { FLAT_CARD_STYLE } from '../../components/flatCardStyle';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { LanguageBadge } from '../../components/language/LanguageBadge';
@@ -16,6 +17,7 @@ import {
 } from '../../components/speech/MicrophoneNotice';
 import { useFeatureFocus } from '../../hooks/useFeatureFocus';
 import { useMicrophone } from '../../hooks/useMicrophone';
+import { useTurnAnnouncement } from '../../hooks/useTurnAnnouncement';
 import {
   selectActiveTurns,
   selectConversationLanguages,
@@ -34,8 +36,9 @@ export function FaceToFaceScreen({ navigation }) {
   const turn = useSelector(selectActiveTurns).at(-1);
   const halfProps = { languages, turn, microphone };
   useFeatureFocus('conversation');
+  useTurnAnnouncement(turn);
 
-  function endAndClose() {
+  function endSession() {
     dispatch(endConversation());
     navigation.goBack();
   }
@@ -68,7 +71,7 @@ export function FaceToFaceScreen({ navigation }) {
               variant="outline"
               icon={CheckIcon}
               label={t('conversation.end')}
-              onPress={endAndClose}
+              onPress={endSession}
             />
           )}
         </View>
@@ -76,7 +79,10 @@ export function FaceToFaceScreen({ navigation }) {
           speaker="A"
           notice={
             hasMicrophoneNotice(microphone) && (
-              <MicrophoneNotice microphone={microphone} />
+              <MicrophoneNotice
+                microphone={microphone}
+                style={FLAT_CARD_STYLE}
+              />
             )
           }
           {...halfProps}

@@ -7,7 +7,13 @@ import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
 /** `turn` as the reader of `languageCode` needs it: in their language first, then in `otherLang`. */
-export function LatestTurn({ turn, isOwnTurn, languageCode, otherLang }) {
+export function LatestTurn({
+  turn,
+  isOwnTurn,
+  hasStatus,
+  languageCode,
+  otherLang,
+}) {
   const isShortScreen = useIsShortScreen();
   const [text, otherText] = isOwnTurn
     ? [turn.sourceText, turn.resultText]
@@ -27,11 +33,15 @@ export function LatestTurn({ turn, isOwnTurn, languageCode, otherLang }) {
         </AppText>
       ) : null}
       {otherText ? (
-        <AppText color="textSecondary" languageCode={otherLang}>
+        <AppText
+          variant={isShortScreen ? 'secondary' : 'body'}
+          color="textSecondary"
+          languageCode={otherLang}
+        >
           {otherText}
         </AppText>
       ) : null}
-      {!turn.resultText && <TurnStatus turn={turn} />}
+      {hasStatus && <TurnStatus turn={turn} />}
     </View>
   );
 }

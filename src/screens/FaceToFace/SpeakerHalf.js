@@ -3,6 +3,7 @@ import CircleStopIcon from 'lucide-react-native/icons/circle-stop';
 import Volume2Icon from 'lucide-react-native/icons/volume-2';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -16,9 +17,11 @@ import {
 import { OutputBars } from '../../components/speech/SoundBars';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useUtterance } from '../../hooks/useUtterance';
+import { getHoldToSpeakCaption } from '../../i18n/spokenPhrases';
 import {
   createTurnUtterance,
   getSpeakerPair,
+  selectIsTurnTranslating,
 } from '../../store/conversation/conversation';
 import { size, spacing } from '../../theme';
 import { LatestTurn } from './LatestTurn';
@@ -41,7 +44,7 @@ function ReplayButton({ utterance }) {
 
 /**
  * One person's half: the latest `turn` addressed to them, and their microphone. Speaker B's half is
- * upside down. A `notice` takes the turn's place.
+ * upside down. A `notice` replaces the turn.
  */
 export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
   const isShortScreen = useIsShortScreen();
@@ -51,11 +54,23 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
   );
   const capture = getCapture(microphone, languageCode);
   const isOwnTurn = turn?.speaker === speaker;
+  const isTranslating = useSelector(state =>
+    selectIsTurnTranslating(state, turn?.id),
+  );
+  // A failure is written in the interface language, so only speaker A sees it.
+  const hasFailure =
+    speaker === 'A' && turn?.resultText === '' && !isTranslating;
+  const isEnlarged = isShortScreen && (hasFailure || Boolean(notice));
+  const isEmpty = !turn && !capture && !notice;
 
   return (
     <Card
       variant={speaker === 'A' ? 'tinted' : 'surface'}
-      style={[styles.half, speaker === 'B' && styles.upsideDown]}
+      style={[
+        styles.half,
+        isEnlarged && styles.enlarged,
+        speaker === 'B' && styles.upsideDown,
+      ]}
     >
       <View style={styles.heading}>
         <AppText
@@ -71,6 +86,15 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
       </View>
       <ScrollView key={turn?.id} style={styles.content}>
         {notice}
+        {isEmpty && (
+          <AppText
+            variant={isShortScreen ? 'translationSmall' : 'translationMedium'}
+            color="textSecondary"
+            languageCode={languageCode}
+          >
+            {getHoldToSpeakCaption(languageCode)}
+          </AppText>
+        )}
         {capture && (
           <LiveTranscript
             capture={capture}
@@ -82,6 +106,7 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
           <LatestTurn
             turn={turn}
             isOwnTurn={isOwnTurn}
+            hasStatus={isTranslating || hasFailure}
             languageCode={languageCode}
             otherLang={otherLang}
           />
@@ -94,7 +119,11 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
           diameter={isShortScreen ? 52 : 72}
           variant={speaker === 'A' ? 'primary' : 'tonal'}
         />
-        <SpeakerCaption microphone={microphone} languageCode={languageCode} />
+        <SpeakerCaption
+          microphone={microphone}
+          languageCode={languageCode}
+          hasHint={!isEmpty}
+        />
       </View>
     </Card>
   );
@@ -102,6 +131,7 @@ export function SpeakerHalf({ speaker, languages, turn, microphone, notice }) {
 
 const styles = StyleSheet.create({
   half: { flex: 1, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  enlarged: { flex: 1.7 },
   upsideDown: { transform: [{ rotate: '180deg' }] },
   heading: {
     flexDirection: 'row',

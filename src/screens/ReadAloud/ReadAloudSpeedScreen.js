@@ -32,7 +32,7 @@ export function ReadAloudSpeedScreen() {
   }
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('settings.speed')} />
       <ScreenScrollView>
         <SampleCard languageCode={languageCode} />

@@ -21,7 +21,7 @@ export function ReadAloudVoiceScreen() {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('settings.voice')} />
       <ScreenScrollView>
         <ListCard>

@@ -63,7 +63,12 @@ export function SavedConversationScreen({ navigation, route }) {
           illustration={<HistoryIllustration />}
           title={t('conversation.deletedTitle')}
           style={styles.deleted}
-        />
+        >
+          <Button
+            label={t('conversation.backToHistory')}
+            onPress={() => navigation.goBack()}
+          />
+        </StateView>
       </Screen>
     );
   }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { AppText } from '../../components/AppText';
+import { ControlCaption } from '../../components/speech/ControlCaption';
 import { ToggleTrack } from '../../components/Toggle';
 import { Touchable } from '../../components/Touchable';
 import {
@@ -24,14 +24,7 @@ export function AutoReadSwitch() {
       style={styles.control}
     >
       <ToggleTrack isOn={isOn} />
-      <AppText
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        maxFontSizeMultiplier={1.3}
-      >
-        {t('readAloud.play')}
-      </AppText>
+      <ControlCaption>{t('readAloud.play')}</ControlCaption>
     </Touchable>
   );
 }
@@ -40,6 +33,6 @@ const styles = StyleSheet.create({
   control: {
     alignItems: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: spacing.md,
   },
 });

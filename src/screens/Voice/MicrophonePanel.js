@@ -2,8 +2,8 @@ import XIcon from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
+import { ControlCaption } from '../../components/speech/ControlCaption';
 import { ControlPanel } from '../../components/speech/ControlPanel';
 import { MicrophoneButton } from '../../components/speech/MicrophoneButton';
 import { RecordingTimer } from '../../components/speech/RecordingTimer';
@@ -25,6 +25,7 @@ export function MicrophonePanel({ microphone, languageCode }) {
   const isShortScreen = useIsShortScreen();
   const { capture, controls } = microphone;
   const isListening = Boolean(capture) && !capture.isFinishing;
+  const isHeld = isListening && !capture.isLocked && !capture.isCancelling;
 
   return (
     <ControlPanel>
@@ -48,28 +49,23 @@ export function MicrophonePanel({ microphone, languageCode }) {
           )}
         </View>
       </View>
-      <AppText
+      {/* One line each: a wrapped line would move the button while it is held. */}
+      <ControlCaption
         variant="heading"
         color={capture?.isCancelling ? 'danger' : 'text'}
-        align="center"
+        numberOfLines={1}
+        adjustsFontSizeToFit
       >
         {t(getInstructionKey(capture))}
-      </AppText>
-      <View style={styles.details}>
+      </ControlCaption>
+      <ControlCaption numberOfLines={1} adjustsFontSizeToFit>
         {isListening ? (
           <RecordingTimer startedAtMs={capture.startedAtMs} />
         ) : (
-          <AppText variant="caption" color="textSecondary">
-            {t('microphone.tapHint')}
-          </AppText>
+          t('microphone.tapHint')
         )}
-        {isListening && !capture.isLocked && (
-          <AppText
-            variant="caption"
-            color="textSecondary"
-          >{` · ${t('microphone.slideHint')}`}</AppText>
-        )}
-      </View>
+        {isHeld && ` · ${t('microphone.slideHint')}`}
+      </ControlCaption>
     </ControlPanel>
   );
 }
@@ -78,5 +74,4 @@ const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'center', paddingVertical: 26 },
   shortButtons: { paddingVertical: 16 },
   side: { flex: 1, alignItems: 'center' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

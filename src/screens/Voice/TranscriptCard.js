@@ -28,7 +28,7 @@ export function TranscriptCard({ text, languageCode }) {
   const canTranslate =
     Boolean(pendingText?.trim()) && !requestId && !failureReason;
 
-  function translate() {
+  function submitTranscript() {
     Keyboard.dismiss();
     dispatch(translateTranscript());
   }
@@ -62,15 +62,15 @@ export function TranscriptCard({ text, languageCode }) {
         aria-label={t('transcript.label')}
         value={text}
         onChangeText={value => dispatch(editTranscript(value))}
-        onSubmitEditing={() => canTranslate && translate()}
+        onSubmitEditing={() => canTranslate && submitTranscript()}
         style={[typography.input, getDirectionStyle(languageCode)]}
       />
       {canTranslate && (
         <Button
           isCompact
           label={t('translate')}
-          onPress={translate}
-          style={styles.translate}
+          onPress={submitTranscript}
+          style={styles.submitButton}
         />
       )}
     </Card>
@@ -85,5 +85,5 @@ const styles = StyleSheet.create({
     marginRight: -spacing.md,
   },
   title: { flex: 1 },
-  translate: { alignSelf: 'flex-end', marginTop: spacing.sm },
+  submitButton: { alignSelf: 'flex-end', marginTop: spacing.sm },
 });

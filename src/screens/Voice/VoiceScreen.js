@@ -6,7 +6,6 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { Card } from '../../components/Card';
 import { Header } from '../../components/Header';
-import { SpeechIllustration } from '../../components/illustrations/SpeechIllustration';
 import { LanguageBar } from '../../components/language/LanguageBar';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { QuotaChip } from '../../components/QuotaChip';
@@ -16,7 +15,7 @@ import {
   hasMicrophoneNotice,
   MicrophoneNotice,
 } from '../../components/speech/MicrophoneNotice';
-import { StateView } from '../../components/StateView';
+import { SpeechEmptyState } from '../../components/speech/SpeechEmptyState';
 import { useFeatureFocus } from '../../hooks/useFeatureFocus';
 import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useMicrophone } from '../../hooks/useMicrophone';
@@ -31,6 +30,9 @@ import { spacing } from '../../theme';
 import { MicrophonePanel } from './MicrophonePanel';
 import { TranscriptCard } from './TranscriptCard';
 import { VoiceResult } from './VoiceResult';
+
+// The space between the caret and the keyboard; it fits the transcript's Translate button.
+const KEYBOARD_OFFSET = 80;
 
 export function VoiceScreen({ navigation, route }) {
   const { t } = useTranslation('voice');
@@ -60,7 +62,7 @@ export function VoiceScreen({ navigation, route }) {
   }, [hasStatus]);
 
   // A long transcript or a short screen would leave the translation out of view.
-  function revealResult({ nativeEvent: { layout } }) {
+  function scrollToResult({ nativeEvent: { layout } }) {
     if (!hasStatus && !isKeyboardVisible) {
       scrollViewRef.current?.scrollTo({ y: layout.y - spacing.sm });
     }
@@ -76,14 +78,16 @@ export function VoiceScreen({ navigation, route }) {
       <Header isLarge title={t('common:tabs.Voice')}>
         <QuotaChip />
       </Header>
-      <ScreenScrollView ref={scrollViewRef}>
+      <ScreenScrollView ref={scrollViewRef} bottomOffset={KEYBOARD_OFFSET}>
         {text === null && <OfflineBanner message={t('offline')} />}
         <LanguageBar
           sourceLang={sourceLang}
           targetLang={targetLang}
           onChange={changeLanguages}
         />
-        <MicrophoneNotice microphone={microphone} />
+        {(text !== null || !microphone.deniedPermission) && (
+          <MicrophoneNotice microphone={microphone} />
+        )}
         {isListening && (
           <Card>
             <LiveTranscript
@@ -97,17 +101,15 @@ export function VoiceScreen({ navigation, route }) {
           <TranscriptCard text={text} languageCode={sourceLang} />
         )}
         {text !== null && (
-          <View style={styles.result} onLayout={revealResult}>
+          <View style={styles.result} onLayout={scrollToResult}>
             <VoiceResult targetLang={targetLang} isListening={isListening} />
           </View>
         )}
-        {text === null && !hasStatus && (
-          <StateView
-            isCompact
-            illustration={!isShortScreen && <SpeechIllustration />}
+        {text === null && !isListening && (
+          <SpeechEmptyState
             title={t('empty.title')}
             message={t('empty.message')}
-            style={styles.emptyState}
+            deniedPermission={microphone.deniedPermission}
           />
         )}
       </ScreenScrollView>
@@ -120,5 +122,4 @@ export function VoiceScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   result: { gap: spacing.md },
-  emptyState: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

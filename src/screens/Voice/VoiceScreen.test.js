@@ -189,7 +189,7 @@ test('opens the paywall instead of listening at the daily limit', async () => {
 });
 
 test.each([
-  ['microphone', 'Tolka can’t use the microphone'],
+  ['microphone', 'Microphone access is off'],
   ['speechRecognition', 'Speech recognition is off'],
 ])(
   'works without a restart once a refused %s is allowed in Settings',
