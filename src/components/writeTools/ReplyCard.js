@@ -35,6 +35,7 @@ export function ReplyCard({ reply: { text, meaning }, languageCode }) {
 
 const styles = StyleSheet.create({
   card: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: spacing.md,

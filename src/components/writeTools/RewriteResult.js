@@ -4,7 +4,6 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text, View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useCopyText } from '../../hooks/useCopyText';
 import { createStyles, spacing } from '../../theme';
 import { AppText } from '../AppText';
@@ -22,7 +21,6 @@ export function RewriteResult({ heading, input, output, onReplace }) {
     () => findChangedSpans(input.text, output.text),
     [input.text, output.text],
   );
-  useAnnouncement(output.text);
 
   return (
     <>

@@ -17,7 +17,7 @@ import { WriteToolsSheet } from './WriteToolsSheet';
 export function WriteToolsButton({ result, onReplace }) {
   const { t } = useTranslation('write');
   const dispatch = useDispatch();
-  const writing = useWriting(result, upgrade);
+  const writing = useWriting(result, offerUpgrade);
   const [isOpen, setIsOpen] = useState(false);
   const openPaywall = usePaywall(resumeWriting);
   const isNarrow = useIsNarrowLayout();
@@ -45,18 +45,20 @@ export function WriteToolsButton({ result, onReplace }) {
       resultText: result.resultText,
       romanization: result.romanization ?? null,
     };
-    function undo() {
-      // Another translation may have taken this one's place while the toast was showing.
+    function undoReplacement() {
+      // Another translation may have replaced this one while the toast was showing.
       if (latestProps.current?.result.resultText === resultText) {
         latestProps.current.onReplace(previousFields);
       }
     }
     setIsOpen(false);
     onReplace({ resultText, romanization: null });
-    dispatch(showToast({ messageKey: 'write:replaced', onUndo: undo }));
+    dispatch(
+      showToast({ messageKey: 'write:replaced', onUndo: undoReplacement }),
+    );
   }
 
-  function upgrade() {
+  function offerUpgrade() {
     setIsOpen(false);
     openPaywall('writeTools');
   }
@@ -78,7 +80,7 @@ export function WriteToolsButton({ result, onReplace }) {
         <WriteToolsSheet
           writing={writing}
           onReplace={replaceText}
-          onUpgrade={upgrade}
+          onUpgrade={offerUpgrade}
           onClose={() => setIsOpen(false)}
         />
       )}

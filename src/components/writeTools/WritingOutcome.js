@@ -6,12 +6,14 @@ import { useSelector } from 'react-redux';
 import { FailureReason } from '../../api/ApiError';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { selectHasWriteToolQuota } from '../../store/session';
-import { AppText } from '../AppText';
+import { spacing } from '../../theme';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { useFailureDescription } from '../FailureCard';
-import { NoticeCard } from '../NoticeCard';
+import { IconTile } from '../IconTile';
 import { SkeletonLines } from '../SkeletonLines';
+import { StateView } from '../StateView';
+import { MODE_ICONS } from './modeIcons';
 import { ReplyCard } from './ReplyCard';
 import { RewriteResult } from './RewriteResult';
 
@@ -28,40 +30,37 @@ function WritingFailure({ reason, onRetry, onUpgrade }) {
   const isLimit = reason === FailureReason.QUOTA_EXCEEDED;
   useAnnouncement(title);
   return (
-    <NoticeCard
-      icon={icon}
-      tone={tone}
-      title={title}
-      message={isLimit ? message : t('textUnchanged')}
-    >
+    <>
+      <StateView
+        isCompact
+        illustration={<IconTile icon={icon} tone={tone} />}
+        title={title}
+        message={isLimit ? message : t('textUnchanged')}
+        style={styles.state}
+      />
       {canRetry && (
         <Button
-          isCompact
-          variant="tonal"
           icon={RotateCwIcon}
           label={t('common:retry')}
           onPress={onRetry}
         />
       )}
       {isLimit && (
-        <Button
-          isCompact
-          label={t('common:upgradeToPro')}
-          onPress={onUpgrade}
-        />
+        <Button label={t('common:upgradeToPro')} onPress={onUpgrade} />
       )}
-    </NoticeCard>
+    </>
   );
 }
 
-/** The selected tool's outputs, or what stands in their place. `writing` comes from useWriting. */
+/** The selected tool's outputs, or its hint, loading or failure state. `writing` comes from useWriting. */
 export function WritingOutcome({
-  writing: { tool, input, outcome, run },
+  writing: { tool, input, outcome, runSelectedTool },
   onReplace,
   onUpgrade,
 }) {
   const { t } = useTranslation('write');
   const hasQuota = useSelector(selectHasWriteToolQuota);
+  useAnnouncement(outcome?.outputs?.map(({ text }) => text).join('\n'));
 
   if (outcome?.outputs && tool.mode === 'reply') {
     return outcome.outputs.map((reply, index) => (
@@ -91,20 +90,22 @@ export function WritingOutcome({
     return (
       <WritingFailure
         reason={failureReason}
-        onRetry={run}
+        onRetry={runSelectedTool}
         onUpgrade={onUpgrade}
       />
     );
   }
   return (
     <>
-      <Card variant="tinted" style={styles.hint}>
-        <AppText variant="secondary" color="textSecondary" align="center">
-          {t(`hints.${tool.mode}`)}
-        </AppText>
-      </Card>
+      <StateView
+        isCompact
+        illustration={<IconTile icon={MODE_ICONS[tool.mode]} />}
+        title={t(`hintTitles.${tool.mode}`)}
+        message={t(`hints.${tool.mode}`)}
+        style={styles.state}
+      />
       {tool.mode !== 'tone' && (
-        <Button label={t(`run.${tool.mode}`)} onPress={run} />
+        <Button label={t(`run.${tool.mode}`)} onPress={runSelectedTool} />
       )}
     </>
   );
@@ -112,5 +113,9 @@ export function WritingOutcome({
 
 const styles = StyleSheet.create({
   skeleton: { flexGrow: 1 },
-  hint: { flexGrow: 1, justifyContent: 'center' },
+  state: {
+    flexGrow: 1,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
 });

@@ -71,6 +71,6 @@ export function useWriting(result, onLimitReached) {
     outcome: outcomesByKey[JSON.stringify(request)],
     selectTool,
     selectFirstTool: () => selectTool(FIRST_TOOL),
-    run: () => runTool(tool),
+    runSelectedTool: () => runTool(tool),
   };
 }
