@@ -12,7 +12,7 @@ export function AccountScreen() {
   const { t } = useTranslation('account');
   const account = useSelector(selectAccount);
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader title={t('title')} />
       <ScreenScrollView>
         <StorageProblemBanner />

@@ -10,6 +10,7 @@ import { Button } from '../../components/Button';
 import { ListCard } from '../../components/ListCard';
 import { ListRow } from '../../components/ListRow';
 import { StateView } from '../../components/StateView';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { selectHasSessionEnded } from '../../store/sync/selectors';
 import { spacing } from '../../theme';
 import { SyncIllustration } from './SyncIllustration';
@@ -18,6 +19,7 @@ export function GuestView() {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const hasSessionEnded = useSelector(selectHasSessionEnded);
+  const isShortScreen = useIsShortScreen();
   return (
     <>
       {hasSessionEnded && (
@@ -28,10 +30,10 @@ export function GuestView() {
         />
       )}
       <StateView
-        illustration={<SyncIllustration />}
+        illustration={<SyncIllustration maxWidth={isShortScreen ? 190 : 320} />}
         title={t('guest.title')}
         message={t('guest.message')}
-        style={styles.invitation}
+        style={styles.signInPrompt}
       >
         <Button
           label={t('guest.signIn')}
@@ -56,5 +58,5 @@ export function GuestView() {
 }
 
 const styles = StyleSheet.create({
-  invitation: { flexGrow: 1, paddingBottom: spacing.lg },
+  signInPrompt: { flexGrow: 1, paddingBottom: spacing.lg },
 });

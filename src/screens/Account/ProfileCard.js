@@ -5,7 +5,12 @@ import { useSelector } from 'react-redux';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { selectIsPro } from '../../store/session';
-import { createStyles, radius, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../theme';
 
 export function ProfileCard({ email }) {
   const styles = useStyles();
@@ -18,7 +23,13 @@ export function ProfileCard({ email }) {
           {email[0].toUpperCase()}
         </AppText>
       </View>
-      <AppText variant="heading" align="center" selectable style={styles.email}>
+      <AppText
+        variant="heading"
+        align="center"
+        selectable
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        style={styles.email}
+      >
         {email}
       </AppText>
       <View style={[styles.badge, isPro && styles.proBadge]}>

@@ -49,10 +49,10 @@ function PhoneShape({ transform }) {
 }
 
 /** Two phones that show the same rows. */
-export function SyncIllustration() {
+export function SyncIllustration({ maxWidth }) {
   const { colors } = useTheme();
   return (
-    <Illustration width={320} height={190}>
+    <Illustration width={320} height={190} maxWidth={maxWidth}>
       <Circle
         cx={160}
         cy={95}

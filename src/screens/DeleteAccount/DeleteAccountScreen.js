@@ -1,5 +1,3 @@
-import { StoreName } from '@tolka/common';
-import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import DownloadIcon from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { FailureReason } from '../../api/ApiError';
 import { AppText } from '../../components/AppText';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Dialog } from '../../components/Dialog';
 import { BackHeader } from '../../components/Header';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import {
@@ -26,6 +22,7 @@ import { selectIsOnline } from '../../store/network';
 import { selectAccount } from '../../store/session';
 import { showToast } from '../../store/toast';
 import { DeletedDataList } from './DeletedDataList';
+import { DeletionDialog } from './DeletionDialog';
 import { SubscriptionNotice } from './SubscriptionNotice';
 
 function selectRenewingStoreName(state) {
@@ -91,13 +88,6 @@ export function DeleteAccountScreen({ navigation }) {
         />
       </ScreenScrollView>
       <ScreenFooter>
-        {phase === 'failed' && (
-          <Banner
-            icon={CircleAlertIcon}
-            title={t('failed.title')}
-            message={t('failed.message')}
-          />
-        )}
         <Button
           variant="danger"
           label={t(phase === 'deleting' ? 'deleting' : 'title')}
@@ -106,32 +96,13 @@ export function DeleteAccountScreen({ navigation }) {
           onPress={() => setPhase('confirming')}
         />
       </ScreenFooter>
-      {phase === 'confirming' && (
-        <Dialog
-          title={t('confirm.title')}
-          message={t(
-            storeName === StoreName.APP_STORE
-              ? 'confirm.appStoreMessage'
-              : 'confirm.message',
-          )}
-          actions={[
-            {
-              variant: 'danger',
-              label: t('confirm.action'),
-              onPress: confirmDeletion,
-            },
-          ]}
-          onCancel={resetPhase}
-        />
-      )}
-      {phase === 'signInRequired' && (
-        <Dialog
-          title={t('signIn.title')}
-          message={t('signIn.message')}
-          actions={[{ label: t('signIn.action'), onPress: signInAgain }]}
-          onCancel={resetPhase}
-        />
-      )}
+      <DeletionDialog
+        phase={phase}
+        storeName={storeName}
+        onDelete={confirmDeletion}
+        onSignIn={signInAgain}
+        onCancel={resetPhase}
+      />
     </Screen>
   );
 }

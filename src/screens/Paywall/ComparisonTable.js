@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/ListCard';
+import { ListRow } from '../../components/ListRow';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyles, spacing } from '../../theme';
 import { FREE_LIMITS } from './limits';
 
@@ -37,22 +39,36 @@ function TableRow({ name, free, pro, isHeader = false, ...props }) {
   );
 }
 
+/** With large text the columns would break words, so each limit becomes a row of text. */
 export function ComparisonTable() {
+  const isLargeText = useIsLargeText();
   const { t } = useTranslation('billing', { keyPrefix: 'comparison' });
   return (
     <ListCard>
-      <TableRow aria-hidden isHeader free={t('free')} pro={t('pro')} />
+      {!isLargeText && (
+        <TableRow aria-hidden isHeader free={t('free')} pro={t('pro')} />
+      )}
       {Object.entries(FREE_LIMITS).map(([limitName, { limit, isDaily }]) => {
         const name = t(limitName);
         const allowance = isDaily ? t('perDay', { limit }) : String(limit);
-        return (
+        const rowProps = {
+          accessible: true,
+          'aria-label': t('rowLabel', { name, allowance }),
+        };
+        return isLargeText ? (
+          <ListRow
+            key={limitName}
+            title={name}
+            subtitle={`${t('free')}: ${allowance}\n${t('pro')}: ${t('unlimited')}`}
+            {...rowProps}
+          />
+        ) : (
           <TableRow
             key={limitName}
-            accessible
-            aria-label={t('rowLabel', { name, allowance })}
             name={name}
             free={allowance}
             pro={t('unlimited')}
+            {...rowProps}
           />
         );
       })}

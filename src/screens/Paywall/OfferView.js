@@ -12,7 +12,7 @@ import { formatTime } from '../../i18n/formatDate';
 import { Outcome } from '../../store/billing/checkout';
 import { spacing } from '../../theme';
 import { ComparisonTable } from './ComparisonTable';
-import { PaywallLayout, usePaywallDimensions } from './PaywallLayout';
+import { PaywallLayout, useIsCompactPaywall } from './PaywallLayout';
 import { PaywallLinks } from './PaywallLinks';
 import { PlanPicker } from './PlanPicker';
 import { usePlans } from './usePlans';
@@ -42,8 +42,8 @@ function SubscribeButton({ plan, checkout }) {
 export function OfferView({ limitName, checkout }) {
   const { t, i18n } = useTranslation('billing');
   const { billing, clock } = useServices();
-  const { plansById, reload } = usePlans();
-  const { isShort, hasLargeText } = usePaywallDimensions();
+  const { plansById, reloadPlans } = usePlans();
+  const isCompact = useIsCompactPaywall();
   const [chosenPlanId, setChosenPlanId] = useState('yearly');
   const plan =
     plansById && (plansById[chosenPlanId] ?? Object.values(plansById)[0]);
@@ -54,7 +54,7 @@ export function OfferView({ limitName, checkout }) {
   const footer = (
     <>
       {isUnavailable ? (
-        <Button label={t('common:retry')} onPress={reload} />
+        <Button label={t('common:retry')} onPress={reloadPlans} />
       ) : (
         <SubscribeButton plan={plan} checkout={checkout} />
       )}
@@ -76,7 +76,7 @@ export function OfferView({ limitName, checkout }) {
       outcome={checkout.outcome}
       footer={footer}
     >
-      {!isShort && <ComparisonTable />}
+      {!isCompact && <ComparisonTable />}
       {isUnavailable ? (
         <NoticeCard
           icon={StoreIcon}
@@ -89,12 +89,11 @@ export function OfferView({ limitName, checkout }) {
         <PlanPicker
           plansById={plansById}
           selectedPlanId={plan?.planId}
-          isStacked={hasLargeText}
           disabled={checkout.activity !== null}
           onSelect={setChosenPlanId}
         />
       )}
-      {isShort && <ComparisonTable />}
+      {isCompact && <ComparisonTable />}
     </PaywallLayout>
   );
 }

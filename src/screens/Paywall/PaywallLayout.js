@@ -6,22 +6,21 @@ import {
   View,
 } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { CenteredTitle } from '../../components/CenteredTitle';
 import { ScreenFooter } from '../../components/Screen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useScrollEdge } from '../../hooks/useScrollEdge';
 import { spacing } from '../../theme';
 import { NOTICES, OutcomeNotice } from './OutcomeNotice';
 import { ILLUSTRATION_HEIGHT, ProIllustration } from './ProIllustration';
 
 // Below this window height the illustration would push the prices out of view.
 const MIN_ILLUSTRATED_HEIGHT = 740;
-const LARGE_FONT_SCALE = 1.3;
 
-export function usePaywallDimensions() {
+/** Returns whether the window, in font-scaled points, has no room for the illustration. */
+export function useIsCompactPaywall() {
   const { height, fontScale } = useWindowDimensions();
-  return {
-    isShort: height < MIN_ILLUSTRATED_HEIGHT,
-    hasLargeText: fontScale > LARGE_FONT_SCALE,
-  };
+  return height / fontScale < MIN_ILLUSTRATED_HEIGHT;
 }
 
 /**
@@ -36,8 +35,10 @@ export function PaywallLayout({
   footer,
   children,
 }) {
-  const scrollView = useRef(null);
-  const { isShort, hasLargeText } = usePaywallDimensions();
+  const scrollViewRef = useRef(null);
+  const scrollEdge = useScrollEdge();
+  const isCompact = useIsCompactPaywall();
+  const isLargeText = useIsLargeText();
   const hasNotice = outcome in NOTICES;
   const footerView = (
     <ScreenFooter style={styles.footer}>{footer}</ScreenFooter>
@@ -45,40 +46,36 @@ export function PaywallLayout({
 
   useEffect(() => {
     if (hasNotice) {
-      scrollView.current.scrollTo({ y: 0 });
+      scrollViewRef.current.scrollTo({ y: 0 });
     }
   }, [hasNotice]);
 
   return (
     <>
-      <ScrollView ref={scrollView} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollViewRef}
+        {...scrollEdge}
+        contentContainerStyle={styles.scrollContent}
+      >
         <View style={styles.content}>
-          <View style={[styles.hero, !isShort && styles.illustratedHero]}>
+          <View style={[styles.hero, !isCompact && styles.illustratedHero]}>
             {hasNotice && (
               <OutcomeNotice outcome={outcome} style={styles.notice} />
             )}
-            {!hasNotice && !isShort && illustration}
+            {!hasNotice && !isCompact && illustration}
           </View>
-          <AppText
-            role="heading"
-            variant={isShort ? 'title' : 'display'}
-            align="center"
-          >
-            {title}
-          </AppText>
-          <AppText
-            variant={isShort ? 'secondary' : 'body'}
-            color="textSecondary"
-            align="center"
-            style={[styles.message, !isShort && styles.spacedMessage]}
+          <CenteredTitle
+            title={title}
+            isCompact={isCompact}
+            style={!isCompact && styles.title}
           >
             {message}
-          </AppText>
+          </CenteredTitle>
           {children}
         </View>
-        {hasLargeText && footerView}
+        {isLargeText && footerView}
       </ScrollView>
-      {!hasLargeText && footerView}
+      {!isLargeText && footerView}
     </>
   );
 }
@@ -94,8 +91,7 @@ const styles = StyleSheet.create({
   },
   hero: { alignItems: 'center', justifyContent: 'center' },
   illustratedHero: { minHeight: ILLUSTRATION_HEIGHT, marginBottom: spacing.xs },
-  notice: { alignSelf: 'stretch' },
-  message: { alignSelf: 'center', maxWidth: 330, marginTop: -2 },
-  spacedMessage: { marginBottom: spacing.md },
+  notice: { alignSelf: 'stretch', marginBottom: spacing.xs },
+  title: { marginBottom: spacing.md },
   footer: { paddingBottom: 0 },
 });

@@ -5,26 +5,35 @@ import { useDispatch } from 'react-redux';
 import { Button } from '../../components/Button';
 import { useServices } from '../../hooks/useServices';
 import { manageSubscription } from '../../store/billing/checkout';
-import { spacing } from '../../theme';
+import { size, spacing } from '../../theme';
 
-export function PaywallLinks({ checkout }) {
+/** Terms and Privacy, after Restore if `canRestore` and Manage if `canManage`. */
+export function PaywallLinks({
+  checkout,
+  canRestore = true,
+  canManage = true,
+}) {
   const { t } = useTranslation('billing', { keyPrefix: 'links' });
   const dispatch = useDispatch();
   const { configuration, device } = useServices();
   const linkProps = { variant: 'text', isCompact: true, style: styles.link };
   return (
     <View style={styles.links}>
-      <Button
-        {...linkProps}
-        label={t('restore')}
-        disabled={checkout.activity !== null}
-        onPress={checkout.restore}
-      />
-      <Button
-        {...linkProps}
-        label={t('manage')}
-        onPress={() => dispatch(manageSubscription())}
-      />
+      {canRestore && (
+        <Button
+          {...linkProps}
+          label={t('restore')}
+          disabled={checkout.activity !== null}
+          onPress={checkout.restore}
+        />
+      )}
+      {canManage && (
+        <Button
+          {...linkProps}
+          label={t('manage')}
+          onPress={() => dispatch(manageSubscription())}
+        />
+      )}
       <Button
         {...linkProps}
         role="link"
@@ -49,5 +58,5 @@ const styles = StyleSheet.create({
     marginTop: -spacing.sm,
     marginHorizontal: -spacing.md,
   },
-  link: { minWidth: 44, paddingHorizontal: 2 },
+  link: { minWidth: size.touchTarget, paddingHorizontal: 2 },
 });

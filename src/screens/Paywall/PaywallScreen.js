@@ -11,7 +11,12 @@ import { Screen } from '../../components/Screen';
 import { useServices } from '../../hooks/useServices';
 import { selectSubscription } from '../../store/billing/billing';
 import { selectIsPro } from '../../store/session';
-import { createStyles, radius, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../theme';
 import { FREE_LIMITS } from './limits';
 import { OfferView } from './OfferView';
 import { StatusView } from './StatusView';
@@ -40,7 +45,7 @@ export function PaywallScreen({ navigation, route }) {
   const checkout = useCheckout();
   const statusVariant = useStatusVariant();
   const limitName = route.params?.limitName;
-  const close = () => navigation.goBack();
+  const closePaywall = () => navigation.goBack();
 
   return (
     <Screen>
@@ -49,14 +54,14 @@ export function PaywallScreen({ navigation, route }) {
           icon={XIcon}
           variant="quiet"
           label={t('common:close')}
-          onPress={close}
+          onPress={closePaywall}
         />
         {limitName && !statusVariant && (
           <View style={styles.limitBadge}>
             <AppText
               variant="captionStrong"
               color="warning"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {t(`limit.${limitName}.badge`, {
                 limit: FREE_LIMITS[limitName].limit,
@@ -69,7 +74,7 @@ export function PaywallScreen({ navigation, route }) {
         <StatusView
           variant={statusVariant}
           checkout={checkout}
-          onClose={close}
+          onClose={closePaywall}
         />
       ) : (
         <OfferView limitName={limitName} checkout={checkout} />

@@ -6,7 +6,12 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SkeletonLines } from '../../components/SkeletonLines';
 import { Touchable } from '../../components/Touchable';
-import { createStyles, radius, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  spacing,
+} from '../../theme';
 import { formatMonthlyPrice } from './pricing';
 
 const SKELETON_LINES = [
@@ -30,6 +35,7 @@ export function PlanCard({ plan, savingPercent, isSelected, style, ...props }) {
   const styles = useStyles();
   const { t } = useTranslation('billing');
   const { planId, displayPrice } = plan;
+  const monthlyPrice = formatMonthlyPrice(plan);
   return (
     <Touchable
       role="radio"
@@ -58,15 +64,17 @@ export function PlanCard({ plan, savingPercent, isSelected, style, ...props }) {
           {t(`plan.${planId}.period`)}
         </AppText>
       </View>
-      <AppText variant="caption" color="textSecondary">
-        {t(`plan.${planId}.detail`, { monthlyPrice: formatMonthlyPrice(plan) })}
-      </AppText>
+      {monthlyPrice && (
+        <AppText variant="caption" color="textSecondary">
+          {t(`plan.${planId}.detail`, { monthlyPrice })}
+        </AppText>
+      )}
       {savingPercent > 0 && (
         <View style={styles.badge}>
           <AppText
             variant="captionStrong"
             color="successSurface"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           >
             {t('saving', { percent: savingPercent })}
           </AppText>

@@ -1,19 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing } from '../../theme';
 import { PlanCard, PlanCardSkeleton } from './PlanCard';
 import { getYearlySavingPercent } from './pricing';
 
 /** The plans side by side, or their skeletons while `plansById` is null. */
-export function PlanPicker({
-  plansById,
-  selectedPlanId,
-  isStacked,
-  disabled,
-  onSelect,
-}) {
+export function PlanPicker({ plansById, selectedPlanId, disabled, onSelect }) {
   const { t } = useTranslation('billing');
+  const isStacked = useIsLargeText();
   const style = [styles.plans, !isStacked && styles.row];
   const cardStyle = !isStacked && styles.column;
   if (!plansById) {

@@ -54,7 +54,11 @@ export function StatusView({ variant, checkout, onClose }) {
       footer={
         <>
           <Button {...action} />
-          <PaywallLinks checkout={checkout} />
+          <PaywallLinks
+            checkout={checkout}
+            canRestore={variant === 'onHold'}
+            canManage={isUpgraded && canManage}
+          />
         </>
       }
     >

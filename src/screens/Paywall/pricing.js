@@ -13,8 +13,11 @@ export function getYearlySavingPercent({ yearly, monthly }) {
   );
 }
 
-/** Formats a twelfth of the plan's price in the phone's locale, as the store formats prices. */
+/** Formats a twelfth of the plan's price in the phone's locale, or returns null without a `currencyCode`. */
 export function formatMonthlyPrice({ price, currencyCode }) {
+  if (!currencyCode) {
+    return null;
+  }
   return new Intl.NumberFormat(undefined, {
     style: 'currency',
     currency: currencyCode,

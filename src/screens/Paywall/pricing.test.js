@@ -1,4 +1,4 @@
-import { getYearlySavingPercent } from './pricing';
+import { formatMonthlyPrice, getYearlySavingPercent } from './pricing';
 
 test.each([
   [39.99, 4.99, 33],
@@ -16,6 +16,10 @@ test.each([
     expect(getYearlySavingPercent(plansById)).toBe(expectedPercent);
   },
 );
+
+test('formats no monthly price when the store gives no currency code', () => {
+  expect(formatMonthlyPrice({ price: 39.99, currencyCode: null })).toBeNull();
+});
 
 test('claims no saving without a monthly plan', () => {
   expect(getYearlySavingPercent({ yearly: { price: 39.99 } })).toBe(0);

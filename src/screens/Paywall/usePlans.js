@@ -5,7 +5,7 @@ import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/network';
 
 /**
- * Loads the store's plans, again after `reload()` or a change of connection. `plansById` is null
+ * Loads the store's plans, again after `reloadPlans()` or a change of connection. `plansById` is null
  * while loading, and empty if the store is unavailable.
  */
 export function usePlans() {
@@ -31,9 +31,9 @@ export function usePlans() {
     };
   }, [billing, isOnline, attemptCount]);
 
-  function reload() {
+  function reloadPlans() {
     setPlansById(null);
     setAttemptCount(attemptCount + 1);
   }
-  return { plansById, reload };
+  return { plansById, reloadPlans };
 }

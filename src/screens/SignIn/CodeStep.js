@@ -62,14 +62,14 @@ export function CodeStep({ email, password, onSignedIn }) {
     dispatch(showToast({ messageKey: 'account:code.resent' }));
   }
 
-  const emblem = (
-    <View style={styles.emblem}>
+  const illustration = (
+    <View style={styles.illustration}>
       <Icon icon={MailCheckIcon} color="primary" size={30} />
     </View>
   );
   return (
     <>
-      <StepHeading emblem={emblem} title={t('code.title')}>
+      <StepHeading illustration={illustration} title={t('code.title')}>
         {t('code.message', { length: LOGIN_CODE_LENGTH })}
         {'\n'}
         <AppText variant="heading">{normalizeEmail(email)}</AppText>
@@ -104,7 +104,7 @@ export function CodeStep({ email, password, onSignedIn }) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  emblem: {
+  illustration: {
     width: 64,
     height: 64,
     alignItems: 'center',

@@ -60,7 +60,7 @@ export function CredentialsStep({
   return (
     <>
       <StepHeading
-        emblem={<Logo size={64} />}
+        illustration={<Logo size={64} />}
         title={t(`mode.${headingKey}.title`)}
       >
         {t(`mode.${headingKey}.message`)}

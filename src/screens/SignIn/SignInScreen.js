@@ -13,6 +13,9 @@ import { showToast } from '../../store/toast';
 import { CodeStep } from './CodeStep';
 import { CredentialsStep } from './CredentialsStep';
 
+// The space between the focused field and the keyboard; it fits the form's submit button.
+const KEYBOARD_OFFSET = 124;
+
 /**
  * The route's params are `mode`, a key of SIGN_IN_MODES, and `isReauthentication`, which fixes the
  * address to that of the current account. The steps are state, so no password enters a route.
@@ -62,9 +65,9 @@ export function SignInScreen({ navigation, route }) {
   }, [navigation, hasPreviousStep]);
 
   return (
-    <Screen>
+    <Screen isEdgeToEdge>
       <BackHeader onBack={hasPreviousStep ? showPreviousStep : undefined} />
-      <ScreenScrollView>
+      <ScreenScrollView bottomOffset={KEYBOARD_OFFSET}>
         <OfflineBanner message={t('failure.OFFLINE')} />
         {codeRequest ? (
           <CodeStep {...codeRequest} onSignedIn={finishSignIn} />

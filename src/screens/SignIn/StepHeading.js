@@ -1,41 +1,25 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../components/AppText';
+import { CenteredTitle } from '../../components/CenteredTitle';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { spacing } from '../../theme';
 
-// On a shorter screen the emblem would push the form's button out of view.
-const MIN_HEIGHT_FOR_EMBLEM = 700;
-
-export function StepHeading({ emblem, title, children }) {
-  const hasEmblem = useWindowDimensions().height >= MIN_HEIGHT_FOR_EMBLEM;
+/** A short screen omits the `illustration`, which would push the form's button out of view. */
+export function StepHeading({ illustration, title, children }) {
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.container}>
-      {hasEmblem && <View style={styles.emblem}>{emblem}</View>}
-      <AppText
-        role="heading"
-        variant={hasEmblem ? 'display' : 'title'}
-        align="center"
-      >
-        {title}
-      </AppText>
-      <AppText
-        variant={hasEmblem ? 'body' : 'secondary'}
-        color="textSecondary"
-        align="center"
-        style={styles.message}
-      >
+      {!isShortScreen && (
+        <View style={styles.illustration}>{illustration}</View>
+      )}
+      <CenteredTitle title={title} isCompact={isShortScreen}>
         {children}
-      </AppText>
+      </CenteredTitle>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    alignItems: 'center',
-    gap: spacing.sm,
-    marginBottom: spacing.sm,
-  },
-  emblem: { marginBottom: spacing.sm },
-  message: { width: '100%', maxWidth: 340 },
+  container: { gap: spacing.lg, marginBottom: spacing.sm },
+  illustration: { alignItems: 'center' },
 });
