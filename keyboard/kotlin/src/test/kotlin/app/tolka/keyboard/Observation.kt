@@ -12,13 +12,16 @@ import com.google.gson.JsonParser
 internal fun KeyboardDriver.observe(): JsonObject {
     val requests = (api as? ScriptedApi)?.requests.orEmpty()
     val inboxNames = store.documents.listNames().filter { it.startsWith("inbox-") }
+    val drawnText = keyboard.renderModel.layers.flatMap { it.shapes }.filterIsInstance<Label>().map { it.text }
     val observation = mapOf(
         "text" to fieldText,
         "cursor" to textField.selectionStart,
         "composingText" to composition.text,
         "candidates" to composition.candidates.map { it.text },
         "labels" to keyboard.accessibilityNodes.map { it.label },
-        "drawnText" to keyboard.renderModel.layers.flatMap { it.shapes }.filterIsInstance<Label>().map { it.text },
+        "drawnText" to drawnText,
+        "topmostText" to drawnText.lastOrNull(),
+        "backgroundColor" to "#%06X".format(keyboard.renderModel.backgroundColor and 0xFFFFFF),
         "height" to keyboard.renderModel.height,
         "requests" to requests,
         "requestCount" to requests.size,

@@ -31,7 +31,10 @@ class KeyboardDriver(
 
     private val pointsByTarget = mutableMapOf<String, Point>()
     val learnedDocuments = MemoryStorage()
-    val textField = SimulatedField(scenario.field.showsLastLineOnly).apply { setText(scenario.field.text) }
+    val textField = SimulatedField(scenario.field.showsLastLineOnly).apply {
+        setText(scenario.field.text + scenario.field.textAfterCursor)
+        select(scenario.field.text.length, scenario.field.text.length)
+    }
     val host = SimulatedHost(textField, scenario.hasFullAccess, scenario.timeMs).apply {
         clipboardText = scenario.clipboardText
     }

@@ -13,6 +13,7 @@ import java.io.File
 
 class FieldScenario(
     val text: String = "",
+    val textAfterCursor: String = "",
     val type: String = "text",
     val capitalization: String = "none",
     val action: String = "newline",
@@ -46,10 +47,9 @@ class Scenario(
 ) {
     fun createStore(secrets: DocumentStore = MemoryStorage()): SharedStore {
         val documents = MemoryStorage()
-        val fixture = JsonParser.parseString(File(keyboardDirectory, "test-vectors/shared/state.json").readText())
         val glossary = glossaryTerms.map { GlossaryEntry("en", "es", it, it) }
         if (!isSignedOut) {
-            documents.publish(SharedStore.STATE, fixture.asJsonObject["value"], mapOf("glossary" to glossary), state)
+            documents.publish(SharedStore.STATE, readStateFixture(), mapOf("glossary" to glossary), state)
         }
         documents.publish(
             SharedStore.PREFS,
@@ -58,6 +58,11 @@ class Scenario(
         )
         return SharedStore(documents, secrets)
     }
+}
+
+internal fun readStateFixture(): JsonObject {
+    val document = JsonParser.parseString(File(keyboardDirectory, "test-vectors/shared/state.json").readText())
+    return document.asJsonObject.getAsJsonObject("value")
 }
 
 /** Writes a document as the app does. Later [values] override the fields of earlier ones. */

@@ -47,6 +47,8 @@ fun KeyboardDriver.runStep(step: JsonObject) {
 
         "setPrefs" -> store.documents.publish(SharedStore.PREFS, store.readPrefs(), value)
 
+        "signIn" -> store.documents.publish(SharedStore.STATE, readStateFixture())
+
         "signOut" -> store.documents.remove(SharedStore.STATE)
 
         "respond" -> (api as ScriptedApi).let {

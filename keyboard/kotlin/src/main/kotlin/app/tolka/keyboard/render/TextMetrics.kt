@@ -6,6 +6,7 @@ private const val FIRST_WIDE_CODE_POINT = 0x2E80
 private const val NARROW_CHARACTERS = " .,:;!'’|iIíìjlftr"
 private const val WIDE_CHARACTERS = "mwMWжмшщыюф"
 private const val WRAPPED_LINE_FILL = 0.92
+private const val MAX_PARTIAL_WORD_LENGTH = 12
 internal const val LINE_HEIGHT_RATIO = 1.25
 
 /** Estimates on the wide side, so that both cores lay out alike without access to a font. */
@@ -24,8 +25,11 @@ internal fun truncateStart(text: String, size: Double, width: Double, lineCount:
         remainingWidth -= estimateCharacterWidth(it)
         remainingWidth >= 0
     }
-    return (if (suffix.length == text.length) text else "…$suffix").replace('\n', ' ')
+    return (if (suffix.length == text.length) text else "…${dropPartialWord(suffix)}").replace('\n', ' ')
 }
+
+/** Text without an early space, such as Japanese, is kept whole. */
+private fun dropPartialWord(text: String): String = text.drop(text.take(MAX_PARTIAL_WORD_LENGTH).indexOf(' ') + 1)
 
 private fun estimateCharacterWidth(character: Char): Double = when {
     character.isLowSurrogate() -> 0.0
