@@ -3,6 +3,8 @@ import { MAX_IMAGE_SIDE_PIXELS } from '@tolka/common';
 import { Dirs, FileSystem } from 'react-native-file-access';
 import { v4 as createUuid } from 'uuid';
 
+import { convertUriToPath, ensureDirectory } from '../fileSystem';
+
 const PHOTO_DIRECTORY = `${Dirs.DocumentDir}/photos`;
 const OPAQUE_FILE = /\.(jpe?g|hei[cf])$/i;
 const MAX_PNG_BYTES = 2_000_000;
@@ -50,13 +52,11 @@ export const photoFiles = {
   async importImage({ uri, isTemporary }) {
     const { path, extension, width, height } = await encodeImage(uri);
     const fileName = `${createUuid()}.${extension}`;
-    if (!(await FileSystem.exists(PHOTO_DIRECTORY))) {
-      await FileSystem.mkdir(PHOTO_DIRECTORY);
-    }
+    await ensureDirectory(PHOTO_DIRECTORY);
     await FileSystem.mv(path, getPath(fileName));
     if (isTemporary) {
       // The system empties the cache if this fails.
-      FileSystem.unlink(decodeURI(uri.replace('file://', ''))).catch(() => {});
+      FileSystem.unlink(convertUriToPath(uri)).catch(() => {});
     }
     return { fileName, width, height };
   },

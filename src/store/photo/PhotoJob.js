@@ -1,4 +1,5 @@
 import { FailureReason } from '../../api/ApiError';
+import { ObservableState } from '../../utils/ObservableState';
 import {
   deletePhotos,
   saveTranslation,
@@ -34,35 +35,28 @@ function getPairKey({ sourceLang, targetLang }) {
  * `row`. Finished steps are kept, so a retry or another language repeats only the remaining ones.
  * The state is `{status, sourceLang, targetLang, photo, blocks, translationId, failureReason}`.
  */
-export class PhotoJob {
+export class PhotoJob extends ObservableState {
   constructor(store, { imageSource, row, ...options }) {
     const { kind, sourceLang, targetLang } = row ?? options;
+    super({
+      ...CLEARED_RESULT,
+      status: PhotoStatus.OPENING,
+      sourceLang,
+      targetLang,
+      photo: null,
+    });
     this.store = store;
     this.imageSource = imageSource;
     this.row = row;
     this.kind = kind;
-    this.listeners = new Set();
+
     this.blocksBySourceLang = new Map(row && [[sourceLang, row.blocks]]);
     this.rowIdsByPair = new Map(row && [[getPairKey(row), row.id]]);
     this.attemptedPairs = new Set();
     // Incrementing runId abandons the run in progress at its next step.
     this.runId = 0;
     this.lastTranslatedState = null;
-    this.state = {
-      ...CLEARED_RESULT,
-      status: PhotoStatus.OPENING,
-      sourceLang,
-      targetLang,
-      photo: null,
-    };
   }
-
-  getState = () => this.state;
-
-  subscribe = listener => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
 
   /** Translates into `languages`, by default the current ones, superseding any run in progress. */
   translate = async (languages = this.state) => {
@@ -87,7 +81,7 @@ export class PhotoJob {
     }
   };
 
-  /** Abandons the run in progress. Returns true if an earlier translation took its place. */
+  /** Abandons the run in progress. Returns true if an earlier translation is shown again. */
   cancel = () => {
     this.runId += 1;
     if (this.lastTranslatedState) {
@@ -106,11 +100,11 @@ export class PhotoJob {
   }
 
   setState(changes) {
-    this.state = { ...this.state, ...changes };
-    if (this.state.status === PhotoStatus.TRANSLATED) {
-      this.lastTranslatedState = this.state;
+    const nextState = { ...this.state, ...changes };
+    if (nextState.status === PhotoStatus.TRANSLATED) {
+      this.lastTranslatedState = nextState;
     }
-    this.listeners.forEach(listener => listener());
+    super.setState(changes);
   }
 
   async getBlocks(photo, sourceLang) {

@@ -2,6 +2,7 @@ import { MAX_RECORDING_MS } from '@tolka/common';
 import { v4 as createUuid } from 'uuid';
 
 import { FailureReason } from '../../api/ApiError';
+import { ObservableState } from '../../utils/ObservableState';
 import { callServer } from '../callServer';
 import { setMicrophoneOpen } from '../readAloud/playback';
 import { selectCapabilities } from '../session';
@@ -17,24 +18,10 @@ const MAX_TAP_DURATION_MS = 350;
  *
  * `onSpeech` receives `{text, languageCode, draftId, isDraftCounted, isInterrupted}`.
  */
-export class Microphone {
-  state = { capture: null, problem: null };
-  listeners = new Set();
-
+export class Microphone extends ObservableState {
   constructor({ store, services, onSpeech, onLevel }) {
+    super({ capture: null, problem: null });
     Object.assign(this, { store, services, onSpeech, onLevel });
-  }
-
-  getState = () => this.state;
-
-  subscribe = listener => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
-
-  setState(changes) {
-    this.state = { ...this.state, ...changes };
-    this.listeners.forEach(listener => listener());
   }
 
   updateCapture = changes => {
