@@ -1,7 +1,7 @@
 import { ErrorReason } from '@tolka/common';
 import { logger } from 'firebase-functions';
 
-import { runWithTimeout } from '../quota/runWithTimeout.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 
 // Leaves the fallback 5 of a request's 15 seconds.
 const PRIMARY_TIMEOUT_MS = 10_000;

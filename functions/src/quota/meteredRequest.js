@@ -7,6 +7,7 @@ import {
   writeCacheEntry,
 } from '../cache/cacheEntries.js';
 import { writeIfUnchanged } from '../utils/optimisticUpdate.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 import {
   continueDraft,
   getDraftReference,
@@ -18,7 +19,6 @@ import {
   enforceRateLimit,
   getRateLimitReference,
 } from './rateLimit.js';
-import { runWithTimeout } from './runWithTimeout.js';
 import {
   assertQuotaRemains,
   Counter,

@@ -9,7 +9,7 @@ import {
 } from '../callable/requestFields.js';
 import { ServiceError } from '../callable/ServiceError.js';
 import { enforceRateLimit } from '../quota/rateLimit.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 
 // The app requests long text a few sentences at a time, so that playback starts early.
 const MAX_SPEECH_TEXT_LENGTH = 1000;

@@ -6,8 +6,8 @@ import {
   LIGHTWEIGHT_OPTIONS,
   TRANSLATOR_OPTIONS,
 } from '../config/runtimeOptions.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
 import { getQuota, readUsage } from '../quota/usage.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 import { commitPreview, PREVIEW_ID_PATTERN } from './previews.js';
 import { translate } from './translate.js';
 import { translateSchema } from './translateRequest.js';

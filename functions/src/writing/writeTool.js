@@ -19,11 +19,11 @@ import {
 } from '../callable/requestFields.js';
 import { ServiceError } from '../callable/ServiceError.js';
 import { runMeteredRequest } from '../quota/meteredRequest.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
 import { Counter } from '../quota/usage.js';
 import { detectSupportedLanguage } from '../translation/detection/resolveSource.js';
 import { translateTexts } from '../translation/pipeline/translateTexts.js';
 import { createKeyedHash } from '../utils/createKeyedHash.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 import { findTermsInText, writeOutputs } from './writeOutputs.js';
 
 const OUTPUT_TRANSLATION_TIMEOUT_MS = 5000;

@@ -1,6 +1,6 @@
 import { TranslatorBacking } from '@browsermt/bergamot-translator/translator.js';
 
-import { runWithTimeout } from '../../quota/runWithTimeout.js';
+import { runWithTimeout } from '../../utils/runWithTimeout.js';
 
 const WORKER_TIMEOUT_MS = 30_000;
 // A worker holds one model, so the key under which it is loaded is arbitrary.

@@ -2,7 +2,7 @@ import { findMatchingEntries } from '@tolka/common';
 
 import { ServiceError } from '../../callable/ServiceError.js';
 import { InvalidOutputError } from '../../engines/engineErrors.js';
-import { runWithTimeout } from '../../quota/runWithTimeout.js';
+import { runWithTimeout } from '../../utils/runWithTimeout.js';
 import { cleanOutput } from './cleanOutput.js';
 import {
   maskProtectedSpans,
