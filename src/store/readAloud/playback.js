@@ -17,6 +17,8 @@ export const playbackSlice = createSlice({
     isMicrophoneOpen: false,
     // The features (`voice`, `conversation`) whose screens are in front.
     focusedFeatures: [],
+    // The language codes for which this run has shown that there is no voice.
+    reportedMissingVoices: {},
   },
   reducers: {
     playUtterance(state, { payload: utterance }) {
@@ -25,8 +27,11 @@ export const playbackSlice = createSlice({
     /** Reads a new result in its turn, unless the user has left the screen of `feature`. */
     enqueueUtterance(state, { payload: { feature, ...utterance } }) {
       if (state.focusedFeatures.includes(feature)) {
-        state.queue.push(utterance);
+        state.queue.push({ ...utterance, isAutomatic: true });
       }
+    },
+    markMissingVoiceReported(state, { payload: languageCode }) {
+      state.reportedMissingVoices[languageCode] = true;
     },
     markAudible(state) {
       state.isAudible = true;
@@ -62,6 +67,8 @@ export const playbackSlice = createSlice({
   selectors: {
     selectPlayingUtterance: state =>
       state.isMicrophoneOpen ? undefined : state.queue[0],
+    selectIsMissingVoiceReported: (state, languageCode) =>
+      languageCode in state.reportedMissingVoices,
     /** Returns `idle`, `loading` or `playing`. */
     selectUtteranceStatus(state, id) {
       if (state.queue[0]?.id !== id) {
@@ -75,6 +82,7 @@ export const playbackSlice = createSlice({
 export const {
   playUtterance,
   enqueueUtterance,
+  markMissingVoiceReported,
   markAudible,
   finishUtterance,
   stopUtterance,
@@ -84,8 +92,11 @@ export const {
   blurFeature,
 } = playbackSlice.actions;
 
-export const { selectPlayingUtterance, selectUtteranceStatus } =
-  playbackSlice.selectors;
+export const {
+  selectPlayingUtterance,
+  selectIsMissingVoiceReported,
+  selectUtteranceStatus,
+} = playbackSlice.selectors;
 
 /** Returns the utterance for `text`. Controls for the same text share its id, and so its status. */
 export function createUtterance(text, languageCode) {

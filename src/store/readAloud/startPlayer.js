@@ -6,6 +6,8 @@ import { loadAudio } from './audioCache';
 import {
   finishUtterance,
   markAudible,
+  markMissingVoiceReported,
+  selectIsMissingVoiceReported,
   selectPlayingUtterance,
   stopPlayback,
 } from './playback';
@@ -35,12 +37,22 @@ function speakWithServerVoice(chunks, { languageCode, voiceId, rate, signal }) {
   };
 }
 
-function reportMissingVoice(languageCode) {
+/** Automatic reading reports a language without a voice once, not after every result. */
+function reportMissingVoice({ languageCode, isAutomatic }) {
   return (dispatch, getState) => {
     const serverProblem = selectIsOnline(getState()) ? 'failed' : 'offline';
     const problem = selectHasServerVoice(getState(), languageCode)
       ? serverProblem
       : 'noVoice';
+    if (problem === 'noVoice') {
+      if (
+        isAutomatic &&
+        selectIsMissingVoiceReported(getState(), languageCode)
+      ) {
+        return;
+      }
+      dispatch(markMissingVoiceReported(languageCode));
+    }
     dispatch(
       showToast({
         messageKey: `voice:readAloud.${problem}`,
@@ -51,7 +63,8 @@ function reportMissingVoice(languageCode) {
   };
 }
 
-function speakWithPhoneVoice(chunks, { languageCode, voiceId, rate, signal }) {
+function speakWithPhoneVoice(chunks, options) {
+  const { languageCode, voiceId, rate, signal } = options;
   return async (dispatch, _getState, { speechSynthesizer }) => {
     const voices = await dispatch(listPhoneVoices(languageCode));
     for (const text of chunks) {
@@ -59,7 +72,7 @@ function speakWithPhoneVoice(chunks, { languageCode, voiceId, rate, signal }) {
         return;
       }
       if (voices.length === 0) {
-        dispatch(reportMissingVoice(languageCode));
+        dispatch(reportMissingVoice(options));
         return;
       }
       dispatch(markAudible());
@@ -73,12 +86,13 @@ function speakWithPhoneVoice(chunks, { languageCode, voiceId, rate, signal }) {
   };
 }
 
-function speakUtterance({ text, languageCode }, signal) {
+function speakUtterance({ text, languageCode, isAutomatic }, signal) {
   return async (dispatch, getState) => {
     const state = getState();
     const voice = selectVoice(state, languageCode);
     const options = {
       languageCode,
+      isAutomatic,
       voiceId: voice?.id,
       rate: selectSpeechRate(state),
       signal,

@@ -10,7 +10,13 @@ import { personalDataCleared } from '../account/personalDataCleared';
 import { selectToast } from '../toast';
 import { setVoice } from '../voice/voicePreferences';
 import { MAX_CACHE_LENGTH } from './audioCache';
-import { createUtterance, playUtterance, stopPlayback } from './playback';
+import {
+  createUtterance,
+  focusFeature,
+  playUtterance,
+  stopPlayback,
+} from './playback';
+import { readAutomatically } from './readAutomatically';
 
 const FIRST_SENTENCE = 'Your room will be ready at three.';
 const SECOND_SENTENCE =
@@ -103,6 +109,39 @@ test('shows a toast when a language has no voice', async () => {
 
   expect(selectToast(store.getState())).toMatchObject({
     messageKey: 'voice:readAloud.noVoice',
+  });
+});
+
+describe('after automatic reading has reported a language without a voice', () => {
+  async function readThaiAutomatically(store) {
+    store.dispatch(
+      readAutomatically('conversation', createUtterance('สวัสดี', 'th')),
+    );
+    await flushPromises();
+  }
+
+  async function startAfterReport() {
+    const app = await startApp();
+    app.store.dispatch(focusFeature('conversation'));
+    await readThaiAutomatically(app.store);
+    return { ...app, firstToast: selectToast(app.store.getState()) };
+  }
+
+  test('the next result shows no new toast', async () => {
+    const { store, firstToast } = await startAfterReport();
+
+    await readThaiAutomatically(store);
+
+    expect(firstToast.messageKey).toBe('voice:readAloud.noVoice');
+    expect(selectToast(store.getState())).toBe(firstToast);
+  });
+
+  test('a tap on the speaker shows it again', async () => {
+    const { store, play, firstToast } = await startAfterReport();
+
+    await play('สวัสดี', 'th');
+
+    expect(selectToast(store.getState())).not.toBe(firstToast);
   });
 });
 
