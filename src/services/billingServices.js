@@ -10,7 +10,7 @@ function createBilling(nativeModule) {
   return {
     storeName: Platform.OS === 'ios' ? StoreName.APP_STORE : StoreName.PLAY,
 
-    /** Resolves to `[{planId, displayPrice, price, currencyCode}]` in the store's currency. */
+    /** Resolves to `[{planId, displayPrice, price, currencyCode}]`. On iOS 15 `currencyCode` can be null. */
     async getPlans() {
       const products = await nativeModule.getProducts(
         Object.values(PRODUCT_IDS),
