@@ -39,6 +39,7 @@ internal class AutocorrectPolicy(private val vocabulary: Vocabulary, private val
         word.takeLast(3).toSet().size == 1 || word.length - correction.length > limits.maxRemovedLetterCount
 
     private fun isLikelyTypo(word: String, best: Match, otherMatches: List<Match>): Boolean {
+        if (casing.hasCapital(word) && addsOuterLetter(word, best.word)) return false
         // A capitalized first word may be a name, and so may any word whose best match is one.
         val nameMargin = if (casing.hasCapital(best.word)) limits.nameMargin else 0
         // Names and rare inflections look like words of the language; typos mostly do not.
@@ -49,6 +50,14 @@ internal class AutocorrectPolicy(private val vocabulary: Vocabulary, private val
         return best.editCost <= language.maxCorrectionCost &&
             best.correctionScore + nameMargin <= unknownWordScore + trigramPenalty &&
             otherMatches.all { it.correctionScore - best.correctionScore >= limits.minScoreMargin }
+    }
+
+    /** Whether [word] is [correction] with a different letter before or after it, as many names are: Theo, Jin. */
+    private fun addsOuterLetter(word: String, correction: String): Boolean {
+        val letters = getBaseLetters(word)
+        val correctedLetters = getBaseLetters(correction)
+        return (letters.drop(1) == correctedLetters && letters.first() != correctedLetters.first()) ||
+            (letters.dropLast(1) == correctedLetters && letters.last() != correctedLetters.last())
     }
 
     private fun getTrigramCost(word: String): Int =
