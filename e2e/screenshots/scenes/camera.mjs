@@ -54,6 +54,10 @@ export const scenes = {
     expectedText: 'No text found',
   }),
   timeout: defineFaultScene('translate', 'TIMEOUT', 'taking too long'),
+  'photo-offline': definePhotoScene({
+    arrange: phone => phone.setOnline(false),
+    expectedText: 'No connection',
+  }),
   'live-offline': defineTabScene({}, phone => phone.setOnline(false)),
   limit: definePhotoScene({
     arrange: phone => phone.setUsage({ translationsUsed: 20 }),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguageName } from '../../hooks/useLanguageName';
-import { size, spacing } from '../../theme';
+import { MAX_HEADER_FONT_SCALE, size, spacing } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { LanguagePairPicker } from '../language/LanguagePairPicker';
@@ -36,6 +36,7 @@ export function LanguagePairButtons({
         variant="label"
         color={isOnMedia ? 'onMedia' : 'text'}
         numberOfLines={1}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.name}
       >
         {code === AUTO_LANGUAGE ? t('language.detect') : getLanguageName(code)}

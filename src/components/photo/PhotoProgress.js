@@ -5,6 +5,7 @@ import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { PhotoStatus } from '../../store/photo/PhotoJob';
 import { createStyles, radius, spacing, useTheme } from '../../theme';
 import { AppText } from '../AppText';
+import { HeaderCaption } from '../Header';
 
 const STEP_COUNT = 2;
 
@@ -29,13 +30,15 @@ export function PhotoProgress({ status }) {
         <AppText variant="heading" style={styles.title}>
           {title}
         </AppText>
-        <AppText variant="secondary" color="textSecondary">
+        <HeaderCaption>
           {t('progress.step', { step, stepCount: STEP_COUNT })}
-        </AppText>
+        </HeaderCaption>
       </View>
       <View style={styles.track}>
-        <View style={[styles.segment, styles.reached]} />
-        <View style={[styles.segment, step === STEP_COUNT && styles.reached]} />
+        <View style={[styles.segment, styles.activeSegment]} />
+        <View
+          style={[styles.segment, step === STEP_COUNT && styles.activeSegment]}
+        />
       </View>
     </View>
   );
@@ -52,5 +55,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.border,
   },
-  reached: { backgroundColor: colors.primary },
+  activeSegment: { backgroundColor: colors.primary },
 }));

@@ -1,4 +1,5 @@
 import { getLanguage } from '@tolka/common';
+import { useMemo } from 'react';
 import { Image, Pressable, StyleSheet, Text, View } from 'react-native';
 
 import { FONT_FAMILY, useTheme } from '../../theme';
@@ -82,7 +83,7 @@ export function TranslatedPhoto({
 }) {
   const scale = width / photo.width;
   const blocks = row?.blocks ?? NO_BLOCKS;
-  const patches = layoutOverlay(blocks, photo);
+  const patches = useMemo(() => layoutOverlay(blocks, photo), [blocks, photo]);
   const renderPatches = (Layer, getProps) =>
     patches.map(patch => (
       <Layer

@@ -11,7 +11,7 @@ import { Button } from '../Button';
 import { NoticeCard } from '../NoticeCard';
 
 /** Explains each of `missingTerms` and links to its glossary entry. Renders nothing for none. */
-export function MissingTermsCard({ missingTerms, targetLang }) {
+export function MissingTermsCard({ missingTerms, targetLang, style }) {
   const { t } = useTranslation('translate');
   const navigation = useNavigation();
   const store = useStore();
@@ -46,6 +46,7 @@ export function MissingTermsCard({ missingTerms, targetLang }) {
       tone="warning"
       title={t('missingTerms.title', { count })}
       message={[t('missingTerms.message', { count }), ...termLines]}
+      style={style}
     >
       {missingTerms.map(term => (
         <Button

@@ -5,10 +5,10 @@ import {
   IllustrationText,
   Sparkle,
 } from '../../components/illustrations/Illustration';
+import { Padlock } from '../../components/illustrations/Padlock';
 import { useTheme } from '../../theme';
 
 const MENU_ROW_WIDTHS = [46, 34, 42, 30];
-const SHACKLE = 'M11 20v-8a12 12 0 0 1 24 0v8';
 
 function Menu() {
   const { colors } = useTheme();
@@ -39,27 +39,6 @@ function Menu() {
           />
         </G>
       ))}
-    </G>
-  );
-}
-
-function Padlock() {
-  const { colors } = useTheme();
-  return (
-    <G transform="translate(222 142)">
-      <Path d={SHACKLE} fill="none" stroke={colors.surface} strokeWidth={12} />
-      <Rect
-        x={-3}
-        y={15}
-        width={52}
-        height={44}
-        rx={12}
-        fill={colors.surface}
-      />
-      <Path d={SHACKLE} fill="none" stroke={colors.warning} strokeWidth={5} />
-      <Rect y={18} width={46} height={38} rx={9} fill={colors.gold} />
-      <Circle cx={23} cy={34} r={4.5} fill={colors.onGold} />
-      <Rect x={21} y={35} width={4} height={10} rx={2} fill={colors.onGold} />
     </G>
   );
 }
@@ -102,7 +81,7 @@ export function CameraIllustration({ isLocked, maxWidth }) {
         rx={4}
         fill={colors.primaryContainer}
       />
-      {isLocked && <Padlock />}
+      {isLocked && <Padlock x={222} y={142} />}
       <Sparkle x={238} y={48} radius={10} />
       <Sparkle x={262} y={76} radius={5} color="outline" />
       <Sparkle x={58} y={188} radius={6} color="outline" />

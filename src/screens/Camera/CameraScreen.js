@@ -24,7 +24,7 @@ function useCameraDevice() {
 }
 
 /** Returns why the viewfinder cannot be shown, or null. */
-function getObstacle(permissionStatus, device, hasFailed) {
+function getUnavailableReason(permissionStatus, device, hasFailed) {
   if (device === null || permissionStatus === 'unavailable') {
     return 'missing';
   }
@@ -67,19 +67,23 @@ export function CameraScreen({ navigation }) {
   if (permission.status === null || device === undefined) {
     return <Screen isTab />;
   }
-  const obstacle = getObstacle(permission.status, device, hasFailed);
-  if (obstacle) {
-    const remedies = {
+  const unavailableReason = getUnavailableReason(
+    permission.status,
+    device,
+    hasFailed,
+  );
+  if (unavailableReason) {
+    const recoveryActions = {
       requestable: permission.request,
       denied: permission.openSettings,
       failed: () => setHasFailed(false),
     };
     return (
       <CameraUnavailableView
-        obstacle={obstacle}
+        reason={unavailableReason}
         languages={languages}
         onChangeLanguages={changeLanguages}
-        onRemedy={remedies[obstacle]}
+        onRecover={recoveryActions[unavailableReason]}
         onImport={importPhoto}
       />
     );

@@ -12,7 +12,7 @@ import { StateView } from '../../components/StateView';
 import { spacing } from '../../theme';
 import { CameraIllustration } from './CameraIllustration';
 
-const REMEDY_KEYS = {
+const RECOVERY_LABEL_KEYS = {
   requestable: 'common:continue',
   denied: 'common:openSettings',
   failed: 'common:retry',
@@ -21,12 +21,12 @@ const REMEDY_KEYS = {
 const RESERVED_HEIGHT = 560;
 const MIN_ILLUSTRATION_WIDTH = 110;
 
-/** Explains an `obstacle`: `requestable`, `denied`, `missing` or `failed`. Importing still works. */
+/** Explains the `reason` that there is no viewfinder: `requestable`, `denied`, `missing` or `failed`. */
 export function CameraUnavailableView({
-  obstacle,
+  reason,
   languages,
   onChangeLanguages,
-  onRemedy,
+  onRecover,
   onImport,
 }) {
   const { t } = useTranslation('camera');
@@ -47,21 +47,24 @@ export function CameraUnavailableView({
             illustration={
               illustrationWidth >= MIN_ILLUSTRATION_WIDTH && (
                 <CameraIllustration
-                  isLocked={obstacle === 'denied'}
+                  isLocked={reason === 'denied'}
                   maxWidth={illustrationWidth}
                 />
               )
             }
-            title={t(`obstacle.${obstacle}.title`)}
-            message={t(`obstacle.${obstacle}.message`)}
+            title={t(`unavailable.${reason}.title`)}
+            message={t(`unavailable.${reason}.message`)}
             style={styles.explanation}
           />
           <View style={styles.actions}>
-            {onRemedy && (
-              <Button label={t(REMEDY_KEYS[obstacle])} onPress={onRemedy} />
+            {onRecover && (
+              <Button
+                label={t(RECOVERY_LABEL_KEYS[reason])}
+                onPress={onRecover}
+              />
             )}
             <Button
-              variant={onRemedy ? 'tonal' : 'primary'}
+              variant={onRecover ? 'tonal' : 'primary'}
               icon={ImageIcon}
               label={t('importFromGallery')}
               onPress={onImport}

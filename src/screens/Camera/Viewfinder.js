@@ -111,6 +111,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.media,
   },
   top: {
+    zIndex: 1,
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,

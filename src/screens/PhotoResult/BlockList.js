@@ -86,18 +86,18 @@ function BlockRow({ entry, row, isSelected, onSelect }) {
 export function BlockList({ entries, row, selectedIndex, onSelect, header }) {
   const styles = useStyles();
   const listRef = useRef(null);
-  const selectedPosition = entries.findIndex(
+  const selectedEntryIndex = entries.findIndex(
     ({ blockIndex }) => blockIndex === selectedIndex,
   );
 
   useEffect(() => {
-    if (selectedPosition !== -1) {
+    if (selectedEntryIndex !== -1) {
       listRef.current.scrollToIndex({
-        index: selectedPosition,
+        index: selectedEntryIndex,
         animated: true,
       });
     }
-  }, [selectedPosition]);
+  }, [selectedEntryIndex]);
 
   return (
     <View style={styles.card}>

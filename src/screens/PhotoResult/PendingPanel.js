@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FLAT_CARD_STYLE } from '../../components/flatCardStyle';
 import {
   needsAnotherPhoto,
   PhotoFailureCard,
@@ -10,6 +11,7 @@ import {
 import { PhotoProgress } from '../../components/photo/PhotoProgress';
 import { QuotaChip } from '../../components/QuotaChip';
 import { useCopyText } from '../../hooks/useCopyText';
+import { useIsNarrowLayout } from '../../hooks/useIsNarrowLayout';
 import { spacing } from '../../theme';
 import { Panel } from './Panel';
 
@@ -22,6 +24,7 @@ export function PendingPanel({
 }) {
   const { t } = useTranslation('camera');
   const copyText = useCopyText();
+  const isNarrow = useIsNarrowLayout();
   const { status, failureReason, blocks, retry, upgrade } = translation;
 
   return (
@@ -30,7 +33,7 @@ export function PendingPanel({
       header={
         <>
           {languageButtons}
-          <QuotaChip />
+          {!isNarrow && <QuotaChip />}
         </>
       }
     >
@@ -43,6 +46,7 @@ export function PendingPanel({
             reason={failureReason}
             onRetry={retry}
             onUpgrade={upgrade}
+            style={FLAT_CARD_STYLE}
           >
             {blocks && (
               <Button
@@ -79,6 +83,6 @@ const styles = StyleSheet.create({
   content: {
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xs,
+    paddingTop: spacing.sm,
   },
 });

@@ -1,7 +1,9 @@
+import ImageOffIcon from 'lucide-react-native/icons/image-off';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { Icon } from '../../components/Icon';
 import { LanguagePairButtons } from '../../components/photo/LanguagePairButtons';
 import { MediaStatusBar } from '../../components/photo/MediaStatusBar';
 import { usePhotoTranslation } from '../../hooks/usePhotoTranslation';
@@ -24,7 +26,7 @@ export function PhotoResultScreen({ navigation, route }) {
   const [isSaving, setIsSaving] = useState(false);
   const hasPhoto = Boolean(photo?.uri);
   const isRowDeleted = status === PhotoStatus.TRANSLATED && !row;
-  const close = () => navigation.goBack();
+  const closeScreen = () => navigation.goBack();
   const toggleBlock = index =>
     setSelectedIndex(index === selectedIndex ? null : index);
 
@@ -67,7 +69,7 @@ export function PhotoResultScreen({ navigation, route }) {
         canSwitch={Boolean(row) && hasPhoto}
         isOriginalShown={isOriginalShown}
         onSwitch={setIsOriginalShown}
-        onClose={close}
+        onClose={closeScreen}
       />
       {(hasPhoto || !row) && (
         <View style={styles.photoArea}>
@@ -80,6 +82,16 @@ export function PhotoResultScreen({ navigation, route }) {
               selectedIndex={selectedIndex}
               onSelect={toggleBlock}
             />
+          )}
+          {!hasPhoto && status === PhotoStatus.FAILED && (
+            <View style={styles.placeholder}>
+              <Icon
+                icon={ImageOffIcon}
+                color="onMedia"
+                size={96}
+                strokeWidth={1.25}
+              />
+            </View>
           )}
         </View>
       )}
@@ -96,8 +108,8 @@ export function PhotoResultScreen({ navigation, route }) {
         <PendingPanel
           translation={translation}
           languageButtons={languageButtons}
-          onCancel={() => translation.cancel() || close()}
-          onClose={close}
+          onCancel={() => translation.cancel() || closeScreen()}
+          onClose={closeScreen}
         />
       )}
       {isSaving && row && (
@@ -114,4 +126,10 @@ export function PhotoResultScreen({ navigation, route }) {
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: colors.media },
   photoArea: { flex: 1 },
+  placeholder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    opacity: 0.25,
+  },
 }));

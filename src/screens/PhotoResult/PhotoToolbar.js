@@ -5,7 +5,13 @@ import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconButton } from '../../components/IconButton';
 import { Touchable } from '../../components/Touchable';
-import { createStyles, radius, size, spacing } from '../../theme';
+import {
+  createStyles,
+  MAX_HEADER_FONT_SCALE,
+  radius,
+  size,
+  spacing,
+} from '../../theme';
 
 const HIT_SLOP = { top: 4, bottom: 4 };
 
@@ -34,7 +40,7 @@ export function PhotoToolbar({
         variant="label"
         color={isOriginal === isOriginalShown ? 'media' : 'onMedia'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
       >
         {label}
       </AppText>
@@ -56,7 +62,7 @@ export function PhotoToolbar({
           {renderSegment(t('original'), true)}
         </View>
       )}
-      <View style={styles.balance} />
+      <View style={styles.spacer} />
     </View>
   );
 }
@@ -86,5 +92,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.onMedia },
-  balance: { flexShrink: 1, width: size.touchTarget },
+  spacer: { flexShrink: 1, width: size.touchTarget },
 }));

@@ -18,7 +18,7 @@ const DOUBLE_TAP_FACTOR = 2.5;
 const FULL_WIDTH_VIEWPORT = { scale: 1, x: 0, y: 0 };
 const TIMING = { duration: duration.medium };
 
-function ZoomStage({ viewSize, ...photoProps }) {
+function ZoomContainer({ viewSize, ...photoProps }) {
   const { photo, row } = photoProps;
   const blocks = row?.blocks;
   const sizes = useMemo(
@@ -31,18 +31,18 @@ function ZoomStage({ viewSize, ...photoProps }) {
     }),
     [photo, viewSize],
   );
-  const restingViewport = useMemo(
+  const defaultViewport = useMemo(
     () =>
       blocks
         ? getRegionViewport(getTextRegion(blocks, photo), sizes)
         : FULL_WIDTH_VIEWPORT,
     [blocks, photo, sizes],
   );
-  const viewport = useSharedValue(restingViewport);
+  const viewport = useSharedValue(defaultViewport);
 
   useEffect(() => {
-    viewport.set(withTiming(restingViewport, TIMING));
-  }, [restingViewport, viewport]);
+    viewport.set(withTiming(defaultViewport, TIMING));
+  }, [defaultViewport, viewport]);
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     viewport.set(
@@ -66,9 +66,9 @@ function ZoomStage({ viewSize, ...photoProps }) {
     .numberOfTaps(2)
     .maxDistance(20)
     .onStart(({ x, y }) => {
-      const isZoomedIn = viewport.get().scale > restingViewport.scale * 1.1;
+      const isZoomedIn = viewport.get().scale > defaultViewport.scale * 1.1;
       const nextViewport = isZoomedIn
-        ? restingViewport
+        ? defaultViewport
         : zoomViewport(viewport.get(), DOUBLE_TAP_FACTOR, { x, y }, sizes);
       viewport.set(withTiming(nextViewport, TIMING));
     });
@@ -86,7 +86,10 @@ function ZoomStage({ viewSize, ...photoProps }) {
 
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
-      <View collapsable={false} style={[StyleSheet.absoluteFill, styles.stage]}>
+      <View
+        collapsable={false}
+        style={[StyleSheet.absoluteFill, styles.container]}
+      >
         <Animated.View style={animatedStyle}>
           <TranslatedPhoto
             {...photoProps}
@@ -98,19 +101,19 @@ function ZoomStage({ viewSize, ...photoProps }) {
   );
 }
 
-/** A TranslatedPhoto with pinch, pan and double-tap zoom. It rests on its text, and may overflow. */
+/** A TranslatedPhoto with pinch, pan and double-tap zoom. By default it frames its text, and may overflow. */
 export function ZoomablePhoto(props) {
   const [viewSize, setViewSize] = useState(null);
-  const measure = ({ nativeEvent: { layout } }) =>
+  const measureView = ({ nativeEvent: { layout } }) =>
     setViewSize({ width: layout.width, height: layout.height });
   return (
-    <View testID="zoom-view" onLayout={measure} style={styles.view}>
-      {viewSize?.height > 0 && <ZoomStage {...props} viewSize={viewSize} />}
+    <View testID="zoom-view" onLayout={measureView} style={styles.view}>
+      {viewSize?.height > 0 && <ZoomContainer {...props} viewSize={viewSize} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   view: { flex: 1 },
-  stage: { alignItems: 'center', justifyContent: 'center' },
+  container: { alignItems: 'center', justifyContent: 'center' },
 });
