@@ -30,7 +30,7 @@ try {
     recursive: true,
     filter: path => !IGNORED_NAME.test(basename(path)),
   });
-  runCommand(directory, 'npm', ['install', '--omit=dev', '--no-audit']);
+  runCommand(directory, 'npm', ['ci', '--omit=dev', '--no-audit']);
   runCommand(directory, 'npm', ['run', 'gcp-build']);
   runCommand(
     directory,
