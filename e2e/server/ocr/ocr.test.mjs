@@ -18,7 +18,7 @@ import { readFixture, SIGNS } from './fixtures.mjs';
 const dependencies = createTestDependencies({ timeoutMs: 80_000 });
 const { ocr } = createOcrFunctions(dependencies);
 
-function recognize(fileBytes, sourceLang = 'en', caller = createCaller()) {
+function recognizeImage(fileBytes, sourceLang = 'en', caller = createCaller()) {
   return callAs(caller, ocr, {
     imageBase64: fileBytes.toString('base64'),
     sourceLang,
@@ -26,7 +26,7 @@ function recognize(fileBytes, sourceLang = 'en', caller = createCaller()) {
 }
 
 async function recognizeTexts(fileBytes, sourceLang) {
-  const { blocks } = await recognize(fileBytes, sourceLang);
+  const { blocks } = await recognizeImage(fileBytes, sourceLang);
   return blocks.map(({ text }) => text);
 }
 
@@ -54,7 +54,7 @@ describe('recognition', () => {
   });
 
   test('reads vertical Japanese from the right column to the left', async () => {
-    const { blocks } = await recognize(readFixture('vertical'), 'auto');
+    const { blocks } = await recognizeImage(readFixture('vertical'), 'auto');
 
     expect(blocks).toMatchObject([
       { text: '今日は休みです', isVertical: true },
@@ -73,7 +73,7 @@ describe('recognition', () => {
   });
 
   test('reports the angle and colours of tilted light-on-dark text', async () => {
-    const { blocks } = await recognize(readFixture('tilted'));
+    const { blocks } = await recognizeImage(readFixture('tilted'));
 
     expect(blocks).toMatchObject([
       {
@@ -128,7 +128,7 @@ describe('image files', () => {
         .jpeg()
         .toBuffer();
 
-      expect(await recognize(fileBytes)).toMatchObject({
+      expect(await recognizeImage(fileBytes)).toMatchObject({
         width: 640,
         height: 300,
         blocks: [
@@ -177,13 +177,13 @@ describe('image files', () => {
       ),
     ],
   ])('refuses %s as unreadable', async (_name, fileBytes) => {
-    expect(await getErrorReason(recognize(fileBytes))).toBe(
+    expect(await getErrorReason(recognizeImage(fileBytes))).toBe(
       ErrorReason.IMAGE_UNREADABLE,
     );
   });
 
   test('refuses a file above the byte limit', async () => {
-    expect(await getErrorReason(recognize(Buffer.alloc(7_000_001)))).toBe(
+    expect(await getErrorReason(recognizeImage(Buffer.alloc(7_000_001)))).toBe(
       ErrorReason.IMAGE_TOO_LARGE,
     );
   });
@@ -195,7 +195,7 @@ describe('image files', () => {
       .png()
       .toBuffer();
 
-    expect(await getErrorReason(recognize(fileBytes))).toBe(
+    expect(await getErrorReason(recognizeImage(fileBytes))).toBe(
       ErrorReason.IMAGE_TOO_LARGE,
     );
   });
@@ -209,7 +209,7 @@ describe('image files', () => {
       .resize(width, height, { fit: 'fill' })
       .toBuffer();
 
-    expect(await getErrorReason(recognize(fileBytes))).toBe(
+    expect(await getErrorReason(recognizeImage(fileBytes))).toBe(
       ErrorReason.NO_TEXT,
     );
   });
@@ -217,7 +217,7 @@ describe('image files', () => {
 
 describe('limits', () => {
   test('answers NO_TEXT for a blank image', async () => {
-    expect(await getErrorReason(recognize(readFixture('blank')))).toBe(
+    expect(await getErrorReason(recognizeImage(readFixture('blank')))).toBe(
       ErrorReason.NO_TEXT,
     );
   });
@@ -226,7 +226,7 @@ describe('limits', () => {
     const caller = createCaller();
     await seedCounts(dependencies, caller.uid, { translationsUsed: 3 });
 
-    await recognize(readFixture('ducks'), 'en', caller);
+    await recognizeImage(readFixture('ducks'), 'en', caller);
 
     expect(await readCounts(dependencies, caller.uid)).toMatchObject({
       translationsUsed: 3,
@@ -240,13 +240,13 @@ describe('limits', () => {
     });
 
     expect(
-      await getErrorReason(recognize(readFixture('ducks'), 'en', caller)),
+      await getErrorReason(recognizeImage(readFixture('ducks'), 'en', caller)),
     ).toBe(ErrorReason.QUOTA_EXCEEDED);
   });
 
   test('refuses a language whose script no model reads', async () => {
-    expect(await getErrorReason(recognize(readFixture('ducks'), 'ta'))).toBe(
-      ErrorReason.UNSUPPORTED_LANGUAGE,
-    );
+    expect(
+      await getErrorReason(recognizeImage(readFixture('ducks'), 'ta')),
+    ).toBe(ErrorReason.UNSUPPORTED_LANGUAGE);
   });
 });

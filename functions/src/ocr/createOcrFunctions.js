@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { defineCallable } from '../callable/defineCallable.js';
 import { ServiceError } from '../callable/ServiceError.js';
 import { enforceRateLimit } from '../quota/rateLimit.js';
-import { runWithTimeout } from '../quota/runWithTimeout.js';
+import { runWithTimeout } from '../utils/runWithTimeout.js';
 import { assertQuotaRemains, Counter, readUsage } from '../quota/usage.js';
 
 const MAX_IMAGE_BYTES = 7_000_000;

@@ -4,6 +4,7 @@ import { ErrorReason } from '@tolka/common';
 import { ServiceError } from '../callable/ServiceError.js';
 import { createLineDetector } from './detection/createLineDetector.js';
 import { buildBlocks } from './layout/buildBlocks.js';
+import { memoize } from './memoize.js';
 import { createPaddleReader } from './recognition/createPaddleReader.js';
 import { createTesseractReader } from './recognition/createTesseractReader.js';
 import { getCandidateModels } from './recognition/models.js';
@@ -29,7 +30,16 @@ export async function createRecognizer() {
       );
     }
     const boxes = await detectLines(image);
-    const page = { image, boxes, readWithPaddle, readWithTesseract };
+    const page = {
+      image,
+      boxes,
+      // A column and a sideways row have the same box, and so the same reading.
+      readWithPaddle: memoize(
+        box => readWithPaddle(image, box),
+        JSON.stringify,
+      ),
+      readWithTesseract,
+    };
     return buildBlocks(await readLines(page, models, signal));
   };
 }

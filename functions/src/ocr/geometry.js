@@ -3,7 +3,7 @@
 import { getSum } from './statistics.js';
 
 /** Returns the point's coordinates along the axes of a frame rotated by `angle`. */
-export function projectPoint([x, y], angle) {
+function projectPoint([x, y], angle) {
   const cos = Math.cos(angle);
   const sin = Math.sin(angle);
   return [x * cos + y * sin, y * cos - x * sin];
@@ -53,14 +53,14 @@ export function fitBox(points, angle) {
   return { centerX, centerY, width: right - left, height: bottom - top, angle };
 }
 
-/** Returns the same region, described in a frame turned clockwise by `turnCount` right angles. */
-export function turnBox(box, turnCount) {
-  const isSwapped = turnCount % 2 !== 0;
+/** Returns the same region, described in a frame turned clockwise by `quarterTurns` right angles. */
+export function rotateBox(box, quarterTurns) {
+  const isSwapped = quarterTurns % 2 !== 0;
   return {
     ...box,
     width: isSwapped ? box.height : box.width,
     height: isSwapped ? box.width : box.height,
-    angle: normalizeAngle(box.angle + (turnCount * Math.PI) / 2),
+    angle: normalizeAngle(box.angle + (quarterTurns * Math.PI) / 2),
   };
 }
 
@@ -100,8 +100,8 @@ export function isTall(box) {
   return box.height > box.width;
 }
 
-/** Returns the share, from 0 to 1, of the text in `boxes` that runs down the image. */
-export function getTallShare(boxes) {
+/** Returns the fraction, from 0 to 1, of the text in `boxes` that runs down the image. */
+export function getTallFraction(boxes) {
   const getExtent = group => getSum(group.map(box => getAspectRatio(box) - 1));
   return getExtent(boxes.filter(isTall)) / Math.max(1, getExtent(boxes));
 }

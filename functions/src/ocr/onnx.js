@@ -11,7 +11,7 @@ export async function loadPaddleModel(modelPath) {
     intraOpNumThreads: THREAD_COUNT,
     // Input sizes vary, so an arena would only grow.
     enableCpuMemArena: false,
-    // A spinning thread would take the CPU from the Tesseract workers.
+    // A spinning thread would take the CPU from Tesseract.
     extra: { session: { intra_op: { allow_spinning: '0' } } },
     logSeverityLevel: 3,
   });

@@ -3,12 +3,13 @@ import sharp from 'sharp';
 import {
   fitBox,
   getAspectRatio,
-  getTallShare,
+  getTallFraction,
   getThickness,
 } from '../geometry.js';
 import { findComponents } from '../image/findComponents.js';
 import { loadPaddleModel } from '../onnx.js';
 import { getMean, getMedian, rankBy } from '../statistics.js';
+import { combineDetections } from './combineDetections.js';
 import { extendBox } from './extendBox.js';
 import { fitRegionBox, getOutline } from './fitRegionBox.js';
 import { mergeBoxes } from './mergeBoxes.js';
@@ -19,8 +20,11 @@ const MODEL_STRIDE = 32;
 const PIXEL_THRESHOLD = 0.3;
 const REGION_THRESHOLD = 0.6;
 const MIN_REGION_THICKNESS = 2;
+// In pixels of the image. Neither engine reads a smaller glyph.
+const MIN_BOX_THICKNESS = 7;
 const UNCLIP_RATIO = 1.6;
-const MIN_TALL_SHARE = 0.3;
+const MIN_TALL_FRACTION = 0.3;
+const MIN_GLYPH_COUNT = 3;
 const MAX_LINE_COUNT = 400;
 // A shorter region's own angle is unreliable, so it takes the angle of the page.
 const MIN_DIRECTED_ASPECT_RATIO = 3;
@@ -47,12 +51,12 @@ async function resizeForModel({ data, width, height }) {
   return { input: { ...resized.info, data: resized.data }, scale };
 }
 
-async function turnImageLeft({ data, width, height }) {
-  const turnedData = await sharp(data, { raw: { width, height, channels: 3 } })
+async function rotateImageLeft({ data, width, height }) {
+  const rotatedData = await sharp(data, { raw: { width, height, channels: 3 } })
     .rotate(-90)
     .raw()
     .toBuffer();
-  return { data: turnedData, width: height, height: width };
+  return { data: rotatedData, width: height, height: width };
 }
 
 function findRegions(probabilityMap) {
@@ -79,6 +83,18 @@ function unclipBox({ centerX, centerY, width, height, angle }, scale) {
   };
 }
 
+/** True when no box is a line, as when the model cuts a widely spaced column into its glyphs. */
+function areSeparateGlyphs(boxes) {
+  return (
+    boxes.length >= MIN_GLYPH_COUNT &&
+    boxes.every(box => getAspectRatio(box) < MIN_DIRECTED_ASPECT_RATIO)
+  );
+}
+
+function selectLargest(boxes) {
+  return rankBy(boxes, box => box.width * box.height).slice(0, MAX_LINE_COUNT);
+}
+
 /** Loads the DBNet text detector as a function from an RGB image to the boxes of its lines. */
 export async function createLineDetector(modelPath) {
   const runModel = await loadPaddleModel(modelPath);
@@ -98,24 +114,30 @@ export async function createLineDetector(modelPath) {
       ),
     );
     return mergeBoxes(
-      rankBy(boxes, box => box.width * box.height).slice(0, MAX_LINE_COUNT),
+      selectLargest(
+        boxes.filter(box => getThickness(box) >= MIN_BOX_THICKNESS),
+      ),
     );
   }
 
   async function detectRowsOrColumns(image) {
     const boxes = await detectBoxes(image);
-    if (getTallShare(boxes) < MIN_TALL_SHARE) {
+    const hasColumns = getTallFraction(boxes) >= MIN_TALL_FRACTION;
+    if (!hasColumns && !areSeparateGlyphs(boxes)) {
       return boxes;
     }
     // The model prefers rows, and cuts across close columns unless they are turned into rows.
-    const turnedBoxes = await detectBoxes(await turnImageLeft(image));
-    return turnedBoxes.map(box => ({
+    const rotatedBoxes = await detectBoxes(await rotateImageLeft(image));
+    const columnBoxes = rotatedBoxes.map(box => ({
       centerX: image.width - box.centerY,
       centerY: box.centerX,
       width: box.height,
       height: box.width,
       angle: box.angle,
     }));
+    return hasColumns || getTallFraction(columnBoxes) > 0.5
+      ? selectLargest(combineDetections(columnBoxes, boxes))
+      : boxes;
   }
 
   return async function detectLines(image) {

@@ -3,7 +3,7 @@ import {
   getRelativeDistance,
   isTall,
   toImagePoint,
-  turnBox,
+  rotateBox,
 } from '../geometry.js';
 import { cropBox } from '../image/cropBox.js';
 import { findComponents } from '../image/findComponents.js';
@@ -17,6 +17,7 @@ const WINDOW = { inside: 1, outside: 1.4, height: 1.5 };
 const PIXELS_PER_THICKNESS = 32;
 const MAX_GLYPH_GAP = 0.3;
 const MIN_GLYPH_HEIGHT = 0.4;
+const MAX_GLYPH_OFFSET = 0.55;
 const MIN_GROWTH = 0.3;
 const END_MARGIN = 0.1;
 const MIN_ASPECT_RATIO = 1.5;
@@ -53,8 +54,8 @@ function findInkAtEnd(image, box, colors) {
 }
 
 /** Returns by how many pixels the text continues past the end of `box`. */
-function measureOverrun(image, box, colors, otherBoxes) {
-  const isUnclaimed = ({ start, end }) => {
+function measureOverflow(image, box, colors, otherBoxes) {
+  const isOutsideOtherBoxes = ({ start, end }) => {
     const center = toImagePoint(box, [
       box.width / 2 + ((start + end) / 2) * box.height,
       0,
@@ -63,10 +64,10 @@ function measureOverrun(image, box, colors, otherBoxes) {
   };
   const components = findInkAtEnd(image, box, colors).filter(
     component =>
-      component.top > -0.55 &&
-      component.bottom < 0.55 &&
+      component.top > -MAX_GLYPH_OFFSET &&
+      component.bottom < MAX_GLYPH_OFFSET &&
       component.end > 0 &&
-      isUnclaimed(component),
+      isOutsideOtherBoxes(component),
   );
   const glyph = { end: 0, top: Infinity, bottom: -Infinity };
   for (const { start, end, top, bottom } of rankBy(
@@ -89,16 +90,16 @@ export function extendBox(image, box, otherBoxes) {
   if (getAspectRatio(box) < MIN_ASPECT_RATIO) {
     return box;
   }
-  const turnCount = isTall(box) ? 1 : 0;
-  const lineBox = turnBox(box, turnCount);
+  const quarterTurns = isTall(box) ? 1 : 0;
+  const lineBox = rotateBox(box, quarterTurns);
   const colors = sampleColors(image, lineBox);
-  const [endGrowth, startGrowth] = [lineBox, turnBox(lineBox, 2)].map(
-    directedBox => measureOverrun(image, directedBox, colors, otherBoxes),
+  const [endGrowth, startGrowth] = [lineBox, rotateBox(lineBox, 2)].map(
+    directedBox => measureOverflow(image, directedBox, colors, otherBoxes),
   );
   const [centerX, centerY] = toImagePoint(lineBox, [
     (endGrowth - startGrowth) / 2,
     0,
   ]);
   const width = lineBox.width + startGrowth + endGrowth;
-  return turnBox({ ...lineBox, centerX, centerY, width }, -turnCount);
+  return rotateBox({ ...lineBox, centerX, centerY, width }, -quarterTurns);
 }

@@ -55,7 +55,6 @@ export function mergeBoxes(boxes) {
     } else {
       const corners = [box, ...pendingBoxes.splice(index, 1)].flatMap(
         getCorners,
-        getLength,
       );
       pendingBoxes.unshift(fitBox(corners, box.angle));
     }

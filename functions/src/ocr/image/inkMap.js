@@ -18,13 +18,15 @@ const CORE_DISTANCE = 0.23;
 const MAX_MARK_DISTANCE = 0.72;
 const MIN_RULE_LENGTH = 1.8;
 const MAX_GLYPH_HEIGHT = 1.7;
-const MAX_SLIVER_LENGTH = 0.27;
+const MAX_FRAGMENT_LENGTH = 0.27;
 
 const END_MARGIN_RATIO = 0.25;
+const MIN_SHARED_RELATIVE_DISTANCE = 0.6;
+const MIN_NEIGHBOR_THICKNESS_RATIO = 0.6;
 const MAX_DOT_SIZE_RATIO = 0.45;
 
 /** True for a rule, a frame, or something else that is far from the line or leaves the crop. */
-function isClutter({ left, top, right, bottom }, { width, height }) {
+function isNoise({ left, top, right, bottom }, { width, height }) {
   const distance =
     Math.max(top - height / 2, height / 2 - bottom) / LINE_THICKNESS;
   const length = (right - left) / LINE_THICKNESS;
@@ -40,7 +42,9 @@ function isClutter({ left, top, right, bottom }, { width, height }) {
   }
   const isFrame =
     bottom - top > LINE_THICKNESS * MAX_GLYPH_HEIGHT && touchesEdge;
-  return isFrame || (touchesEnd && (touchesEdge || length < MAX_SLIVER_LENGTH));
+  return (
+    isFrame || (touchesEnd && (touchesEdge || length < MAX_FRAGMENT_LENGTH))
+  );
 }
 
 /** Returns the box in the image that `bounds` of the crop came from. */
@@ -62,10 +66,10 @@ function isInOtherLine({ centerX, centerY }, box, otherBoxes) {
   const center = [centerX, centerY];
   const distance = getRelativeDistance(box, center);
   return (
-    distance > 0.6 &&
+    distance > MIN_SHARED_RELATIVE_DISTANCE &&
     otherBoxes.some(
       other =>
-        getThickness(other) > box.height * 0.6 &&
+        getThickness(other) > box.height * MIN_NEIGHBOR_THICKNESS_RATIO &&
         getRelativeDistance(other, center) < Math.min(1, distance),
     )
   );
@@ -105,7 +109,7 @@ function isEndDot(glyph, { left, top, right, bottom }) {
 }
 
 /**
- * Returns the ink map of the text that runs along `box`, without clutter or margins. The map also
+ * Returns the ink map of the text that runs along `box`, without noise or margins. The map also
  * has the `box` of that ink, and `hasEndDot`: whether a dot or comma lies at either end.
  */
 export function extractInk(image, box, { colors, otherBoxes }) {
@@ -118,7 +122,7 @@ export function extractInk(image, box, { colors, otherBoxes }) {
   const inkMap = measureInk(cropBox(image, cropRegion, scale), colors);
   const glyphs = findComponents(inkMap, INK_THRESHOLD).filter(
     component =>
-      !isClutter(component, inkMap) &&
+      !isNoise(component, inkMap) &&
       !isInOtherLine(toImageBox(component, cropRegion, scale), box, otherBoxes),
   );
   if (glyphs.length === 0) {

@@ -3,11 +3,11 @@
 
 const BACKGROUND_QUANTILE = 0.4;
 const STROKE_QUANTILE = 0.96;
-// The spacing of the measurements, as a share of the crop's height.
+// The spacing of the measurements, as a fraction of the crop's height.
 const STEP_RATIO = 0.2;
-const CONTRAST_REACH = 2;
+const CONTRAST_RADIUS = 2;
 // Keeps noise between words from being amplified into ink.
-const MIN_CONTRAST_SHARE = 0.35;
+const MIN_CONTRAST_FRACTION = 0.35;
 const MIN_CONTRAST_LEVEL = 8;
 const NOISE_FLOOR = 0.15;
 
@@ -36,13 +36,13 @@ function projectColors(
 
 /** Returns the level at `quantile` in the columns around `centerX`, without `margin` of the rows. */
 function getQuantile({ data, width, height }, centerX, margin, quantile) {
-  const reach = Math.ceil(height * STEP_RATIO);
+  const radius = Math.ceil(height * STEP_RATIO);
   const counts = new Uint32Array(256);
   let count = 0;
   for (let y = Math.floor(height * margin); y < height * (1 - margin); y++) {
     for (
-      let x = Math.max(0, centerX - reach);
-      x < Math.min(width, centerX + reach);
+      let x = Math.max(0, centerX - radius);
+      x < Math.min(width, centerX + radius);
       x++
     ) {
       counts[data[y * width + x]] += 1;
@@ -78,14 +78,14 @@ export function measureInk(crop, colors) {
   );
   const minContrast = Math.max(
     MIN_CONTRAST_LEVEL,
-    Math.max(...ownContrasts) * MIN_CONTRAST_SHARE,
+    Math.max(...ownContrasts) * MIN_CONTRAST_FRACTION,
   );
   const contrasts = centers.map((_, index) =>
     Math.max(
       minContrast,
       ...ownContrasts.slice(
-        Math.max(0, index - CONTRAST_REACH),
-        index + CONTRAST_REACH + 1,
+        Math.max(0, index - CONTRAST_RADIUS),
+        index + CONTRAST_RADIUS + 1,
       ),
     ),
   );

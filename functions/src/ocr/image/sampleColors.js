@@ -8,9 +8,9 @@ const MAX_SEGMENT_COUNT = 5;
 // A tight box has strokes along its edges, so the sample reaches a little outside it.
 const GROWTH_RATIO = 0.15;
 const EDGE_RATIO = 0.2;
-// Stroke centres are about this share of a line's pixels; the rest blend into the background.
-const STROKE_PIXEL_SHARE = 0.12;
-const CLEAR_PIXEL_SHARE = 0.7;
+// Stroke centres are about this fraction of a line's pixels; the rest blend into the background.
+const STROKE_PIXEL_FRACTION = 0.12;
+const CLEAR_PIXEL_FRACTION = 0.7;
 
 function getMedianColor(colors) {
   return [0, 1, 2].map(channel =>
@@ -51,14 +51,14 @@ function sampleSegment(image, box) {
   const textColor = getContrastingColor(
     colors.slice(edgeLength, -edgeLength),
     getMedianColor(edgeColors),
-    STROKE_PIXEL_SHARE,
+    STROKE_PIXEL_FRACTION,
   );
   return {
     textColor,
     backgroundColor: getContrastingColor(
       edgeColors,
       textColor,
-      CLEAR_PIXEL_SHARE,
+      CLEAR_PIXEL_FRACTION,
     ),
   };
 }

@@ -1,9 +1,10 @@
 import { getSum } from '../statistics.js';
 import { copyRegion, INK_THRESHOLD } from './inkMap.js';
 
-// A row with less ink than this share of the fullest row separates two bands.
-const GAP_INK_SHARE = 0.06;
-const MIN_BAND_HEIGHT_SHARE = 0.4;
+// A row with less ink than this fraction of the fullest row separates two bands.
+const GAP_INK_FRACTION = 0.1;
+const MAX_BAND_HEIGHT_FRACTION = 0.88;
+const MIN_BAND_HEIGHT_FRACTION = 0.4;
 
 /**
  * Returns the horizontal band of `inkMap` with the most ink, which leaves out furigana and the
@@ -15,7 +16,7 @@ export function trimToMainBand(inkMap) {
   data.forEach((value, index) => {
     rowCounts[Math.floor(index / width)] += value > INK_THRESHOLD ? 1 : 0;
   });
-  const gapCount = Math.max(...rowCounts) * GAP_INK_SHARE;
+  const gapCount = Math.max(...rowCounts) * GAP_INK_FRACTION;
 
   let mainBand = { top: 0, bottom: height, inkCount: 0 };
   let top = 0;
@@ -28,8 +29,11 @@ export function trimToMainBand(inkMap) {
       top = y + 1;
     }
   }
-  const heightShare = (mainBand.bottom - mainBand.top) / height;
-  if (heightShare < MIN_BAND_HEIGHT_SHARE || heightShare > 0.88) {
+  const heightFraction = (mainBand.bottom - mainBand.top) / height;
+  if (
+    heightFraction < MIN_BAND_HEIGHT_FRACTION ||
+    heightFraction > MAX_BAND_HEIGHT_FRACTION
+  ) {
     return inkMap;
   }
   return copyRegion(inkMap, {

@@ -3,6 +3,7 @@ import { getMedian, rankBy } from '../statistics.js';
 import { getAlignment } from './getAlignment.js';
 import { groupParagraphs } from './groupParagraphs.js';
 import { joinText } from './joinText.js';
+import { getLineThickness } from './measureFlow.js';
 import { removeFurigana } from './removeFurigana.js';
 import { sortBlocks } from './sortBlocks.js';
 
@@ -17,9 +18,7 @@ function mergeParagraph(lines) {
       lines.flatMap(({ box, inkBox }) => [box, inkBox].flatMap(getCorners)),
       longestLine.box.angle,
     ),
-    lineThickness: getMedian(
-      lines.map(({ box, isVertical }) => (isVertical ? box.width : box.height)),
-    ),
+    lineThickness: getMedian(lines.map(getLineThickness)),
   };
 }
 

@@ -5,11 +5,13 @@ import { rankBy } from '../statistics.js';
 import {
   getCrossOverlap,
   getInlineOverlap,
+  getLineThickness,
   measurePair,
 } from './measureFlow.js';
 import { endsWithPrice, isPrice } from './prices.js';
 
 // Distances are in line thicknesses, which include the detector's margin around the glyphs.
+const MIN_LINE_PITCH = 0.45;
 const MAX_LINE_PITCH = 1.5;
 const MAX_COLUMN_PITCH = 1.75;
 const MAX_CONTINUED_LINE_PITCH = 1.9;
@@ -17,6 +19,8 @@ const MIN_LONG_LINE_LENGTH = 9;
 const ALIGNMENT_TOLERANCE = 1.2;
 
 const MAX_ANGLE_DIFFERENCE = 0.15;
+const MIN_FULL_LENGTH_RATIO = 0.85;
+const MIN_WRAPPED_LENGTH_RATIO = 0.4;
 const MAX_THICKNESS_RATIO = 1.45;
 // Han characters have no ascenders or descenders to vary a line's thickness.
 const MAX_HAN_THICKNESS_RATIO = 1.28;
@@ -37,9 +41,7 @@ function haveSameStyle(first, second) {
   const maxThicknessRatio = isHanRow
     ? MAX_HAN_THICKNESS_RATIO
     : MAX_THICKNESS_RATIO;
-  const thicknesses = [first, second].map(({ box, isVertical }) =>
-    isVertical ? box.width : box.height,
-  );
+  const thicknesses = [first, second].map(getLineThickness);
   return (
     first.isVertical === second.isVertical &&
     Math.abs(normalizeAngle(first.box.angle - second.box.angle)) <
@@ -68,7 +70,7 @@ function findFollower(line, lines) {
         overlap: getInlineOverlap(extent, otherExtent),
       };
     })
-    .filter(({ pitch, overlap }) => pitch > 0.45 && overlap > 0);
+    .filter(({ pitch, overlap }) => pitch > MIN_LINE_PITCH && overlap > 0);
   return rankBy(candidates, ({ pitch }) => -pitch)[0];
 }
 
@@ -93,7 +95,7 @@ function areAligned(first, second) {
 /** Returns how far `nextText` may lie below `text` and still continue it; 0 if it cannot. */
 function getMaxPitch(text, nextText, { lengthRatio, isLong }) {
   // A line that stops well short of the next one was broken on purpose.
-  const isFull = isLong && lengthRatio > 0.85;
+  const isFull = isLong && lengthRatio > MIN_FULL_LENGTH_RATIO;
   if (SENTENCE_END.test(text)) {
     return isFull ? MAX_LINE_PITCH : 0;
   }
@@ -106,7 +108,7 @@ function getMaxPitch(text, nextText, { lengthRatio, isLong }) {
   if (isFull && !/^[\p{Lu}\d]/u.test(nextText)) {
     return MAX_CONTINUED_LINE_PITCH;
   }
-  return lengthRatio > 0.4 ? MAX_LINE_PITCH : 0;
+  return lengthRatio > MIN_WRAPPED_LENGTH_RATIO ? MAX_LINE_PITCH : 0;
 }
 
 /** True when `follower` carries on the text of `line`, as opposed to starting a new item. */

@@ -37,3 +37,7 @@ export function getCrossOverlap(first, second) {
     Math.min(first.after, second.after) - Math.max(first.before, second.before)
   );
 }
+
+export function getLineThickness({ box, isVertical }) {
+  return isVertical ? box.width : box.height;
+}

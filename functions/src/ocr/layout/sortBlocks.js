@@ -2,7 +2,7 @@ import { getBounds, getCorners } from '../geometry.js';
 import { rankBy } from '../statistics.js';
 import { isRightToLeft } from './joinText.js';
 
-// Boxes include a margin, so neighbours may overlap by this share of a line and still be apart.
+// Boxes include a margin, so neighbours may overlap by this fraction of a line and still be apart.
 const OVERLAP_TOLERANCE = 0.25;
 
 /** Splits `items` into runs, in order, wherever none of them spans a gap along one axis. */

@@ -1,4 +1,6 @@
 const GAP_COST = 0.7;
+const SAME_CLASS_COST = 0.9;
+const DIFFERENT_CLASS_COST = 1.2;
 const UNDECOMPOSED_LETTERS = { đ: 'd', ł: 'l', ø: 'o', ı: 'i', '’': "'" };
 
 /** Returns `text` without case, width or diacritics. */
@@ -13,7 +15,7 @@ function getCharacterClass(text) {
   );
 }
 
-function describe({ text }) {
+function describeSymbol({ text }) {
   return {
     baseForm: toBaseForm(text),
     characterClass: getCharacterClass(text),
@@ -24,13 +26,15 @@ function getPairCost(first, second) {
   if (first.baseForm === second.baseForm) {
     return 0;
   }
-  return first.characterClass === second.characterClass ? 0.9 : 1.2;
+  return first.characterClass === second.characterClass
+    ? SAME_CLASS_COST
+    : DIFFERENT_CLASS_COST;
 }
 
 /** Returns the cheapest alignment of two readings as pairs; a gap is undefined. */
 export function alignSymbols(firstSymbols, secondSymbols) {
-  const first = firstSymbols.map(describe);
-  const second = secondSymbols.map(describe);
+  const first = firstSymbols.map(describeSymbol);
+  const second = secondSymbols.map(describeSymbol);
   const costs = [];
   for (let row = 0; row <= first.length; row++) {
     costs.push(new Float64Array(second.length + 1));

@@ -1,49 +1,60 @@
 import { getSum, rankBy } from '../statistics.js';
 import { isSimplifiedChinese } from './hanVariants.js';
-import { getRelatedModels, LATIN_MODEL } from './models.js';
-import { getMatchingShare, HAN_CHARACTER, WORD_CHARACTER } from './symbols.js';
+import { isVietnameseText } from './isVietnameseText.js';
+import { getRelatedModels, LATIN_MODEL, VIETNAMESE_MODEL } from './models.js';
+import {
+  getMatchingFraction,
+  HAN_CHARACTER,
+  WORD_CHARACTER,
+} from './symbols.js';
 
 // How many models stay in contention after each sample line.
-const SURVIVOR_COUNTS = [7, 4, 3, 2, 2];
+const SHORTLIST_SIZES = [7, 4, 3, 2, 2];
 // In line thicknesses.
 const MAX_SAMPLED_LENGTH = 300;
 const DECISIVE_SCORE = 0.85;
-const DECISIVE_LEAD = 0.42;
-const MIN_CONVINCING_SCORE = 0.65;
-const MAX_STRAY_ACCENT_SHARE = 0.1;
-const SURE_SYMBOL_CONFIDENCE = 0.75;
+const DECISIVE_MARGIN = 0.42;
+const MIN_ACCEPTED_SCORE = 0.65;
+const MIN_PLAUSIBLE_SCORE = 0.5;
+const HIGH_HAN_CONFIDENCE = 0.8;
+const MIN_HAN_COUNT = 4;
+const MIN_VIETNAMESE_LINE_COUNT = 2;
+const MAX_SPURIOUS_ACCENT_FRACTION = 0.1;
+const HIGH_SYMBOL_CONFIDENCE = 0.75;
 
 const PADDLE_LETTERS = { latin: /[a-z]/i, han: HAN_CHARACTER };
 const MIN_FULLY_READ_SCORE = 0.82;
 const MIN_SUPPORTING_SCORE = 0.78;
 const PADDLE_SUPPORT_WEIGHT = 2;
+// Paddle skips kana, so a line that it reads in full is more likely Chinese than Japanese.
+const JAPANESE_SUPPORT_WEIGHT = 1;
 
-const MIN_SIGNATURE_SHARE = 0.025;
+const MIN_SIGNATURE_FRACTION = 0.025;
 const MISSING_SIGNATURE_WEIGHT = 0.6;
 // A model without a dictionary is as sure of a non-word as of a word.
 const MISSING_DICTIONARY_WEIGHT = 0.94;
 
-function isSure({ confidence }) {
-  return confidence >= SURE_SYMBOL_CONFIDENCE;
+function isConfident({ confidence }) {
+  return confidence >= HIGH_SYMBOL_CONFIDENCE;
 }
 
 /** Returns how strongly Paddle's reading of a line points to the family of `model`. */
-function getPaddleSupport({ symbols, score }, { family }) {
+function getPaddleSupport({ symbols, score }, { family, hanVariant }) {
   const letters = symbols.filter(({ text }) => /\p{L}/u.test(text));
-  const share =
+  const fraction =
     family in PADDLE_LETTERS
-      ? getMatchingShare(letters, PADDLE_LETTERS[family])
+      ? getMatchingFraction(letters, PADDLE_LETTERS[family])
       : 0;
-  return (
-    share * Math.max(0, score - MIN_SUPPORTING_SCORE) * PADDLE_SUPPORT_WEIGHT
-  );
+  const weight =
+    hanVariant === 'jp' ? JAPANESE_SUPPORT_WEIGHT : PADDLE_SUPPORT_WEIGHT;
+  return fraction * Math.max(0, score - MIN_SUPPORTING_SCORE) * weight;
 }
 
 function hasSignature({ signature }, symbols) {
   const matches = symbols.filter(
-    symbol => isSure(symbol) && signature?.test(symbol.text),
+    symbol => isConfident(symbol) && signature?.test(symbol.text),
   );
-  return !signature || matches.length > symbols.length * MIN_SIGNATURE_SHARE;
+  return !signature || matches.length > symbols.length * MIN_SIGNATURE_FRACTION;
 }
 
 function scoreModel(model, samples) {
@@ -54,19 +65,19 @@ function scoreModel(model, samples) {
   const weightedScores = samples.map(
     ({ paddle, weight }, index) =>
       weight *
-      (modelWeight * getMatchingShare(readings[index], WORD_CHARACTER) +
+      (modelWeight * getMatchingFraction(readings[index], WORD_CHARACTER) +
         getPaddleSupport(paddle, model)),
   );
   return getSum(weightedScores) / getSum(samples.map(({ weight }) => weight));
 }
 
 /** Favours lines that Paddle cannot read, which are the ones in another script. */
-function weighUnreadShare({ symbols, score }) {
-  const isNumber = getMatchingShare(symbols, /[\d.,]/) > 0.7;
+function weighUnreadFraction({ symbols, score }) {
+  const isNumber = getMatchingFraction(symbols, /[\d.,]/) > 0.7;
   return isNumber ? 0.02 : 1.1 - score;
 }
 
-function weighReadShare({ score }) {
+function weighReadFraction({ score }) {
   return 0.1 + score;
 }
 
@@ -95,10 +106,10 @@ function eliminateModels(models, samples) {
     ({ score }) => score,
   );
   const minScore =
-    results[0].score >= DECISIVE_SCORE ? results[0].score - DECISIVE_LEAD : 0;
+    results[0].score >= DECISIVE_SCORE ? results[0].score - DECISIVE_MARGIN : 0;
   return results
     .filter(({ score }) => score >= minScore)
-    .slice(0, SURVIVOR_COUNTS[samples.length - 1])
+    .slice(0, SHORTLIST_SIZES[samples.length - 1])
     .map(({ model }) => model);
 }
 
@@ -106,7 +117,7 @@ function eliminateModels(models, samples) {
 export async function compareModels(
   lines,
   models,
-  weighReading = weighUnreadShare,
+  weighReading = weighUnreadFraction,
 ) {
   const candidates = await Promise.all(
     lines.map(async line => {
@@ -120,25 +131,48 @@ export async function compareModels(
   );
   const samples = rankBy(candidates, ({ weight }) => weight).slice(
     0,
-    SURVIVOR_COUNTS.length,
+    SHORTLIST_SIZES.length,
   );
-  let survivors = getPlausibleModels(
+  let shortlist = getPlausibleModels(
     models,
     samples.map(({ paddle }) => paddle),
   );
   for (let count = 1; count <= samples.length; count++) {
-    survivors = eliminateModels(survivors, samples.slice(0, count));
+    shortlist = eliminateModels(shortlist, samples.slice(0, count));
   }
-  return { model: survivors[0], score: scoreModel(survivors[0], samples) };
+  return { model: shortlist[0], score: scoreModel(shortlist[0], samples) };
 }
 
-async function chooseScriptModel(lines, models) {
+/** Returns the `models` for the Han characters that Paddle is sure of in `readings`, if any. */
+function selectHanModels(models, readings) {
+  const confidentTexts = readings
+    .flatMap(({ symbols }) => symbols)
+    .filter(({ confidence }) => confidence >= HIGH_HAN_CONFIDENCE)
+    .map(({ text }) => text);
+  if (
+    confidentTexts.filter(text => HAN_CHARACTER.test(text)).length <
+    MIN_HAN_COUNT
+  ) {
+    return [];
+  }
+  // の is the only kana that Paddle knows.
+  return models.filter(({ family, hanVariant }) =>
+    confidentTexts.includes('の') ? hanVariant === 'jp' : family === 'han',
+  );
+}
+
+async function chooseScriptModel(lines, models, readings) {
   const result = await compareModels(lines, models);
-  if (result.score >= MIN_CONVINCING_SCORE) {
+  if (result.score >= MIN_ACCEPTED_SCORE) {
     return result.model;
   }
+  // Tesseract reads stylized Han text worse than it hallucinates other scripts in it.
+  const hanModels = selectHanModels(models, readings);
+  if (result.score < MIN_PLAUSIBLE_SCORE && hanModels.length > 0) {
+    return (await compareModels(lines, hanModels, weighReadFraction)).model;
+  }
   // No model reads what Paddle could not, so those lines were blurred, or not text at all.
-  const secondResult = await compareModels(lines, models, weighReadShare);
+  const secondResult = await compareModels(lines, models, weighReadFraction);
   return (secondResult.score > result.score ? secondResult : result).model;
 }
 
@@ -153,12 +187,22 @@ function findAccentedLines(lines) {
   const accentedLines = lines.filter(line =>
     line
       .readTesseractOnce(LATIN_MODEL)
-      .some(symbol => isSure(symbol) && /[À-ž]/.test(symbol.text)),
+      .some(symbol => isConfident(symbol) && /[À-ž]/.test(symbol.text)),
   );
-  // A stray accent in an English text is a misreading.
-  return accentedLines.length > lines.length * MAX_STRAY_ACCENT_SHARE
+  // A spurious accent in an English text is a misreading.
+  return accentedLines.length > lines.length * MAX_SPURIOUS_ACCENT_FRACTION
     ? accentedLines
     : [];
+}
+
+/** Tells Vietnamese from romanized Thai or Chinese, which has the same syllables but no diacritics. */
+function hasVietnameseLetters(lines, readings) {
+  const accentedLines = lines.filter(
+    (line, index) =>
+      readings[index].score >= MIN_FULLY_READ_SCORE &&
+      hasSignature(VIETNAMESE_MODEL, line.readTesseractOnce(VIETNAMESE_MODEL)),
+  );
+  return accentedLines.length >= MIN_VIETNAMESE_LINE_COUNT;
 }
 
 /** Returns the one of `models` for the script of `pageLines`, or a model for their own language. */
@@ -167,7 +211,11 @@ export async function chooseModel(pageLines, models) {
     return models[0];
   }
   const lines = selectEvenly(pageLines);
-  const model = await chooseScriptModel(lines, models);
+  const readings = await Promise.all(lines.map(line => line.readPaddle()));
+  if (isVietnameseText(readings) && hasVietnameseLetters(lines, readings)) {
+    return VIETNAMESE_MODEL;
+  }
+  const model = await chooseScriptModel(lines, models, readings);
   const relatedModels = getRelatedModels(model);
   const sampleLines = model === LATIN_MODEL ? findAccentedLines(lines) : lines;
   if (relatedModels.length === 0 || sampleLines.length === 0) {

@@ -14,3 +14,17 @@ test.each([
 ])('turns %s (vertical: %s) into %s', (text, isVertical, expectedText) => {
   expect(cleanText(text, isVertical)).toBe(expectedText);
 });
+
+test.each([
+  ['のに/', 'のに！'],
+  ['これって:', 'これって…'],
+])(
+  'the punctuation at the end of the column %s is read as %s',
+  (text, expected) => {
+    expect(cleanText(text, true)).toBe(expected);
+  },
+);
+
+test('an accented capital inside a lower-case word is lowered', () => {
+  expect(cleanText('Trà SỮa', false)).toBe('Trà Sữa');
+});

@@ -6,7 +6,8 @@ import { HAN_CHARACTER } from './symbols.js';
 const ENCODINGS = { jp: 'shift_jis', tw: 'big5' };
 const LEAD_BYTE_RANGES = { jp: [0x88, 0xea], tw: [0xa4, 0xc6] };
 
-const MIN_SIMPLIFIED_SHARE = 0.12;
+const HIGH_CONFIDENCE = 0.99;
+const MIN_SIMPLIFIED_FRACTION = 0.12;
 
 const variants = new Map();
 
@@ -26,9 +27,11 @@ function loadVariant(name) {
 export function isSimplifiedChinese(paddleSymbols) {
   const simplifiedSymbols = paddleSymbols.filter(
     ({ text, confidence }) =>
-      confidence > 0.99 && toHanVariant(text, 'tw') !== text,
+      confidence > HIGH_CONFIDENCE && toHanVariant(text, 'tw') !== text,
   );
-  return simplifiedSymbols.length > paddleSymbols.length * MIN_SIMPLIFIED_SHARE;
+  return (
+    simplifiedSymbols.length > paddleSymbols.length * MIN_SIMPLIFIED_FRACTION
+  );
 }
 
 /**

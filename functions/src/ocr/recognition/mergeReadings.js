@@ -2,7 +2,11 @@
 // script, but needs clean print. Each character is taken from the engine likelier to be right.
 import { alignSymbols, toBaseForm } from './alignSymbols.js';
 import { toHanVariant } from './hanVariants.js';
-import { getConfidence, getMatchingShare, HAN_CHARACTER } from './symbols.js';
+import {
+  getConfidence,
+  getMatchingFraction,
+  HAN_CHARACTER,
+} from './symbols.js';
 
 const PADDLE_CHARACTER = /[\p{sc=Han}\x21-\x7E]/u;
 // Paddle reads something, if only a lookalike, at each of these.
@@ -10,15 +14,18 @@ const NEVER_SKIPPED_CHARACTER = /[\x21-\x7EÀ-ÿ„‚‘“”]/u;
 // Paddle can read each of these as two characters.
 const COMPOUND_LETTER = /[ươớ-ợứ-ựœæぁ-ヶ]/i;
 const KANA = /[ぁ-ヶ]/;
+// What Paddle reads at the kana も, り, カ, イ, ト, タ, す, に, お, エ, ロ, ハ and ニ.
+const KANA_LOOKALIKE = /[毛以力个卜夕寸汇匯书工口八二]/;
 const NON_PADDLE_LETTER = /[^\p{sc=Han}\p{sc=Latin}\P{L}]/u;
 
 // Paddle's confidence on a script that it does not know stays below this.
 const MIN_PADDLE_CONFIDENCE = 0.9;
-const SURE_PADDLE_SCORE = 0.93;
-const UNSURE_TESSERACT_CONFIDENCE = 0.65;
-const MIN_NATIVE_SHARE = 0.3;
-const MAX_MIXED_NATIVE_SHARE = 0.8;
+const HIGH_PADDLE_SCORE = 0.93;
+const LOW_TESSERACT_CONFIDENCE = 0.65;
+const MIN_NATIVE_FRACTION = 0.3;
+const MAX_MIXED_NATIVE_FRACTION = 0.8;
 const MIN_DIACRITIC_CONFIDENCE = 0.4;
+const HIGH_BASE_LETTER_CONFIDENCE = 0.9;
 const TESSERACT_WEIGHT = 0.9;
 // Paddle's output at a character that it does not know, a lookalike or a gap, says little.
 const LOOKALIKE_WEIGHT = 0.5;
@@ -27,16 +34,26 @@ const UNKNOWN_GAP_SCORE = 0.15;
 // Paddle lacks many Japanese and Traditional characters.
 const HAN_VARIANT_WEIGHT = 0.88;
 
-function mergeEqualSymbols(paddleSymbol, tesseractSymbol) {
+function mergeEqualSymbols(paddleSymbol, tesseractSymbol, model) {
   const { text, confidence } = tesseractSymbol;
   const hasDiacritic = text.toLowerCase() !== toBaseForm(text);
   const isTesseractPreferred = hasDiacritic
-    ? confidence >= MIN_DIACRITIC_CONFIDENCE
+    ? model.isDenselyAccented || confidence >= MIN_DIACRITIC_CONFIDENCE
     : confidence * TESSERACT_WEIGHT > paddleSymbol.confidence;
   return {
     text: isTesseractPreferred ? text : paddleSymbol.text,
     confidence: 1 - (1 - confidence) * (1 - paddleSymbol.confidence),
   };
+}
+
+function isConfidentLetter({ text, confidence }) {
+  return /[a-z]/i.test(text) && confidence >= HIGH_BASE_LETTER_CONFIDENCE;
+}
+
+/** Returns `letter` with the diacritics of `source`, or without them if no such vowel exists. */
+function copyDiacritics(source, letter) {
+  const accented = (letter + source.normalize('NFD').slice(1)).normalize('NFC');
+  return accented.length === 1 && /[aeiouy]/i.test(letter) ? accented : letter;
 }
 
 /** Returns the score of Paddle's having read nothing where Tesseract read `text`. */
@@ -54,12 +71,15 @@ function chooseSymbol(
   [paddleSymbol, tesseractSymbol],
   previousText,
   reliability,
+  model,
 ) {
   if (!tesseractSymbol) {
     const isFragment =
       COMPOUND_LETTER.test(previousText) &&
       !HAN_CHARACTER.test(paddleSymbol.text);
-    const weight = isFragment ? LOOKALIKE_WEIGHT : 1;
+    const isKanaLookalike =
+      model.hanVariant === 'jp' && KANA_LOOKALIKE.test(paddleSymbol.text);
+    const weight = isFragment || isKanaLookalike ? LOOKALIKE_WEIGHT : 1;
     const gapScore = TESSERACT_WEIGHT * reliability.tesseract ** 2;
     return paddleSymbol.confidence * weight >= gapScore
       ? paddleSymbol
@@ -74,7 +94,10 @@ function chooseSymbol(
       : undefined;
   }
   if (toBaseForm(paddleSymbol.text) === toBaseForm(text)) {
-    return mergeEqualSymbols(paddleSymbol, tesseractSymbol);
+    return mergeEqualSymbols(paddleSymbol, tesseractSymbol, model);
+  }
+  if (model.isDenselyAccented && isConfidentLetter(paddleSymbol)) {
+    return { ...paddleSymbol, text: copyDiacritics(text, paddleSymbol.text) };
   }
   // On a line that Tesseract reads badly, Paddle's character is less likely to be a lookalike.
   const weight = PADDLE_CHARACTER.test(text)
@@ -85,19 +108,25 @@ function chooseSymbol(
     : tesseractSymbol;
 }
 
-function mergeSymbols(paddle, tesseractSymbols) {
+function mergeSymbols(paddle, tesseractSymbols, model) {
   const reliability = {
     paddle: getConfidence(paddle.symbols),
     paddleCoverage: paddle.score,
     tesseract: getConfidence(tesseractSymbols),
   };
   const isSpacedByPaddle =
-    paddle.score >= MIN_PADDLE_CONFIDENCE && reliability.tesseract < 0.8;
+    paddle.score >= MIN_PADDLE_CONFIDENCE &&
+    reliability.tesseract < (model.isDenselyAccented ? 0.92 : 0.8);
   const symbols = [];
   let hasPendingSpace = false;
   for (const pair of alignSymbols(paddle.symbols, tesseractSymbols)) {
     hasPendingSpace ||= pair[isSpacedByPaddle ? 0 : 1]?.isAfterSpace ?? false;
-    const symbol = chooseSymbol(pair, symbols.at(-1)?.text ?? '', reliability);
+    const symbol = chooseSymbol(
+      pair,
+      symbols.at(-1)?.text ?? '',
+      reliability,
+      model,
+    );
     if (symbol) {
       symbols.push({ ...symbol, isAfterSpace: hasPendingSpace });
       hasPendingSpace = false;
@@ -121,26 +150,32 @@ function convertReading({ symbols, score }, hanVariant) {
 export function mergeReadings(paddle, tesseractSymbols, model) {
   if (model.family === 'other' || model.family === 'rightToLeft') {
     // Such a line is in the model's script or in Latin letters; few mix them.
-    const nativeShare = getMatchingShare(tesseractSymbols, NON_PADDLE_LETTER);
+    const nativeFraction = getMatchingFraction(
+      tesseractSymbols,
+      NON_PADDLE_LETTER,
+    );
     if (
-      paddle.score >= SURE_PADDLE_SCORE &&
-      getConfidence(tesseractSymbols) < UNSURE_TESSERACT_CONFIDENCE
+      paddle.score >= HIGH_PADDLE_SCORE &&
+      getConfidence(tesseractSymbols) < LOW_TESSERACT_CONFIDENCE
     ) {
       return paddle.symbols;
     }
     if (
       getConfidence(paddle.symbols) < MIN_PADDLE_CONFIDENCE ||
-      nativeShare > MAX_MIXED_NATIVE_SHARE
+      nativeFraction > MAX_MIXED_NATIVE_FRACTION
     ) {
       return tesseractSymbols;
     }
     // Paddle reads from left to right, so its symbols cannot be aligned with these.
     if (model.family === 'rightToLeft') {
-      return nativeShare < MIN_NATIVE_SHARE ? paddle.symbols : tesseractSymbols;
+      return nativeFraction < MIN_NATIVE_FRACTION
+        ? paddle.symbols
+        : tesseractSymbols;
     }
   }
   return mergeSymbols(
     model.hanVariant ? convertReading(paddle, model.hanVariant) : paddle,
     tesseractSymbols,
+    model,
   );
 }

@@ -9,6 +9,7 @@ const require = createRequire(import.meta.url);
 // - `family` says how it shares a line with Paddle: 'latin', 'han', 'other' or 'rightToLeft'.
 // - `signature` matches letters that tell its text from plain Latin or Chinese.
 // - `resemblesLatin` is true when Paddle can mistake its capitals for Latin ones.
+// - `isDenselyAccented` is true when most words have diacritics, so an unsure one is kept.
 // - `hanVariant` is the Han standard that its text uses; see toHanVariant.
 // - `verticalModel` reads its columns. Without one, a column is straightened first.
 
@@ -72,7 +73,7 @@ const LATIN_MODELS_BY_LANGUAGE = {
   pl: defineLatinModel('pol', /[ąćęłńśźż]/i),
   pt: defineLatinModel('por', /[áãçêõ]/i),
   tr: defineLatinModel('tur', /[çğıİşü]/),
-  vi: defineLatinModel('vie', /[đơưẠ-ỹ]/i),
+  vi: { ...defineLatinModel('vie', /[đơưẠ-ỹ]/i), isDenselyAccented: true },
 };
 
 const MODELS_BY_LANGUAGE = {
@@ -84,7 +85,9 @@ const MODELS_BY_LANGUAGE = {
   ...LATIN_MODELS_BY_LANGUAGE,
 };
 
-const AUTO_MODELS = [...Object.values(MODELS_BY_SCRIPT), MODELS_BY_LANGUAGE.vi];
+export const VIETNAMESE_MODEL = MODELS_BY_LANGUAGE.vi;
+
+const AUTO_MODELS = [...Object.values(MODELS_BY_SCRIPT), VIETNAMESE_MODEL];
 
 const RELATED_MODELS = new Map([
   [LATIN_MODEL, Object.values(LATIN_MODELS_BY_LANGUAGE)],

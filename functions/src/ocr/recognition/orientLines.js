@@ -1,30 +1,30 @@
 import {
   getAspectRatio,
   getLength,
-  getTallShare,
+  getTallFraction,
   isTall,
 } from '../geometry.js';
 import { getMean, rankBy } from '../statistics.js';
 import { chooseModel, compareModels } from './chooseModel.js';
 import { createLine } from './createLine.js';
-import { getMatchingShare, HAN_CHARACTER } from './symbols.js';
+import { getMatchingFraction, HAN_CHARACTER } from './symbols.js';
 
 // The ways that text can lie in a box, likeliest first. `prior` is added to a reading's score.
 const WIDE_ORIENTATIONS = [
-  { turnCount: 0, isVertical: false, prior: 0.15 },
-  { turnCount: 2, isVertical: false, prior: 0 },
-  { turnCount: 0, isVertical: true, prior: -0.05 },
-  { turnCount: 2, isVertical: true, prior: -0.05 },
+  { quarterTurns: 0, isVertical: false, prior: 0.15 },
+  { quarterTurns: 2, isVertical: false, prior: 0 },
+  { quarterTurns: 0, isVertical: true, prior: -0.05 },
+  { quarterTurns: 2, isVertical: true, prior: -0.05 },
 ];
 const TALL_ORIENTATIONS = [
-  { turnCount: 1, isVertical: true, prior: 0.1 },
-  { turnCount: 1, isVertical: false, prior: 0 },
-  { turnCount: 3, isVertical: false, prior: 0 },
+  { quarterTurns: 1, isVertical: true, prior: 0.2 },
+  { quarterTurns: 1, isVertical: false, prior: 0 },
+  { quarterTurns: 3, isVertical: false, prior: 0 },
 ];
 
 const PADDLE_WEIGHT = 0.65;
 const SAMPLE_LINE_COUNT = 3;
-const SURE_LATIN_SCORE = 0.97;
+const HIGH_LATIN_SCORE = 0.97;
 const MIN_LATIN_LETTER_COUNT = 12;
 const CONCLUSIVE_SCORE = 0.87;
 // A box this close to a square has no direction of its own, and follows the rest of the page.
@@ -38,7 +38,7 @@ function canBeVertical(model) {
 async function isLatinText(line) {
   const { symbols, score } = await line.readPaddle();
   const letters = symbols.filter(({ text }) => /[a-z]/i.test(text));
-  return score >= SURE_LATIN_SCORE && letters.length >= MIN_LATIN_LETTER_COUNT;
+  return score >= HIGH_LATIN_SCORE && letters.length >= MIN_LATIN_LETTER_COUNT;
 }
 
 async function scoreOrientation(lines, models) {
@@ -46,7 +46,7 @@ async function scoreOrientation(lines, models) {
   const paddleScore = getMean(readings.map(({ score }) => score));
   // Paddle reads Han characters whether they stand upright or lie on their side.
   const isHan =
-    getMatchingShare(
+    getMatchingFraction(
       readings.flatMap(({ symbols }) => symbols),
       HAN_CHARACTER,
     ) > 0.5;
@@ -81,6 +81,13 @@ async function orientGroup(page, boxes, orientations, models) {
     if (!isVertical && (await isLatinText(lines[0]))) {
       return lines;
     }
+    // Text that Paddle reads well upright is not worth reading upside down.
+    if (
+      !isTall(longestBoxes[0]) &&
+      (await lines[0].readPaddle()).score >= CONCLUSIVE_SCORE
+    ) {
+      break;
+    }
   }
 
   const results = [];
@@ -98,7 +105,7 @@ async function orientGroup(page, boxes, orientations, models) {
 
 /** Returns `{lines, model}`: `page.boxes` turned to read along their width, and the best of `models`. */
 export async function orientLines(page, models) {
-  const isPageTall = getTallShare(page.boxes) > 0.5;
+  const isPageTall = getTallFraction(page.boxes) > 0.5;
   const isCrosswise = box =>
     getAspectRatio(box) >= MIN_DIRECTED_ASPECT_RATIO &&
     isTall(box) !== isPageTall;

@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { getAspectRatio, turnBox } from '../geometry.js';
+import { getAspectRatio, rotateBox } from '../geometry.js';
 import { getSum } from '../statistics.js';
 import { cleanText } from './cleanText.js';
 import { mergeReadings } from './mergeReadings.js';
@@ -12,8 +12,8 @@ import { getConfidence, joinSymbols, WORD_CHARACTER } from './symbols.js';
 const LINE_THRESHOLDS = [Infinity, 0.85, 0.72, 0.65, 0.6];
 // An image has text only if one of its lines also reaches these.
 const IMAGE_THRESHOLDS = [Infinity, 0.97, 0.92, 0.85, 0.8, 0.72];
-const SURE_PADDLE_SCORE = 0.85;
-const SURE_TESSERACT_CONFIDENCE = 0.88;
+const HIGH_PADDLE_SCORE = 0.85;
+const HIGH_TESSERACT_CONFIDENCE = 0.88;
 // The total length of a page's lines, in line thicknesses; about 1,500 Latin characters.
 const MIN_DENSE_PAGE_LENGTH = 600;
 
@@ -29,11 +29,17 @@ async function readLine(line, model) {
   const paddle = await line.readPaddle();
   // Tesseract only adds spaces and accents to such a line, unless it has a dictionary to offer.
   const isReadByPaddle =
-    paddle.score >= SURE_PADDLE_SCORE &&
-    !(model.family === 'latin' && model.hasDictionary);
+    paddle.score >= HIGH_PADDLE_SCORE &&
+    !(
+      model.family === 'latin' &&
+      model.hasDictionary &&
+      paddle.symbols.some(({ text }) => /\p{L}/u.test(text))
+    );
   return mergeReadings(
     paddle,
-    isReadByPaddle ? line.readTesseractOnce(model) : line.readTesseract(model),
+    isReadByPaddle
+      ? line.readTesseractOnce(model)
+      : line.readTesseract(model, paddle),
     model,
   );
 }
@@ -41,7 +47,7 @@ async function readLine(line, model) {
 /** Takes one pass of one engine if that is sure, so that a full page is read in seconds. */
 async function readLineOfDensePage(line, model) {
   const symbols = line.readTesseractOnce(model);
-  return getConfidence(symbols) >= SURE_TESSERACT_CONFIDENCE
+  return getConfidence(symbols) >= HIGH_TESSERACT_CONFIDENCE
     ? symbols
     : mergeReadings(await line.readPaddle(), symbols, model);
 }
@@ -71,7 +77,7 @@ export async function readLines(page, models, signal) {
     if (reachesThreshold(symbols, LINE_THRESHOLDS)) {
       textLines.push({
         text: cleanText(joinSymbols(symbols), line.isVertical),
-        box: line.isVertical ? turnBox(line.box, -1) : line.box,
+        box: line.isVertical ? rotateBox(line.box, -1) : line.box,
         inkBox: line.getInk().box,
         isVertical: line.isVertical,
         ...line.getColors(),

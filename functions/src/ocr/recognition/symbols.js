@@ -12,8 +12,8 @@ export function getConfidence(symbols) {
   return getMean(symbols.map(symbol => symbol.confidence));
 }
 
-/** Returns the share of `symbols` that match `pattern`, weighted by their confidence. */
-export function getMatchingShare(symbols, pattern) {
+/** Returns the fraction of `symbols` that match `pattern`, weighted by their confidence. */
+export function getMatchingFraction(symbols, pattern) {
   return getMean(
     symbols.map(({ text, confidence }) =>
       pattern.test(text) ? confidence : 0,

@@ -1,1 +1,0 @@
-export { runWithTimeout } from '../utils/runWithTimeout.js';
