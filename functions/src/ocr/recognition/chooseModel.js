@@ -183,12 +183,14 @@ function selectEvenly(lines) {
   return lines.filter((_line, index) => index % stride === 0);
 }
 
+function hasAccent(line, model) {
+  return line
+    .readTesseractOnce(model)
+    .some(symbol => isConfident(symbol) && /[À-žơưƠƯẠ-ỹ]/.test(symbol.text));
+}
+
 function findAccentedLines(lines) {
-  const accentedLines = lines.filter(line =>
-    line
-      .readTesseractOnce(LATIN_MODEL)
-      .some(symbol => isConfident(symbol) && /[À-ž]/.test(symbol.text)),
-  );
+  const accentedLines = lines.filter(line => hasAccent(line, LATIN_MODEL));
   // A spurious accent in an English text is a misreading.
   return accentedLines.length > lines.length * MAX_SPURIOUS_ACCENT_FRACTION
     ? accentedLines
@@ -196,11 +198,11 @@ function findAccentedLines(lines) {
 }
 
 /** Tells Vietnamese from romanized Thai or Chinese, which has the same syllables but no diacritics. */
-function hasVietnameseLetters(lines, readings) {
+function hasVietnameseAccents(lines, readings) {
   const accentedLines = lines.filter(
     (line, index) =>
       readings[index].score >= MIN_FULLY_READ_SCORE &&
-      hasSignature(VIETNAMESE_MODEL, line.readTesseractOnce(VIETNAMESE_MODEL)),
+      hasAccent(line, VIETNAMESE_MODEL),
   );
   return accentedLines.length >= MIN_VIETNAMESE_LINE_COUNT;
 }
@@ -212,7 +214,7 @@ export async function chooseModel(pageLines, models) {
   }
   const lines = selectEvenly(pageLines);
   const readings = await Promise.all(lines.map(line => line.readPaddle()));
-  if (isVietnameseText(readings) && hasVietnameseLetters(lines, readings)) {
+  if (isVietnameseText(readings) && hasVietnameseAccents(lines, readings)) {
     return VIETNAMESE_MODEL;
   }
   const model = await chooseScriptModel(lines, models, readings);
