@@ -20,6 +20,8 @@ export function createSessionApi({ auth, firestore }) {
   function watchDocument(path, onData) {
     return onSnapshot(
       doc(firestore, path),
+      // Data can arrive marked as cached; its confirmation changes only the metadata.
+      { includeMetadataChanges: true },
       snapshot => {
         // Without a connection the SDK reports a document it has never read as missing.
         if (!snapshot.metadata.fromCache) {
