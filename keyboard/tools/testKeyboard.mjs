@@ -41,7 +41,12 @@ async function testSwift(filter) {
   await runCommand(
     'swift',
     [
-      ...['test', '--package-path', 'keyboard/swift'],
+      ...[
+        'test',
+        '--disable-swift-testing',
+        '--package-path',
+        'keyboard/swift',
+      ],
       ...(filter ? ['--filter', filter] : []),
     ],
     commandOptions,
