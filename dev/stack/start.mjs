@@ -43,6 +43,8 @@ function startMetro() {
       '--port',
       String(PORTS.metro),
     ],
+    // With RNDT_DEV, Metro does not download the React Native DevTools app and debugs in a browser.
+    env: flags.offline ? { RNDT_DEV: '1' } : {},
     readyPattern: /Dev server ready|Welcome to Metro/,
     onOutput: text => process.stdout.write(text),
   });
