@@ -22,7 +22,7 @@ import {
   createEntry,
   createTranslation,
   startDevice,
-} from '../../src/store/records/testing/createDevice.js';
+} from '../../dev/testing/createDevice.js';
 import {
   selectAccount,
   setAccount,
@@ -34,10 +34,7 @@ import {
   selectSyncStatus,
 } from '../../src/store/sync/selectors.js';
 import { syncRecords } from '../../src/store/sync/syncRecords.js';
-import {
-  readRecords,
-  syncInOrder,
-} from '../../src/store/sync/testing/syncDevices.js';
+import { readRecords, syncInOrder } from '../../dev/testing/syncDevices.js';
 
 // The SDK logs every denied write, which some of these tests expect.
 setLogLevel('silent');

@@ -11,7 +11,7 @@ import {
   ACCOUNT,
   createEntries,
   createTranslation,
-} from '../../store/records/testing/createDevice';
+} from '../../../dev/testing/createDevice';
 
 const pressButton = name =>
   act(async () => fireEvent.press(screen.getByRole('button', { name })));

@@ -11,7 +11,7 @@ import {
   createEntry,
   createTranslation,
   GUEST,
-} from '../records/testing/createDevice';
+} from '../../../dev/testing/createDevice';
 import { syncRecords } from '../sync/syncRecords';
 import { exportPersonalData, signInWithPassword, signOutAccount } from '.';
 import { GUEST_MERGE_KEY } from './storageKeys';

@@ -6,7 +6,7 @@ import {
   ACCOUNT,
   createTranslation,
   GUEST,
-} from '../records/testing/createDevice';
+} from '../../../dev/testing/createDevice';
 import { selectToast } from '../toast';
 import { deleteAccount } from '.';
 

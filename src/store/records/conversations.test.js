@@ -7,7 +7,7 @@ import {
   saveConversationTurn,
   selectConversationTurns,
 } from '.';
-import { startDevice } from './testing/createDevice';
+import { startDevice } from '../../../dev/testing/createDevice';
 
 const SESSION = { id: 'session', langA: 'en', langB: 'es' };
 

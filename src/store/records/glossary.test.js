@@ -12,7 +12,7 @@ import {
   createEntries,
   createEntry,
   startDevice,
-} from './testing/createDevice';
+} from '../../../dev/testing/createDevice';
 
 async function startWithEntries(entries) {
   const device = await startDevice();

@@ -12,7 +12,7 @@ import {
   createDevice,
   createTranslation,
   startDevice,
-} from './testing/createDevice';
+} from '../../../dev/testing/createDevice';
 
 const KEY = 'records/translations/a';
 

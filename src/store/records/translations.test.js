@@ -16,7 +16,7 @@ import {
   createDevice,
   createTranslation,
   startDevice,
-} from './testing/createDevice';
+} from '../../../dev/testing/createDevice';
 
 function listIds(device) {
   return device.select(selectTranslations).map(row => row.id);

@@ -2,8 +2,11 @@ import fc from 'fast-check';
 
 import { getTermKey } from '../records';
 import { selectOutbox } from './selectors';
-import { generateSteps, simulateDevices } from './testing/simulateDevices';
-import { readRecords } from './testing/syncDevices';
+import {
+  generateSteps,
+  simulateDevices,
+} from '../../../dev/testing/simulateDevices';
+import { readRecords } from '../../../dev/testing/syncDevices';
 
 function assertAfterRandomSteps({ seed, excludedNames }, assertOutcome) {
   return fc.assert(

@@ -8,7 +8,7 @@ import {
   createEntry,
   createTranslation,
   GUEST,
-} from '../records/testing/createDevice';
+} from '../../../dev/testing/createDevice';
 import { setPlan } from '../session';
 import { selectOutbox, selectSyncStatus } from './selectors';
 import { requestSync } from './slice';
@@ -19,7 +19,11 @@ import {
   startSync,
 } from './startSync';
 import { createSyncServer } from '../../../dev/fakes/createSyncServer';
-import { connectDevice, readRecords, syncInOrder } from './testing/syncDevices';
+import {
+  connectDevice,
+  readRecords,
+  syncInOrder,
+} from '../../../dev/testing/syncDevices';
 
 async function startSyncingDevice(server, options) {
   const device = await connectDevice(server, options);

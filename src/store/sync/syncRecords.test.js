@@ -15,7 +15,7 @@ import {
   createEntry,
   createTranslation,
   GUEST,
-} from '../records/testing/createDevice';
+} from '../../../dev/testing/createDevice';
 import { setAccount } from '../session';
 import { selectToast } from '../toast';
 import { OVERLAP_MS } from './checkpoint';
@@ -25,7 +25,11 @@ import {
   selectSyncStatus,
 } from './selectors';
 import { syncRecords } from './syncRecords';
-import { connectDevice, readRecords, syncInOrder } from './testing/syncDevices';
+import {
+  connectDevice,
+  readRecords,
+  syncInOrder,
+} from '../../../dev/testing/syncDevices';
 
 function saveRow(id, fields) {
   return saveTranslation(createTranslation({ id, ...fields }));

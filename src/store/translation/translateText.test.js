@@ -2,7 +2,7 @@ import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { startTestStore } from '../../../dev/testing/startTestStore';
 import { createStore } from '../createStore';
 import { flushRecords, saveGlossaryEntry, startRecords } from '../records';
-import { createEntry } from '../records/testing/createDevice';
+import { createEntry } from '../../../dev/testing/createDevice';
 import { translateText } from './translateText';
 
 test('applies the stored glossary to a request made while the app is starting', async () => {

@@ -1,12 +1,16 @@
 import { configureStore } from '@reduxjs/toolkit';
 
-import { createMemoryStorage } from '../../../../dev/fakes/createMemoryStorage';
-import { networkSlice } from '../../network';
-import { preferencesSlice } from '../../preferences';
-import { sessionSlice, setAccount } from '../../session';
-import { syncSlice } from '../../sync/slice';
-import { toastSlice } from '../../toast';
-import { flushRecords, recordReducers, startRecords } from '..';
+import { createMemoryStorage } from '../fakes/createMemoryStorage';
+import { networkSlice } from '../../src/store/network';
+import { preferencesSlice } from '../../src/store/preferences';
+import { sessionSlice, setAccount } from '../../src/store/session';
+import { syncSlice } from '../../src/store/sync/slice';
+import { toastSlice } from '../../src/store/toast';
+import {
+  flushRecords,
+  recordReducers,
+  startRecords,
+} from '../../src/store/records';
 
 const SLICES = [
   networkSlice,

@@ -11,13 +11,10 @@ import {
   saveConversationTurn,
   saveGlossaryEntry,
   saveTranslation,
-} from '../../records';
-import {
-  createEntry,
-  createTranslation,
-} from '../../records/testing/createDevice';
-import { syncRecords } from '../syncRecords';
-import { createSyncServer } from '../../../../dev/fakes/createSyncServer';
+} from '../../src/store/records';
+import { createEntry, createTranslation } from './createDevice';
+import { syncRecords } from '../../src/store/sync/syncRecords';
+import { createSyncServer } from '../fakes/createSyncServer';
 import { connectDevice, readRecords, syncInOrder } from './syncDevices';
 
 const TERMS = ['deck', 'Deck', ' DECK ', 'desk', 'dock'];

@@ -3,9 +3,9 @@ import {
   selectConversationSessions,
   selectGlossaryEntries,
   selectTranslations,
-} from '../../records';
-import { ACCOUNT, startDevice } from '../../records/testing/createDevice';
-import { syncRecords } from '../syncRecords';
+} from '../../src/store/records';
+import { ACCOUNT, startDevice } from './createDevice';
+import { syncRecords } from '../../src/store/sync/syncRecords';
 
 export function connectDevice(server, options) {
   return startDevice({
