@@ -2,6 +2,7 @@ import { getDayKey } from '@tolka/common';
 
 import { getUrl, PROJECT_ID } from './stack/addresses.mjs';
 
+const QUOTA_LIFETIME_MS = 24 * 60 * 60 * 1000;
 const DOCUMENTS_URL = `${getUrl('firestore')}/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
 const PRO_PERIOD_MS = 30 * 24 * 60 * 60 * 1000;
 
@@ -31,10 +32,13 @@ export function writeUsage(uid, counts) {
     name,
     { integerValue: count },
   ]);
-  return patchDocument(
-    `users/${uid}/quotas/${getDayKey(Date.now())}`,
-    Object.fromEntries(fields),
-  );
+  return patchDocument(`users/${uid}/quotas/${getDayKey(Date.now())}`, {
+    ...Object.fromEntries(fields),
+    // A new value makes each write a change that listeners receive.
+    expiresAt: {
+      timestampValue: new Date(Date.now() + QUOTA_LIFETIME_MS).toISOString(),
+    },
+  });
 }
 
 export function writePlan(uid, plan) {

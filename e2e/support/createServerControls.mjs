@@ -1,5 +1,8 @@
 import { writePlan, writeUsage } from '../../dev/emulatorAdmin.mjs';
 
+const WRITE_TIMEOUT_MS = 4000;
+const MAX_WRITE_ATTEMPTS = 10;
+
 /** The methods of a phone that inspect and change what the server does for the app in `page`. */
 export function createServerControls(page) {
   async function getUid() {
@@ -8,6 +11,23 @@ export function createServerControls(page) {
         () => window.tolka.store.getState().session.account?.uid,
       )
     ).jsonValue();
+  }
+
+  /** A write made while the app's listener is attaching can go undelivered, so it is repeated. */
+  async function writeUntilObserved(write, isObserved, expected) {
+    for (let attempt = 1; ; attempt++) {
+      await write();
+      try {
+        await page.waitForFunction(isObserved, expected, {
+          timeout: WRITE_TIMEOUT_MS,
+        });
+        return;
+      } catch (error) {
+        if (attempt === MAX_WRITE_ATTEMPTS) {
+          throw error;
+        }
+      }
+    }
   }
 
   return {
@@ -32,8 +52,9 @@ export function createServerControls(page) {
         functionName,
       ),
     async setUsage(counts) {
-      await writeUsage(await getUid(), counts);
-      await page.waitForFunction(
+      const uid = await getUid();
+      await writeUntilObserved(
+        () => writeUsage(uid, counts),
         expected =>
           Object.entries(expected).every(
             ([name, count]) =>
@@ -43,8 +64,9 @@ export function createServerControls(page) {
       );
     },
     async setPlan(plan) {
-      await writePlan(await getUid(), plan);
-      await page.waitForFunction(
+      const uid = await getUid();
+      await writeUntilObserved(
+        () => writePlan(uid, plan),
         expected => window.tolka.store.getState().session.plan === expected,
         plan,
       );
